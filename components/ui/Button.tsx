@@ -1,0 +1,39 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, type PressableProps } from 'react-native';
+import { colors } from '@/lib/theme/colors';
+import { classes } from './classes';
+import { Text } from './Text';
+
+const surface = cva('flex-row items-center justify-center gap-2 rounded-lg active:opacity-70', {
+  variants: {
+    look: {
+      filled: 'bg-action',
+      outline: 'border border-border bg-background',
+      ghost: '',
+      destructive: 'bg-destructive',
+    },
+    size: { regular: 'min-h-12 min-w-12 px-4 py-2', large: 'min-h-20 gap-3 px-6 py-3' },
+  },
+  defaultVariants: { look: 'filled', size: 'regular' },
+});
+
+type Props = Omit<PressableProps, 'children'> &
+  VariantProps<typeof surface> & { label: string; icon?: LucideIcon };
+
+export function Button({ label, icon: Icon, look, size, className, ...props }: Props) {
+  const large = size === 'large';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={classes(surface({ look, size }), props.disabled && 'opacity-50', className)}
+      {...props}
+    >
+      {Icon && <Icon size={large ? 28 : 20} color={colors.foreground} />}
+      <Text className={classes('shrink text-center font-semibold', large && 'text-2xl')}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import { Pressable, View } from 'react-native';
+import { classes } from './classes';
+import { Text } from './Text';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice out of a few. */
+export function Pills<Value>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            className={classes(
+              'min-h-11 min-w-11 grow items-center justify-center rounded-full px-3 active:opacity-70',
+              chosen ? 'bg-action' : 'bg-track',
+            )}
+          >
+            <Text className={classes('text-sm font-semibold', !chosen && 'text-subtle')}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.cache/', '<rootDir>/dist/'];
+const PHONE_TESTS = ['**/*.test.tsx', '**/*.native.test.ts'];
+
+// LiteRT.js does not load under jest-expo, so plain TypeScript runs in plain Node.
+const plain = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
+  modulePathIgnorePatterns,
+  moduleNameMapper: alias,
+  transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: ['/node_modules/(?!(@litertjs|d3-|internmap))'],
+};
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: PHONE_TESTS,
+  modulePathIgnorePatterns,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/testing/phone-setup.ts'],
+  moduleNameMapper: {
+    '\\.(css|tflite|wav)$': '<rootDir>/testing/asset-stub.ts',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    ...alias,
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|@shopify/flash-list|d3-|internmap))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { testTimeout: 180_000, projects: [plain, phone('ios'), phone('android')] };

@@ -1,0 +1,43 @@
+import type { LimbJoint } from '@/lib/pose/frame';
+
+export const EXERCISE_IDS = ['pushup', 'squat'] as const;
+export type ExerciseId = (typeof EXERCISE_IDS)[number];
+
+export interface Exercise {
+  id: ExerciseId;
+  /** "Push-ups" */
+  name: string;
+  /** Where to put the phone. */
+  placementHint: string;
+  /** The cue for a rep that did not reach the top. */
+  straightenCue: string;
+  /** A frame is usable when all of these are seen on one side of the body. */
+  neededJoints: readonly LimbJoint[];
+  /** The working limb, from the body outwards. Its middle joint is the one measured. */
+  limb: readonly [root: LimbJoint, hinge: LimbJoint, tip: LimbJoint];
+  downBelowDeg: number;
+  upAboveDeg: number;
+}
+
+export const EXERCISES: Record<ExerciseId, Exercise> = {
+  pushup: {
+    id: 'pushup',
+    name: 'Push-ups',
+    placementHint: 'Side view: put the phone low, about two metres away.',
+    straightenCue: 'Straighten your arms',
+    neededJoints: ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Ankle'],
+    limb: ['Shoulder', 'Elbow', 'Wrist'],
+    downBelowDeg: 90,
+    upAboveDeg: 155,
+  },
+  squat: {
+    id: 'squat',
+    name: 'Squats',
+    placementHint: 'Front or side view: prop the phone about two metres away.',
+    straightenCue: 'Stand tall',
+    neededJoints: ['Hip', 'Knee', 'Ankle'],
+    limb: ['Hip', 'Knee', 'Ankle'],
+    downBelowDeg: 100,
+    upAboveDeg: 160,
+  },
+};

@@ -1,0 +1,32 @@
+import type { PoseFrame } from '@/lib/pose/frame';
+
+export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast'] as const;
+export type PartialReason = (typeof PARTIAL_REASONS)[number];
+
+export type CounterEvent =
+  /** The top position was seen, so counting has begun. */
+  | { type: 'ready' }
+  | { type: 'rep'; minAngle: number; durationSec: number }
+  | { type: 'partial'; reason: PartialReason };
+
+export type Phase = 'up' | 'down';
+
+/** What the counter makes of one frame. */
+export interface Reading {
+  /** The exercise's joints are tracked. */
+  usable: boolean;
+  /** The body is in the exercise's start position. */
+  atTop: boolean;
+  phase: Phase;
+  /** 0 at the top threshold and 1 at the bottom one; more than 1 is deeper still. */
+  depth: number;
+  /** "Keep hips level" applies. It is already steady enough to show as it is. */
+  hipsOutOfLine: boolean;
+  events: CounterEvent[];
+}
+
+export interface RepCounter {
+  read(frame: PoseFrame): Reading;
+  /** Forgets any rep under way and waits for the top position again, as after a pause. */
+  restart(): void;
+}

@@ -1,0 +1,36 @@
+export type Side = 'left' | 'right';
+export type LimbJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
+export type Joint = 'nose' | `${Side}${LimbJoint}`;
+
+export interface Point3 {
+  x: number;
+  y: number;
+  z: number;
+}
+
+export interface Landmark {
+  /** Pixels of the frame, from its top left corner. They may lie outside it. */
+  x: number;
+  y: number;
+  /** 0 to 1: how likely the joint is inside the picture, hidden or not. */
+  confidence: number;
+  /** 0 to 1: how likely the joint is in plain sight. */
+  visibility?: number;
+  /** Metres from the hip centre, along the frame's axes, with z pointing away from the camera. */
+  world?: Point3;
+}
+
+export type Landmarks = Record<Joint, Landmark>;
+
+export interface PoseFrame {
+  /** Only differences mean anything: the origin may change when the camera restarts. */
+  timestampMs: number;
+  width: number;
+  height: number;
+  /** Null while nobody is tracked. */
+  landmarks: Landmarks | null;
+  /** Mean light level of the picture, 0 to 1. */
+  brightness?: number;
+  /** The preview shows these pixels mirrored, so an overlay draws at `width - x`. */
+  flipX?: boolean;
+}

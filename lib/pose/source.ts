@@ -1,0 +1,24 @@
+import type { PoseFrame } from './frame';
+
+export const CAMERA_FACINGS = ['front', 'back'] as const;
+export type CameraFacing = (typeof CAMERA_FACINGS)[number];
+
+/** Why a source cannot deliver frames. `start` tries again after any of them. */
+export type SourceFault = 'denied' | 'no-camera' | 'model-failed' | 'camera-error' | 'interrupted';
+
+export type SourceStatus = 'stopped' | 'starting' | 'running' | SourceFault;
+
+export interface PoseListener {
+  onFrame?(frame: PoseFrame): void;
+  onStatus?(status: SourceStatus): void;
+}
+
+/** Turns a camera into landmarks. While the model is busy, frames are dropped, never queued. */
+export interface PoseSource {
+  /** Asks for permission, loads the models once and opens the camera. Reports through `onStatus`. */
+  start(facing: CameraFacing): void;
+  /** Releases the camera. No frame is delivered afterwards. */
+  stop(): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: PoseListener): () => void;
+}

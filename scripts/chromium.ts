@@ -1,0 +1,9 @@
+import { execFileSync } from 'node:child_process';
+import type { LaunchOptions } from '@playwright/test';
+
+/** The machine's own Chromium: `CHROMIUM` names it, or it is on the PATH. */
+export function chromiumOptions(args: string[] = []): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...args] };
+}
