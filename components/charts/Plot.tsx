@@ -1,0 +1,114 @@
+import { scaleLinear } from 'd3-scale';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/lib/theme/colors';
+import { labelledSlots, type ValueAxis } from './axes';
+
+const MAX_FONT_SCALE = 1.2;
+const LABEL_HEIGHT = 20;
+const CHARACTER_WIDTH = 7.5;
+/** Room for a mark that lies on the first or last grid line. */
+const INSET = 8;
+
+export interface PlotArea {
+  width: number;
+  height: number;
+  slotWidth: number;
+  /** The centre of a slot. */
+  x: (slot: number) => number;
+  y: (value: number) => number;
+}
+
+interface Props {
+  /** What a screen reader says in place of the picture. */
+  summary: string;
+  height: number;
+  axis: ValueAxis;
+  /** The x axis is this many equal slots: days, weeks or reps. */
+  slots: number;
+  slotLabel: (slot: number) => string;
+  onPick: (slot: number) => void;
+  children: (area: PlotArea) => ReactNode;
+}
+
+/** The axes, grid and touch handling of every chart. Its children draw the marks. */
+export function Plot({ summary, height, axis, slots, slotLabel, onPick, children }: Props) {
+  const [outerWidth, setOuterWidth] = useState(0);
+  const { ticks, format } = axis;
+  const tickLabels = ticks.map(format);
+  const gutter = 6 + CHARACTER_WIDTH * Math.max(3, ...tickLabels.map((text) => text.length));
+  const width = outerWidth - gutter;
+  const slotWidth = width / slots;
+  const x = (slot: number) => (slot + 0.5) * slotWidth;
+  const y = scaleLinear([ticks[0], ticks[ticks.length - 1]], [height - INSET, INSET]);
+  const labelWidth = () => 8 + CHARACTER_WIDTH * slotLabel(slots - 1).length;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={{ height: height + LABEL_HEIGHT }}
+      onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <>
+          <Svg width={width} height={height}>
+            {ticks.map((tick, index) => (
+              <Line
+                key={tick}
+                x2={width}
+                y1={y(tick)}
+                y2={y(tick)}
+                stroke={index === 0 ? colors.border : colors.track}
+              />
+            ))}
+            {children({ width, height, slotWidth, x, y })}
+          </Svg>
+          {ticks.map((tick, index) => (
+            <AxisLabel key={tick} left={width + 6} top={y(tick) - LABEL_HEIGHT / 2}>
+              {tickLabels[index]}
+            </AxisLabel>
+          ))}
+          {labelledSlots(slots, width, labelWidth()).map((slot) => (
+            <AxisLabel key={slot} centred left={x(slot)} top={height}>
+              {slotLabel(slot)}
+            </AxisLabel>
+          ))}
+          {/* Empty and on top, so that `locationX` is measured from the plot's own edge. */}
+          <View
+            testID="plot-touch"
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={({ nativeEvent }) =>
+              onPick(
+                Math.max(0, Math.min(slots - 1, Math.floor(nativeEvent.locationX / slotWidth))),
+              )
+            }
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const LABEL_BOX = 88;
+
+function AxisLabel(props: { left: number; top: number; centred?: boolean; children: string }) {
+  const { left, top, centred, children } = props;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className="absolute text-[12px] leading-[20px] text-subtle"
+      style={
+        centred
+          ? { top, left: left - LABEL_BOX / 2, width: LABEL_BOX, textAlign: 'center' }
+          : { top, left }
+      }
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,13 @@
+// Marks as SVG path data. One path for a whole series draws much faster than an element a mark.
+
+/** A bar from `bottom` up to `top`, rounded at the top. */
+export function barPath(centre: number, width: number, top: number, bottom: number): string {
+  const r = Math.min(3, width / 2, bottom - top);
+  const left = centre - width / 2;
+  return `M${left},${bottom}V${top + r}q0,${-r} ${r},${-r}h${width - 2 * r}q${r},0 ${r},${r}V${bottom}Z`;
+}
+
+export const circlePath = (x: number, y: number, r: number): string =>
+  `M${x - r},${y}a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0Z`;
+
+export const barWidthIn = (slotWidth: number): number => Math.min(28, slotWidth * 0.68);

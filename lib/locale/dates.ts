@@ -1,0 +1,49 @@
+import type { Day } from '@/lib/storage/records';
+
+const DAY_STYLES = {
+  /** "Wednesday, 6 January 2027" */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** "6 Jan 2027" */
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** "Wed 6 Jan" */
+  weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** "6 Jan" */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** "January 2027" */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** "Jan 2027" */
+  shortMonthYear: { month: 'short', year: 'numeric' },
+  /** "Jan" */
+  month: { month: 'short' },
+  /** "Wed" */
+  weekday: { weekday: 'short' },
+  /** "W" */
+  weekdayInitial: { weekday: 'narrow' },
+  /** "2027" */
+  year: { year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+// A formatter is slow to make, above all in Hermes.
+const formatters: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
+
+/** A calendar date in the device's locale. It is read and written as UTC, so no zone moves it. */
+export function formatDay(day: Day, style: DayStyle = 'date'): string {
+  const formatter = (formatters[style] ??= new Intl.DateTimeFormat(undefined, {
+    ...DAY_STYLES[style],
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  }));
+  return formatter.format(new Date(`${day}T00:00:00Z`));
+}
+
+/** "4 Jan – 10 Jan 2027". Hermes has no `formatRange`. */
+export function formatDayRange(first: Day, last: Day): string {
+  const sameYear = first.slice(0, 4) === last.slice(0, 4);
+  return `${formatDay(first, sameYear ? 'dayMonth' : 'date')} – ${formatDay(last)}`;
+}
+
+/** The time of day of an ISO instant. A kept formatter would stay in the zone it was made in. */
+export const formatTime = (instant: string): string =>
+  new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
