@@ -1,5 +1,9 @@
 // The install step: everything that the app ships but the repository does not hold.
-import { cpSync, mkdirSync } from 'node:fs';
+import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import { buildModels } from './models/build-models';
 
 mkdirSync('assets/generated', { recursive: true });
 cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true });
+for (const [name, model] of Object.entries(buildModels())) {
+  writeFileSync(`assets/generated/${name}.tflite`, model);
+}

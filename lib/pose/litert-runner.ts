@@ -1,0 +1,41 @@
+import { loadAndCompile, Tensor, type CompiledModel } from '@litertjs/core';
+import type { PoseFrame } from './frame';
+import type { Image } from './tracker/image';
+import { MODEL_NAMES, type ModelName, type ModelRun } from './tracker/models';
+import { beginFrame, continueFrame, type Tracker } from './tracker/tracker';
+
+export type ModelRunner = (run: ModelRun) => Promise<ArrayBuffer[]>;
+
+async function runModel(model: CompiledModel, buffers: ArrayBuffer[]): Promise<ArrayBuffer[]> {
+  const inputs = model.getInputDetails().map(({ dtype, shape }, index) => {
+    const View = dtype === 'uint8' ? Uint8Array : Float32Array;
+    return new Tensor(new View(buffers[index]), shape);
+  });
+  const outputs = await model.run(inputs);
+  const results = outputs.map((tensor) => tensor.toTypedArray().buffer as ArrayBuffer);
+  for (const tensor of [...inputs, ...outputs]) tensor.delete();
+  return results;
+}
+
+/** Compiles the tracker's models. LiteRT.js must already be loaded. */
+export async function createModelRunner(
+  sourceOf: (name: ModelName) => string | Uint8Array,
+  numThreads: number,
+): Promise<ModelRunner> {
+  const compiled = await Promise.all(
+    MODEL_NAMES.map((name) =>
+      loadAndCompile(sourceOf(name), { accelerator: 'wasm', cpuOptions: { numThreads } }),
+    ),
+  );
+  return ({ model, inputs }) => runModel(compiled[MODEL_NAMES.indexOf(model)], inputs);
+}
+
+export async function trackImage(
+  tracker: Tracker,
+  execute: ModelRunner,
+  image: Image,
+): Promise<PoseFrame> {
+  let run = beginFrame(tracker, image);
+  while (run) run = continueFrame(tracker, await execute(run));
+  return tracker.frame;
+}

@@ -1,0 +1,61 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A rotated square of the frame: its centre, and the vector to the middle of its top edge. */
+export interface Crop extends Point {
+  upX: number;
+  upY: number;
+}
+
+/** BlazePose is trained on crops that reach this far past the top of the head. */
+const BODY_MARGIN = 1.25;
+
+export function bodyCrop(hipCentre: Point, beyondHead: Point): Crop {
+  'worklet';
+  return {
+    x: hipCentre.x,
+    y: hipCentre.y,
+    upX: BODY_MARGIN * (beyondHead.x - hipCentre.x),
+    upY: BODY_MARGIN * (beyondHead.y - hipCentre.y),
+  };
+}
+
+/** The whole frame, letterboxed and turned by some quarters. */
+export function frameCrop(width: number, height: number, quarterTurns: number): Crop {
+  'worklet';
+  const radius = Math.max(width, height) / 2;
+  const angle = (quarterTurns * Math.PI) / 2;
+  return {
+    x: width / 2,
+    y: height / 2,
+    upX: radius * Math.round(Math.sin(angle)),
+    upY: -radius * Math.round(Math.cos(angle)),
+  };
+}
+
+export function radiusOf(crop: Crop): number {
+  'worklet';
+  return Math.hypot(crop.upX, crop.upY);
+}
+
+/** How far apart two crops' centres or top edges are, in radii of the first. */
+export function gapBetween(a: Crop, b: Crop): number {
+  'worklet';
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  const topGap = Math.hypot(dx + b.upX - a.upX, dy + b.upY - a.upY);
+  return Math.max(Math.hypot(dx, dy), topGap) / radiusOf(a);
+}
+
+/** Where a point of a model's `side` by `side` input lies in the frame. */
+export function toFrame(crop: Crop, side: number, x: number, y: number): Point {
+  'worklet';
+  const right = (2 * x) / side - 1;
+  const down = (2 * y) / side - 1;
+  return {
+    x: crop.x - right * crop.upY - down * crop.upX,
+    y: crop.y + right * crop.upX - down * crop.upY,
+  };
+}
