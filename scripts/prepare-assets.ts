@@ -1,9 +1,11 @@
 // The install step: everything that the app ships but the repository does not hold.
 import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
 import { buildModels } from './models/build-models';
+import { writeSounds } from './sounds';
 
 mkdirSync('assets/generated', { recursive: true });
 cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true });
+writeSounds('assets/generated');
 for (const [name, model] of Object.entries(buildModels())) {
   writeFileSync(`assets/generated/${name}.tflite`, model);
 }
