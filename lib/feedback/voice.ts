@@ -1,0 +1,39 @@
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+
+type ListedVoice = Speech.Voice & Partial<Pick<Speech.WebVoice, 'localService' | 'isDefault'>>;
+
+/** A browser says which voices are local; Android only gives it away in their names. */
+const isOnDevice = ({ localService, identifier }: ListedVoice) =>
+  localService ?? !/network/i.test(identifier);
+
+const merit = ({ isDefault, identifier, language }: ListedVoice) =>
+  4 * Number(isDefault ?? false) +
+  2 * Number(identifier.endsWith('-local')) +
+  Number(language === 'en-US');
+
+async function chooseVoice(): Promise<Speech.SpeechOptions | null> {
+  // Every iOS voice is on the device, and the system's choice avoids its novelty voices.
+  if (Platform.OS === 'ios') return { language: 'en-US' };
+  const voices: ListedVoice[] = await Speech.getAvailableVoicesAsync();
+  const [best] = voices
+    .filter((voice) => voice.language.startsWith('en') && isOnDevice(voice))
+    .sort((a, b) => merit(b) - merit(a));
+  return best ? { voice: best.identifier } : null;
+}
+
+/** An English voice that needs no network. Without one it stays silent, and the tones remain. */
+export function createVoice() {
+  let options: Speech.SpeechOptions | null = null;
+  chooseVoice().then(
+    (chosen) => (options = chosen),
+    () => {},
+  );
+
+  return function say(words: string) {
+    if (!options) return;
+    // Utterances queue up, so cutting off the last one is what keeps the voice from lagging.
+    void Speech.stop();
+    Speech.speak(words, options);
+  };
+}

@@ -1,0 +1,41 @@
+import type { PoseSource, SourceFault, SourceStatus } from '@/lib/pose/source';
+
+/** `resting`: stopped after five idle minutes, until a tap. */
+export type CameraState = SourceStatus | 'resting';
+
+export const isCameraOn = (state: CameraState): boolean =>
+  state === 'starting' || state === 'running';
+
+export const isCameraFault = (state: CameraState): state is SourceFault =>
+  !isCameraOn(state) && state !== 'stopped' && state !== 'resting';
+
+export interface CameraSwitch {
+  start(): void;
+  stop: PoseSource['stop'];
+}
+
+/** Switches the camera, and remembers why it is off, which the source forgets when stopped. */
+export function createCameraControl(camera: CameraSwitch) {
+  let state: CameraState = 'stopped';
+
+  function turnOff(why: CameraState = 'stopped') {
+    const wasOn = isCameraOn(state);
+    state = why;
+    if (wasOn) camera.stop();
+  }
+
+  return {
+    state: () => state,
+    turnOff,
+    turnOn() {
+      if (isCameraOn(state)) return;
+      state = 'starting';
+      camera.start();
+    },
+    report(status: SourceStatus) {
+      if (!isCameraOn(state) || status === 'stopped') return;
+      if (isCameraFault(status)) turnOff(status);
+      else state = status;
+    },
+  };
+}

@@ -1,0 +1,17 @@
+const MAX_TARGET_REPS = 500;
+
+type ParsedTarget = { reps: number | null; error?: undefined } | { error: string };
+
+/** Number pads in Arabic, Persian and East Asian locales type digits of their own. */
+const LOCAL_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+
+/** Reads the optional target as it was typed. Nothing typed means no target. */
+export function parseTarget(typed: string): ParsedTarget {
+  const text = typed.trim().replace(LOCAL_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  if (text === '') return { reps: null };
+  if (!/^-?\d+$/.test(text)) return { error: `Enter a whole number, 1 to ${MAX_TARGET_REPS}.` };
+  const reps = Number(text);
+  if (reps < 1) return { error: 'The lowest target is 1. Leave it empty for none.' };
+  if (reps > MAX_TARGET_REPS) return { error: `The highest target is ${MAX_TARGET_REPS}.` };
+  return { reps };
+}
