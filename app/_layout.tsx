@@ -2,15 +2,27 @@ import '../global.css';
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LaunchDialogs } from '@/components/launch/LaunchDialogs';
+import { useLaunch } from '@/components/launch/useLaunch';
+import { colors } from '@/lib/theme/colors';
 import { navigationTheme } from '@/lib/theme/navigation';
 
+export { CrashScreen as ErrorBoundary } from '@/components/launch/CrashScreen';
+
+// A screen opened by its address has the tabs beneath it, so that Back always leads somewhere.
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function RootLayout() {
+  const loaded = useLaunch();
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider value={navigationTheme}>
-        <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
-      </ThemeProvider>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <StatusBar style="light" />
+      {loaded && (
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }} />
+          <LaunchDialogs />
+        </ThemeProvider>
+      )}
     </GestureHandlerRootView>
   );
 }

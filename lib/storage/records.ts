@@ -42,16 +42,45 @@ export interface Workout {
   reps: MeasuredRep[];
 }
 
+export const CHALLENGE_METRICS = ['reps', 'activeDays', 'bestSet'] as const;
+export const CHALLENGE_STATUSES = ['active', 'completed', 'missed'] as const;
+
+export interface Challenge {
+  id: string;
+  weekStart: Day;
+  /** The last day, inclusive. The week after a change of the week start has six or eight days. */
+  weekEnd: Day;
+  templateId: string;
+  exercise: ExerciseId | 'any';
+  metric: (typeof CHALLENGE_METRICS)[number];
+  target: number;
+  /** The true figure, which may pass the target. */
+  progress: number;
+  status: (typeof CHALLENGE_STATUSES)[number];
+}
+
+export const COUNTDOWNS_SEC = [0, 3, 5, 10] as const;
+
 export interface Settings {
   hapticsOn: boolean;
   soundOn: boolean;
   spokenCountOn: boolean;
-  countdownSec: 0 | 3 | 5 | 10;
+  countdownSec: (typeof COUNTDOWNS_SEC)[number];
   weekStartsOn: 0 | 1;
   cameraFacing: CameraFacing;
   /** The target last used for each exercise. */
   targets: Partial<Record<ExerciseId, number | null>>;
 }
+
+export const defaultSettings = (weekStartsOn: Settings['weekStartsOn']): Settings => ({
+  hapticsOn: true,
+  soundOn: true,
+  spokenCountOn: false,
+  countdownSec: 5,
+  weekStartsOn,
+  cameraFacing: 'front',
+  targets: {},
+});
 
 /** The count that is shown and totalled everywhere. */
 export const countOf = ({ reps, manualAdjust }: Pick<Session, 'reps' | 'manualAdjust'>): number =>

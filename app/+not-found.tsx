@@ -1,0 +1,5 @@
+import { MissingScreen } from '@/components/launch/MissingScreen';
+
+export default function NotFoundRoute() {
+  return <MissingScreen message="There is nothing at this address." />;
+}

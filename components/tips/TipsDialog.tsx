@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { LinkRow } from '@/components/ui/LinkRow';
+import type { ExerciseId } from '@/lib/counting/exercises';
+import { TIP_NOTES, type TipNote } from '@/lib/tips/notes';
+import { TipBody } from './TipBody';
+
+interface Props {
+  exercise: ExerciseId;
+  onClose: () => void;
+}
+
+/** An exercise's tips and the general ones, over a screen that keeps running. */
+export function TipsDialog({ exercise, onClose }: Props) {
+  const [open, setOpen] = useState<TipNote>();
+  const showList = () => setOpen(undefined);
+  const notes = TIP_NOTES.filter((note) => [exercise, 'general'].includes(note.exercise));
+
+  return (
+    <Dialog title={open?.title ?? 'Form tips'} onDismiss={open ? showList : onClose}>
+      {open ? (
+        <>
+          <TipBody markdown={open.body} />
+          <Button label="All tips" look="outline" className="mt-2" onPress={showList} />
+        </>
+      ) : (
+        <View>
+          {notes.map((note) => (
+            <LinkRow key={note.id} label={note.title} onPress={() => setOpen(note)} />
+          ))}
+        </View>
+      )}
+      <Button label="Close" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,26 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import type { Day, Settings } from '@/lib/storage/records';
+
+const padded = (value: number, digits: number) => String(value).padStart(digits, '0');
+
+/** The local calendar date of a moment. */
+export const dayOf = (date: Date): Day =>
+  `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1, 2)}-${padded(date.getDate(), 2)}`;
+
+/** Local noon of a day, which no daylight-saving change can move to another date. */
+export const dateOf = (day: Day): Date =>
+  new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)), 12);
+
+export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(dateOf(day), days));
+
+/** Positive when `to` is the later one. */
+export const daysBetween = (from: Day, to: Day): number =>
+  differenceInCalendarDays(dateOf(to), dateOf(from));
+
+export const weekStartOf = (day: Day, weekStartsOn: Settings['weekStartsOn']): Day =>
+  dayOf(startOfWeek(dateOf(day), { weekStartsOn }));
+
+/** `yyyy-MM` */
+export const monthOf = (day: Day): string => day.slice(0, 7);

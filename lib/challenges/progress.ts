@@ -1,0 +1,68 @@
+// Every `sessions` here is newest first.
+import { sessionsBetween } from '@/lib/calendar/session-order';
+import { countOf, type Challenge, type Day, type Session } from '@/lib/storage/records';
+
+const METRICS: Record<Challenge['metric'], (sessions: Session[]) => number> = {
+  reps: (sessions) => sessions.reduce((sum, session) => sum + countOf(session), 0),
+  activeDays: (sessions) => new Set(sessions.map(({ day }) => day)).size,
+  bestSet: (sessions) => sessions.reduce((best, session) => Math.max(best, countOf(session)), 0),
+};
+
+export function achieved(
+  { exercise, metric }: Pick<Challenge, 'exercise' | 'metric'>,
+  sessions: Session[],
+): number {
+  return METRICS[metric](
+    exercise === 'any' ? sessions : sessions.filter((session) => session.exercise === exercise),
+  );
+}
+
+const covers = ({ weekStart, weekEnd }: Challenge, day: Day) => weekStart <= day && day <= weekEnd;
+
+/** The challenges of the week that holds `day`. */
+export const challengesOn = (challenges: readonly Challenge[], day: Day): Challenge[] =>
+  challenges.filter((challenge) => covers(challenge, day));
+
+/** The challenge with its progress and status up to date; the same object if they were. */
+export function scored(challenge: Challenge, sessions: readonly Session[], today: Day): Challenge {
+  const { weekStart, weekEnd, target } = challenge;
+  const progress = achieved(challenge, sessionsBetween(sessions, weekStart, weekEnd));
+  const status = progress >= target ? 'completed' : today > weekEnd ? 'missed' : 'active';
+  const unchanged = progress === challenge.progress && status === challenge.status;
+  return unchanged ? challenge : { ...challenge, progress, status };
+}
+
+/** After a save, edit or delete on `changedDay`: only that week is counted again. */
+export const rescoreWeek = (
+  challenges: readonly Challenge[],
+  sessions: readonly Session[],
+  changedDay: Day,
+  today: Day,
+): Challenge[] =>
+  challenges.map((challenge) =>
+    covers(challenge, changedDay) ? scored(challenge, sessions, today) : challenge,
+  );
+
+export interface ChallengeGain {
+  challenge: Challenge;
+  before: number;
+  after: number;
+}
+
+/** The challenges that `session` moves forward. The answer is the same once it is saved. */
+export function challengeGains(
+  challenges: readonly Challenge[],
+  sessions: readonly Session[],
+  session: Session,
+): ChallengeGain[] {
+  if (countOf(session) === 0) return [];
+  return challengesOn(challenges, session.day)
+    .map((challenge) => {
+      const others = sessionsBetween(sessions, challenge.weekStart, challenge.weekEnd).filter(
+        ({ id }) => id !== session.id,
+      );
+      const before = achieved(challenge, others);
+      return { challenge, before, after: achieved(challenge, [session, ...others]) };
+    })
+    .filter(({ before, after }) => after > before);
+}

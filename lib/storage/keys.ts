@@ -1,0 +1,16 @@
+export const APP_PREFIX = 'repcounter:';
+export const MONTH_PREFIX = `${APP_PREFIX}sessions:`;
+export const DRAFT_PREFIX = `${APP_PREFIX}draft:`;
+export const SETTINGS_KEY = `${APP_PREFIX}settings`;
+export const CHALLENGES_KEY = `${APP_PREFIX}challenges`;
+
+/** A month is one key, and goes on in `.2`, `.3` and so on when that is full or unreadable. */
+export const monthKey = (month: string, part: number): string =>
+  `${MONTH_PREFIX}${month}${part > 1 ? `.${part}` : ''}`;
+
+export const repsKey = (sessionId: string): string => `${APP_PREFIX}reps:${sessionId}`;
+
+export const draftKey = (sessionId: string): string => `${DRAFT_PREFIX}${sessionId}`;
+
+export const asideKey = (key: string, number: number): string =>
+  `${APP_PREFIX}aside:${key.slice(APP_PREFIX.length)}:${number}`;

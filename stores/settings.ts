@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { defaultSettings, type Settings } from '@/lib/storage/records';
+import { sessionStore } from './storage';
+
+interface SettingsState {
+  settings: Settings;
+  /** Changes that are in effect but could not be stored. The next `update` tries them again. */
+  unsaved: Partial<Settings> | null;
+  load(): Promise<void>;
+  /** Takes effect at once, and never rejects. */
+  update(changes: Partial<Settings>): Promise<void>;
+}
+
+export const useSettings = create<SettingsState>((set, get) => ({
+  settings: defaultSettings(1),
+  unsaved: null,
+
+  async load() {
+    set({ settings: await sessionStore.getSettings(), unsaved: null });
+  },
+
+  async update(changes) {
+    const toStore = { ...get().unsaved, ...changes };
+    set({ settings: { ...get().settings, ...changes }, unsaved: null });
+    try {
+      await sessionStore.setSettings(toStore);
+    } catch {
+      // The values now in effect, since a later change may have overtaken this one.
+      const failed = Object.entries(get().settings).filter(([name]) => name in toStore);
+      set({ unsaved: { ...get().unsaved, ...Object.fromEntries(failed) } });
+    }
+  },
+}));

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderRouter } from 'expo-router/testing-library';
+import type { Settings, Workout } from '@/lib/storage/records';
+import { sessionStore, useStorageProblems } from '@/stores/storage';
+
+/** Lets pending storage calls finish, and the renders that follow them. */
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
+
+/** Launches the real routes on whatever is stored. It turns Jest's fake timers on. */
+export async function relaunchApp(url = '/') {
+  useStorageProblems.setState(useStorageProblems.getInitialState());
+  const app = renderRouter('./app', { initialUrl: url });
+  await settle();
+  return app;
+}
+
+interface Options {
+  url?: string;
+  workouts?: Workout[];
+  settings?: Partial<Settings>;
+}
+
+/** Launches the real routes on a fresh install that holds only what is given. */
+export async function renderApp({ url, workouts = [], settings }: Options = {}) {
+  await AsyncStorage.clear();
+  for (const workout of workouts) await sessionStore.saveSession(workout);
+  if (settings) await sessionStore.setSettings(settings);
+  return relaunchApp(url);
+}
