@@ -3,3 +3,14 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// These create native objects as they are imported.
+jest.mock(
+  'react-native-vision-camera',
+  () => jest.requireActual('./fake-phone-camera').visionCamera,
+);
+jest.mock(
+  'react-native-vision-camera-worklets',
+  () => jest.requireActual('./fake-phone-camera').visionCameraWorklets,
+);
+jest.mock('react-native-fast-tflite', () => jest.requireActual('./fake-phone-camera').fastTflite);

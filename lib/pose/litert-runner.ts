@@ -24,7 +24,11 @@ export async function createModelRunner(
 ): Promise<ModelRunner> {
   const compiled = await Promise.all(
     MODEL_NAMES.map((name) =>
-      loadAndCompile(sourceOf(name), { accelerator: 'wasm', cpuOptions: { numThreads } }),
+      loadAndCompile(sourceOf(name), {
+        accelerator: 'wasm',
+        // Each model has threads of its own, and a crop is too little work to share out.
+        cpuOptions: { numThreads: name.endsWith('Crop') ? 1 : numThreads },
+      }),
     ),
   );
   return ({ model, inputs }) => runModel(compiled[MODEL_NAMES.indexOf(model)], inputs);

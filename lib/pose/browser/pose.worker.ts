@@ -1,0 +1,45 @@
+import { loadLiteRt, supportsFeature } from '@litertjs/core';
+import { createModelRunner, trackImage, type ModelRunner } from '../litert-runner';
+import { createTracker, resetTracker } from '../tracker/tracker';
+import type { ModelUrls, Snapshot, WorkerReply, WorkerRequest } from './worker-messages';
+
+const MAX_THREADS = 4;
+
+const tracker = createTracker();
+const canvas = new OffscreenCanvas(1, 1);
+const context = canvas.getContext('2d', { willReadFrequently: true })!;
+let runner: ModelRunner;
+
+async function load(modelUrls: ModelUrls): Promise<WorkerReply> {
+  const folder = `${self.origin}/litert/`;
+  const threads = self.crossOriginIsolated && (await supportsFeature('relaxedSimd'));
+  // Left alone, the wasm loader looks for its files beside this script.
+  const Module = {
+    locateFile: (file: string) => folder + file,
+    mainScriptUrlOrBlob: `${folder}litert_wasm_threaded_internal.js`,
+    // Its start-up notes would fill the console as errors; failures still throw.
+    printErr() {},
+  };
+  Object.assign(self, { Module });
+  await loadLiteRt(folder, { threads });
+  // The camera and the page need cores too, and a thread that waits for one stalls the others.
+  const threadCount = Math.min(MAX_THREADS, Math.floor(navigator.hardwareConcurrency / 2) + 1);
+  runner = await createModelRunner((name) => modelUrls[name], threads ? threadCount : 1);
+  return {};
+}
+
+async function track({ bitmap, timestampMs, isFirst }: Snapshot): Promise<WorkerReply> {
+  const { width, height } = bitmap;
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+  if (isFirst) resetTracker(tracker);
+  const image = { pixels, width, height, bytesPerRow: 4 * width, timestampMs };
+  return { frame: await trackImage(tracker, runner, { ...image, order: 'rgba' }) };
+}
+
+self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
+  const reply = 'modelUrls' in data ? load(data.modelUrls) : track(data);
+  self.postMessage(await reply.catch((error) => ({ error: String(error) })));
+};

@@ -1,0 +1,16 @@
+import type { PoseFrame } from '../frame';
+import type { ModelName } from '../tracker/models';
+
+export type ModelUrls = Record<ModelName, string>;
+
+export interface Snapshot {
+  bitmap: ImageBitmap;
+  timestampMs: number;
+  /** The camera was just opened, so whoever was followed before is forgotten. */
+  isFirst: boolean;
+}
+
+/** The worker answers each request in turn: the models once, then one snapshot after another. */
+export type WorkerRequest = { modelUrls: ModelUrls } | Snapshot;
+
+export type WorkerReply = { frame?: PoseFrame; error?: string };

@@ -1,0 +1,100 @@
+// Stand-ins for VisionCamera 5.2.3 and fast-tflite 3.0.1, written from their Swift, Kotlin and C++.
+// They refuse what the real ones refuse.
+import { Platform, View } from 'react-native';
+
+const freshPhone = () => ({
+  permission: 'authorized',
+  answerPrompt: async () => true,
+  cameras: ['front', 'back'],
+  orientation: 'up',
+  onRotate: undefined,
+  sessions: [],
+  configureError: undefined,
+});
+
+/** The state of the pretend phone, for tests to set and read. */
+export const phone = { ...freshPhone(), frameOutputs: [] };
+export const resetPhone = () => Object.assign(phone, freshPhone());
+
+function createSession() {
+  const listeners = { error: new Set(), interruption: new Set() };
+  const listen = (set) => (listener) => {
+    set.add(listener);
+    return { remove: () => set.delete(listener) };
+  };
+  const outputsOf = ({ connections }) =>
+    connections.flatMap(({ outputs }) => outputs.map(({ output }) => output));
+  const session = {
+    isRunning: false,
+    isDisposed: false,
+    connections: [],
+    config: undefined,
+    async configure(connections, config) {
+      await Promise.resolve();
+      if (phone.permission !== 'authorized') throw new Error('Camera Permission not yet granted!');
+      if (phone.configureError && connections.length > 0) throw phone.configureError;
+      const taken = phone.sessions.filter((other) => other !== session).flatMap(outputsOf);
+      if (outputsOf({ connections }).some((output) => taken.includes(output))) {
+        throw new Error('The output belongs to another session.');
+      }
+      Object.assign(session, { connections, config });
+      return [];
+    },
+    start: async () => void (session.isRunning = true),
+    stop: async () => void (session.isRunning = false),
+    dispose: () => void (session.isDisposed = true),
+    addOnErrorListener: listen(listeners.error),
+    addOnInterruptionStartedListener: listen(listeners.interruption),
+    emit: (event, detail) => listeners[event].forEach((listener) => listener(detail)),
+  };
+  phone.sessions.push(session);
+  return session;
+}
+
+export const visionCamera = {
+  CommonResolutions: { VGA_4_3: { width: 480, height: 640 } },
+  NativePreviewView: View,
+  getDefaultCameraDevice: async (position) =>
+    phone.cameras.includes(position) ? { position } : undefined,
+  VisionCamera: {
+    get cameraPermissionStatus() {
+      return phone.permission;
+    },
+    async requestCameraPermission() {
+      const granted = await phone.answerPrompt();
+      // Android may ask a second time; iOS never does.
+      const refused = Platform.OS === 'android' ? 'not-determined' : 'denied';
+      phone.permission = granted ? 'authorized' : refused;
+      return granted;
+    },
+    createCameraSession: async () => createSession(),
+    createPreviewOutput: () => ({}),
+    createFrameOutput(options) {
+      const output = { options, thread: {}, outputOrientation: 'up', onFrame: undefined };
+      phone.frameOutputs.push(output);
+      return output;
+    },
+    createOrientationManager: () => ({
+      startOrientationUpdates(onChanged) {
+        phone.onRotate = onChanged;
+        onChanged(phone.orientation);
+      },
+      stopOrientationUpdates: () => void (phone.onRotate = undefined),
+    }),
+  },
+};
+
+export const visionCameraWorklets = {
+  provider: {
+    createRuntimeForThread: () => ({
+      setOnFrameCallback: (output, onFrame) => void (output.onFrame = onFrame),
+    }),
+  },
+};
+
+export const fastTflite = {
+  loadTensorflowModel: jest.fn(async () => ({
+    // Zeros are a picture of nobody, whichever model is asked.
+    runSync: () => [new ArrayBuffer(4), new ArrayBuffer(4)],
+  })),
+};
