@@ -1,7 +1,7 @@
 import type { Point3, Side } from '@/lib/pose/frame';
 import type { Capsule, Rgb } from './canvas';
 import { onHead, onSide, type Posture } from './posture';
-import { between } from './vector';
+import { between, headingDeg, step } from './vector';
 
 const SKIN: Rgb = [226, 172, 138];
 const LIPS: Rgb = [170, 88, 84];
@@ -27,20 +27,23 @@ function halfBody(posture: Posture, side: Side, shirt: Rgb): Capsule[] {
   });
   const face = (up: number, forwards: number, out: number) =>
     onHead(posture, up, forwards, outwards * out);
-  const calf = between(at('Knee'), at('Ankle'), 0.3);
-  const forearm = between(at('Elbow'), at('Wrist'), 0.25);
+  // The flesh lies slightly in front of these two joints, which is where the pose model expects it.
+  const elbow = step(at('Elbow'), headingDeg(posture.Wrist, posture.Shoulder) - 90, 0.011);
+  const knee = step(at('Knee'), headingDeg(posture.Ankle, posture.Hip) - 90, 0.012);
+  const calf = between(knee, at('Ankle'), 0.3);
+  const forearm = between(elbow, at('Wrist'), 0.25);
   return [
     capsule(shirt, spine(0.25, 0.05), 0.102, spine(0.8, 0.065), 0.115),
     capsule(shirt, spine(1.03, 0.04), 0.06, at('Shoulder'), 0.058),
-    capsule(shirt, at('Shoulder'), 0.062, between(at('Shoulder'), at('Elbow'), 0.25), 0.055),
-    capsule(SKIN, at('Shoulder'), 0.054, at('Elbow'), 0.039),
-    capsule(SKIN, at('Elbow'), 0.039, forearm, 0.042),
+    capsule(shirt, at('Shoulder'), 0.062, between(at('Shoulder'), elbow, 0.25), 0.055),
+    capsule(SKIN, at('Shoulder'), 0.054, elbow, 0.039),
+    capsule(SKIN, elbow, 0.039, forearm, 0.042),
     capsule(SKIN, forearm, 0.042, at('Wrist'), 0.026),
     capsule(SKIN, at('Wrist'), 0.03, at('Fingers'), 0.016),
     capsule(SHORTS, spine(0.02, 0.065), 0.112, spine(0.15, 0.05), 0.1),
-    capsule(SHORTS, at('Hip'), 0.095, between(at('Hip'), at('Knee'), 0.45), 0.08),
-    capsule(SKIN, at('Hip'), 0.088, at('Knee'), 0.053),
-    capsule(SKIN, at('Knee'), 0.052, calf, 0.058),
+    capsule(SHORTS, at('Hip'), 0.095, between(at('Hip'), knee, 0.45), 0.08),
+    capsule(SKIN, at('Hip'), 0.088, knee, 0.053),
+    capsule(SKIN, knee, 0.052, calf, 0.058),
     capsule(SKIN, calf, 0.058, at('Ankle'), 0.032),
     capsule(SHOE, at('Heel'), 0.042, at('Toes'), 0.029),
     capsule(SHOE, at('Ankle'), 0.038, at('Toes'), 0.029),
