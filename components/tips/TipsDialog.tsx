@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { LinkRow } from '@/components/ui/LinkRow';
 import type { ExerciseId } from '@/lib/counting/exercises';
 import { TIP_NOTES, type TipNote } from '@/lib/tips/notes';
 import { TipBody } from './TipBody';
+import { TipList } from './TipList';
 
 interface Props {
   exercise: ExerciseId;
@@ -26,11 +25,7 @@ export function TipsDialog({ exercise, onClose }: Props) {
           <Button label="All tips" look="outline" className="mt-2" onPress={showList} />
         </>
       ) : (
-        <View>
-          {notes.map((note) => (
-            <LinkRow key={note.id} label={note.title} onPress={() => setOpen(note)} />
-          ))}
-        </View>
+        <TipList notes={notes} onOpen={setOpen} />
       )}
       <Button label="Close" onPress={onClose} />
     </Dialog>

@@ -1,0 +1,5 @@
+import { HistoryList } from '@/components/history/HistoryList';
+
+export default function HistoryRoute() {
+  return <HistoryList />;
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { DataCard } from '@/components/settings/DataCard';
+import { SettingsCards } from '@/components/settings/SettingsCards';
+import { UnsavedSettings } from '@/components/settings/UnsavedSettings';
+import { Page } from '@/components/ui/Page';
+import { TitleBar } from '@/components/ui/TitleBar';
+
+export default function SettingsRoute() {
+  return (
+    <>
+      <TitleBar title="Settings" onBack={router.back} />
+      <UnsavedSettings />
+      <Page>
+        <SettingsCards />
+        <DataCard />
+      </Page>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { useAttempt } from '@/components/ui/useAttempt';
+import type { CheckedEdit } from '@/lib/storage/edits';
+import type { Session } from '@/lib/storage/records';
+import { useHistory } from '@/stores/history';
+
+interface Props {
+  title: string;
+  session: Session;
+  initial: string;
+  field: TextInputProps & { label: string };
+  hint: (typed: string) => string;
+  check: (typed: string) => CheckedEdit;
+  onClose: () => void;
+}
+
+/** Changes one field of a saved session. What was typed is dropped only after a question. */
+export function EditDialog({ title, session, initial, field, hint, check, onClose }: Props) {
+  const [typed, setTyped] = useState(initial);
+  const [leaving, setLeaving] = useState(false);
+  const [triedSaving, setTriedSaving] = useState(false);
+  const { attempt, busy, failed } = useAttempt();
+  const checked = check(typed);
+
+  function save() {
+    setTriedSaving(true);
+    if (checked.error !== undefined) return;
+    void attempt(() => useHistory.getState().edit(session, checked.edit).then(onClose));
+  }
+  const cancel = () => (typed.trim() === initial ? onClose() : setLeaving(true));
+
+  if (leaving) {
+    const stay = () => setLeaving(false);
+    return (
+      <Dialog title="Discard your changes?" message="They have not been saved." onDismiss={stay}>
+        <Button label="Discard changes" look="destructive" onPress={onClose} />
+        <Button label="Keep editing" look="outline" onPress={stay} />
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog title={title} onDismiss={cancel}>
+      <Field
+        autoFocus
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={field.multiline ? undefined : save}
+        hint={hint(typed)}
+        // A field is empty for a moment while its value is replaced, which is no mistake yet.
+        error={typed !== '' || triedSaving ? checked.error : undefined}
+        {...field}
+      />
+      {failed && <ErrorText>The change could not be saved. Free some storage and retry.</ErrorText>}
+      <Button label={failed ? 'Retry' : 'Save'} disabled={busy} onPress={save} />
+      <Button label="Cancel" look="outline" onPress={cancel} />
+    </Dialog>
+  );
+}

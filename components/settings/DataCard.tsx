@@ -1,0 +1,69 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/components/ui/useAttempt';
+import { useHistory } from '@/stores/history';
+
+const CONFIRMATION = 'DELETE';
+
+function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDeleted: () => void }) {
+  const [typed, setTyped] = useState('');
+  const { attempt, busy, failed } = useAttempt();
+  const confirmed = typed.trim().toUpperCase() === CONFIRMATION;
+
+  return (
+    <Dialog
+      title="Delete all data?"
+      message="Every workout, challenge and setting is removed from this device. This cannot be undone."
+      onDismiss={onClose}
+    >
+      <Field
+        label={`Type ${CONFIRMATION} to confirm`}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {failed && <ErrorText>Not everything could be deleted.</ErrorText>}
+      <Button
+        label={failed ? 'Retry' : 'Delete everything'}
+        look="destructive"
+        disabled={!confirmed || busy}
+        onPress={() => attempt(() => useHistory.getState().deleteAll().then(onDeleted))}
+      />
+      <Button label="Cancel" look="outline" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+export function DataCard() {
+  const [step, setStep] = useState<'idle' | 'asking' | 'deleted'>('idle');
+  return (
+    <Card title="Your data">
+      <Text kind="caption">
+        Camera pictures are never stored or sent. Workouts stay on this device, and in your phone’s
+        own backup if that is on.
+      </Text>
+      {step === 'deleted' && (
+        <Text role="alert" className="text-sm text-success">
+          All data has been deleted.
+        </Text>
+      )}
+      <Button
+        label="Delete all data"
+        icon={Trash}
+        look="destructive"
+        onPress={() => setStep('asking')}
+      />
+      {step === 'asking' && (
+        <DeleteAllDialog onClose={() => setStep('idle')} onDeleted={() => setStep('deleted')} />
+      )}
+    </Card>
+  );
+}
