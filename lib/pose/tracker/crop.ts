@@ -22,17 +22,10 @@ export function bodyCrop(hipCentre: Point, beyondHead: Point): Crop {
   };
 }
 
-/** The whole frame, letterboxed and turned by some quarters. */
-export function frameCrop(width: number, height: number, quarterTurns: number): Crop {
+/** The whole frame, letterboxed. The detector finds people whichever way up they are. */
+export function frameCrop(width: number, height: number): Crop {
   'worklet';
-  const radius = Math.max(width, height) / 2;
-  const angle = (quarterTurns * Math.PI) / 2;
-  return {
-    x: width / 2,
-    y: height / 2,
-    upX: radius * Math.round(Math.sin(angle)),
-    upY: -radius * Math.round(Math.cos(angle)),
-  };
+  return { x: width / 2, y: height / 2, upX: 0, upY: -Math.max(width, height) / 2 };
 }
 
 export function radiusOf(crop: Crop): number {

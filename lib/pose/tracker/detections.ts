@@ -11,9 +11,13 @@ const ANCHOR_GRIDS = [
 const ROW_LENGTH = 12;
 /** Detections closer than this, in crop radii, are one person. */
 export const SAME_PERSON_GAP = 0.5;
+/** A probability of 0.82. Furniture that passes for a person scores up to about 0.77. */
+const CLEAR_LOGIT = 1.5;
 
-interface Person extends Crop {
+export interface Detection extends Crop {
   weight: number;
+  /** Surely a person. A faint detection may be one too, in poor light or with the face hidden. */
+  clear: boolean;
 }
 
 function anchorCentre(anchor: number): Point {
@@ -30,14 +34,16 @@ function anchorCentre(anchor: number): Point {
   return { x: ((cell % cells) + 0.5) * cellSide, y: (Math.floor(cell / cells) + 0.5) * cellSide };
 }
 
-function mergeInto(people: Person[], crop: Crop, weight: number): void {
+function mergeInto(people: Detection[], crop: Crop, weight: number): void {
   'worklet';
+  const clear = weight >= CLEAR_LOGIT;
   const same = people.find((person) => gapBetween(person, crop) < SAME_PERSON_GAP);
   if (!same) {
-    people.push({ x: crop.x, y: crop.y, upX: crop.upX, upY: crop.upY, weight });
+    people.push({ x: crop.x, y: crop.y, upX: crop.upX, upY: crop.upY, weight, clear });
     return;
   }
   same.weight += weight;
+  same.clear = same.clear || clear;
   const share = weight / same.weight;
   same.x += share * (crop.x - same.x);
   same.y += share * (crop.y - same.y);
@@ -45,12 +51,12 @@ function mergeInto(people: Person[], crop: Crop, weight: number): void {
   same.upY += share * (crop.upY - same.upY);
 }
 
-/** A crop for each person that the detector saw in `view`, nearest to the camera first. */
-export function readDetections(outputs: ArrayBuffer[], view: Crop): Crop[] {
+/** A crop for each person that the detector saw in `view`: clear ones first, then the nearest. */
+export function readDetections(outputs: ArrayBuffer[], view: Crop): Detection[] {
   'worklet';
   const rows = new Float32Array(outputs[0]);
   const logits = new Float32Array(outputs[1]);
-  const people: Person[] = [];
+  const people: Detection[] = [];
   for (let anchor = 0, count = logits.length; anchor < count; anchor++) {
     if (!(logits[anchor] > 0)) continue;
     const { x, y } = anchorCentre(anchor);
@@ -62,5 +68,5 @@ export function readDetections(outputs: ArrayBuffer[], view: Crop): Crop[] {
     // A NaN fails this test too, and would make TFLite throw.
     if (radiusOf(crop) > 1) mergeInto(people, crop, logits[anchor]);
   }
-  return people.sort((a, b) => radiusOf(b) - radiusOf(a));
+  return people.sort((a, b) => Number(b.clear) - Number(a.clear) || radiusOf(b) - radiusOf(a));
 }

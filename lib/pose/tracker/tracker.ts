@@ -4,7 +4,15 @@
 //   for (let run = beginFrame(tracker, image); run; run = continueFrame(tracker, execute(run)));
 //   deliver(tracker.frame);
 import type { PoseFrame } from '../frame';
-import { isContender, isReviewDue, noteMovement, replaces, type Attention } from './attention';
+import {
+  chooseCandidates,
+  createAttention,
+  dismissFurniture,
+  isReviewDue,
+  isSure,
+  noteBody,
+  type Attention,
+} from './attention';
 import { readBody, type Body } from './body';
 import { frameCrop, type Crop } from './crop';
 import { readDetections } from './detections';
@@ -21,9 +29,6 @@ import { aimSampler, createSampler, describeImage, type Sampler } from './sample
 /** Darker frames are brightened towards this level, by at most `MAX_GAIN`. */
 const TARGET_BRIGHTNESS = 0.3;
 const MAX_GAIN = 3;
-/** The detector favours upright faces, so a search that finds nobody turns the picture. */
-const SEARCH_TURNS = [0, 1, 0, 3, 0, 2];
-const MAX_CANDIDATES = 2;
 
 export interface Tracker {
   /** The result, complete once no more runs are asked for. A new object for every frame. */
@@ -38,7 +43,6 @@ export interface Tracker {
   crop: Crop;
   /** Detections still to try in this frame; null until the detector has run on it. */
   candidates: Crop[] | null;
-  searchTurn: number;
 }
 
 export function createTracker(): Tracker {
@@ -49,12 +53,11 @@ export function createTracker(): Tracker {
     pixels,
     detectorSampler: createSampler(pixels.buffer, DETECTOR_SIDE, -1),
     landmarkSampler: createSampler(pixels.buffer, LANDMARK_SIDE, 0),
-    attention: { searchedAtMs: 0, movedAtMs: 0, restingCrop: null },
+    attention: createAttention(),
     body: null,
     running: 'detectorCrop',
-    crop: frameCrop(0, 0, 0),
+    crop: frameCrop(0, 0),
     candidates: null,
-    searchTurn: 0,
   };
 }
 
@@ -62,7 +65,7 @@ export function createTracker(): Tracker {
 export function resetTracker(tracker: Tracker): void {
   'worklet';
   tracker.body = null;
-  tracker.searchTurn = 0;
+  tracker.attention = createAttention();
 }
 
 function request(tracker: Tracker, model: ModelName, inputs: ArrayBuffer[]): ModelRun {
@@ -80,9 +83,8 @@ function lookAt(tracker: Tracker, crop: Crop): ModelRun {
 
 function search(tracker: Tracker): ModelRun {
   'worklet';
-  const { width, height, timestampMs } = tracker.frame;
-  tracker.attention.searchedAtMs = timestampMs;
-  tracker.crop = frameCrop(width, height, SEARCH_TURNS[tracker.searchTurn]);
+  const { width, height } = tracker.frame;
+  tracker.crop = frameCrop(width, height);
   aimSampler(tracker.detectorSampler, tracker.crop);
   return request(tracker, 'detectorCrop', tracker.detectorSampler.inputs);
 }
@@ -91,23 +93,23 @@ function follow(tracker: Tracker, body: Body | null): void {
   'worklet';
   tracker.body = body;
   tracker.frame.landmarks = body ? body.landmarks : null;
-  if (body) noteMovement(tracker.attention, body, tracker.frame.timestampMs);
+  if (body) noteBody(tracker.attention, body, tracker.frame.timestampMs);
 }
 
 function tryNextCandidate(tracker: Tracker, candidates: Crop[]): ModelRun | null {
   'worklet';
   const candidate = candidates.shift();
-  if (candidate) return lookAt(tracker, candidate);
-  if (!tracker.body) tracker.searchTurn = (tracker.searchTurn + 1) % SEARCH_TURNS.length;
-  return null;
+  return candidate ? lookAt(tracker, candidate) : null;
 }
 
 function afterDetector(tracker: Tracker, outputs: ArrayBuffer[]): ModelRun | null {
   'worklet';
-  const followed = tracker.body;
-  tracker.candidates = readDetections(outputs, tracker.crop)
-    .filter((crop) => !followed || isContender(crop, followed))
-    .slice(0, MAX_CANDIDATES);
+  const { attention, body, frame } = tracker;
+  const detections = readDetections(outputs, tracker.crop);
+  tracker.candidates = chooseCandidates(attention, detections, body, frame.timestampMs);
+  if (body && detections.length === 0 && dismissFurniture(attention, body, frame.timestampMs)) {
+    follow(tracker, null);
+  }
   return tryNextCandidate(tracker, tracker.candidates);
 }
 
@@ -121,7 +123,7 @@ function afterLandmarks(tracker: Tracker, outputs: ArrayBuffer[]): ModelRun | nu
       body && !isReviewDue(tracker.attention, body, Math.min(width, height), timestampMs);
     return settled ? null : search(tracker);
   }
-  if (!body || (tracker.body && !replaces(body, tracker.body))) {
+  if (!body || (tracker.body && !isSure(body))) {
     return tryNextCandidate(tracker, tracker.candidates);
   }
   follow(tracker, body);
