@@ -18,12 +18,17 @@ function importScripts(file: string): void {
   Object.assign(globalThis, { ModuleFactory: () => factory(quiet) });
 }
 
+async function startLiteRt(): Promise<void> {
+  Object.assign(globalThis, { self: globalThis, importScripts });
+  // It warns with a stack trace that Node has no GPU, and has no option not to look for one.
+  const { warn } = console;
+  console.warn = () => {};
+  await loadLiteRt(WASM_FOLDER).finally(() => (console.warn = warn));
+}
+
 /** The app's own models and runtime, in Node, on one thread. */
 export async function loadNodeRunner(size?: LandmarkModel): Promise<ModelRunner> {
-  Object.assign(globalThis, { self: globalThis, importScripts });
-  // It also looks for a GPU on `navigator`, which Node has only from version 21.
-  globalThis.navigator ??= {} as Navigator;
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(WASM_FOLDER));
+  await (getGlobalLiteRtPromise() ?? startLiteRt());
   const models = buildModels(size);
   return createModelRunner((name) => new Uint8Array(models[name]), 1);
 }
