@@ -14,3 +14,6 @@ jest.mock(
   () => jest.requireActual('./fake-phone-camera').visionCameraWorklets,
 );
 jest.mock('react-native-fast-tflite', () => jest.requireActual('./fake-phone-camera').fastTflite);
+
+// Importing the real one throws under jest-expo.
+jest.mock('expo-audio', () => jest.requireActual('./fake-audio').expoAudio);

@@ -1,0 +1,56 @@
+import type { Joint, PoseFrame } from '@/lib/pose/frame';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const MIN_CONFIDENCE = 0.5;
+
+const BONES: readonly (readonly [Joint, Joint])[] = [
+  ['leftShoulder', 'rightShoulder'],
+  ['leftHip', 'rightHip'],
+  ...(['left', 'right'] as const).flatMap(
+    (side) =>
+      [
+        [`${side}Shoulder`, `${side}Elbow`],
+        [`${side}Elbow`, `${side}Wrist`],
+        [`${side}Shoulder`, `${side}Hip`],
+        [`${side}Hip`, `${side}Knee`],
+        [`${side}Knee`, `${side}Ankle`],
+      ] as const,
+  ),
+];
+const JOINTS = [...new Set(BONES.flat())];
+
+/** Where a picture lies in a box when it is shown whole and centred, as the preview shows it. */
+export function fitPicture(picture: Size, box: Size) {
+  const scale = Math.min(box.width / picture.width, box.height / picture.height);
+  const [width, height] = [picture.width * scale, picture.height * scale];
+  return { scale, width, height, left: (box.width - width) / 2, top: (box.height - height) / 2 };
+}
+
+export const NO_SKELETON = { bones: 'M0 0', joints: 'M0 0' };
+
+/** SVG paths in the points of `box`. A joint is a stub of a line, which round caps make a dot. */
+export function skeletonPaths(frame: PoseFrame, box: Size): typeof NO_SKELETON {
+  const { landmarks, flipX, width } = frame;
+  if (!landmarks) return NO_SKELETON;
+  const { scale, left, top } = fitPicture(frame, box);
+
+  const isSeen = (joint: Joint) => {
+    const { x, y, confidence } = landmarks[joint];
+    return confidence >= MIN_CONFIDENCE && Number.isFinite(x + y);
+  };
+  const at = (joint: Joint) => {
+    const { x, y } = landmarks[joint];
+    return `${(left + scale * (flipX ? width - x : x)).toFixed(1)} ${(top + scale * y).toFixed(1)}`;
+  };
+
+  const bones = BONES.filter((ends) => ends.every(isSeen)).map(([a, b]) => `M${at(a)}L${at(b)}`);
+  const joints = JOINTS.filter(isSeen).map((joint) => `M${at(joint)}h.1`);
+  return {
+    bones: bones.join('') || NO_SKELETON.bones,
+    joints: joints.join('') || NO_SKELETON.joints,
+  };
+}

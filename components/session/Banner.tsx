@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { classes } from '@/components/ui/classes';
+import { useSessionMetrics } from './use-session-metrics';
+
+const TONES = {
+  good: { surface: 'bg-success', text: 'text-background' },
+  warning: { surface: 'bg-amber', text: 'text-background' },
+  neutral: { surface: 'border border-border bg-card/90', text: 'text-foreground' },
+};
+
+interface Props {
+  tone: keyof typeof TONES;
+  message: string;
+  detail?: string;
+  /** Two thirds of the size, for longer messages that must leave the picture in view. */
+  compact?: boolean;
+  testID: string;
+}
+
+/** One message over the camera, in a colour that tells its meaning before the words can be read. */
+export function Banner({ tone, message, detail, compact, testID }: Props) {
+  const { bannerFontSize } = useSessionMetrics();
+  const { surface, text } = TONES[tone];
+  const line = (words: string, share: number) => (
+    <Text
+      allowFontScaling={false}
+      className={classes('text-center font-bold', text)}
+      style={{ fontSize: share * bannerFontSize, lineHeight: 1.2 * share * bannerFontSize }}
+    >
+      {words}
+    </Text>
+  );
+  return (
+    <View testID={testID} aria-live="polite" className={classes('rounded-lg px-3 py-2', surface)}>
+      {line(message, compact ? 2 / 3 : 1)}
+      {detail !== undefined && line(detail, 0.55)}
+    </View>
+  );
+}

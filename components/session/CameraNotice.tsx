@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/lib/theme/colors';
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** Buttons, side by side where they fit. */
+  children?: ReactNode;
+}
+
+/** Says why nothing is being counted, in the camera's place. */
+export function CameraNotice({ icon: Icon, title, message, children }: Props) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="absolute inset-0 bg-background/85"
+      contentContainerClassName="grow items-center justify-center gap-3 p-4"
+    >
+      <Icon size={32} color={colors.accent} />
+      <View aria-live="polite" className="max-w-sm gap-1">
+        <Text kind="figure" role="heading" aria-level={2} className="text-center">
+          {title}
+        </Text>
+        <Text className="text-center text-subtle">{message}</Text>
+      </View>
+      <View className="max-w-sm flex-row flex-wrap justify-center gap-3">{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,48 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BodyOutline } from '@/components/camera/BodyOutline';
+import { CameraPreview } from '@/components/camera/CameraPreview';
+import { Skeleton } from '@/components/camera/Skeleton';
+import type { Size } from '@/components/camera/skeleton-paths';
+import { isCameraOn } from '@/lib/session/camera-control';
+import { useSession } from '@/stores/session';
+import { CameraOverlay } from './CameraOverlay';
+
+function KeepAwake() {
+  // A browser may refuse the lock, and releasing one that was refused would throw.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function SetupOutline({ box }: { box: Size }) {
+  const exercise = useSession((state) => state.exercise);
+  const picture = useSession((state) => (state.stage === 'live' ? null : state.picture));
+  const detected = useSession((state) => state.stage !== 'live' && state.framing === 'detected');
+  return picture && <BodyOutline {...{ exercise, picture, box, detected }} />;
+}
+
+/** The camera's picture and all that is drawn on it. It stays mounted from Setup to Finish. */
+export function CameraStage() {
+  const camera = useSession((state) => state.camera);
+  const [box, setBox] = useState<Size>();
+  return (
+    <View
+      testID="camera-stage"
+      className="min-h-[30%] flex-1 overflow-hidden"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setBox({ width: layout.width, height: layout.height })
+      }
+    >
+      <CameraPreview />
+      {isCameraOn(camera) && <KeepAwake />}
+      {box && camera === 'running' && (
+        <>
+          <SetupOutline box={box} />
+          <Skeleton box={box} />
+        </>
+      )}
+      <CameraOverlay />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '@/lib/theme/colors';
+import { liveDepth, useSession } from '@/stores/session';
+
+/** How far down the gauge the line lies that a rep must pass. */
+const LINE_PERCENT = 80;
+
+/** Fills downwards with the body, and turns green from the moment a rep is deep enough. */
+export function DepthGauge() {
+  const deepEnough = useSession((state) => state.phase === 'down');
+  const fill = useAnimatedStyle(() => ({
+    height: `${Math.min(100, Math.max(0, liveDepth.get() * LINE_PERCENT))}%`,
+  }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={deepEnough ? 'Depth: deep enough' : 'Depth: not yet deep enough'}
+      className="w-7 overflow-hidden rounded-full border border-border bg-background/70"
+    >
+      <Animated.View
+        testID="depth-fill"
+        style={[{ backgroundColor: deepEnough ? colors.success : colors.accent }, fill]}
+      />
+      <View
+        className="absolute inset-x-0 bottom-0 items-center justify-center border-t-2 border-foreground"
+        style={{ top: `${LINE_PERCENT}%` }}
+      >
+        <Check size={18} strokeWidth={3} color={deepEnough ? colors.foreground : colors.subtle} />
+      </View>
+    </View>
+  );
+}

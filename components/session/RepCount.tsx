@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { session, useSession } from '@/stores/session';
+import { BigNumber } from './BigNumber';
+
+const CORRECTION = 'rounded-full px-2';
+
+export function RepCount() {
+  const count = useSession((state) => state.count);
+  const target = useSession((state) => state.targetReps);
+  const reached = target !== null && count >= target;
+  return (
+    <>
+      <View className="grow flex-row items-center justify-between">
+        <Button
+          label="−1"
+          look="outline"
+          className={CORRECTION}
+          onPress={() => session.correct(-1)}
+        />
+        <BigNumber testID="rep-count" className={reached ? 'text-success' : ''} value={count} />
+        <Button
+          label="+1"
+          look="outline"
+          className={CORRECTION}
+          onPress={() => session.correct(1)}
+        />
+      </View>
+      {target !== null && (
+        <View className="flex-row items-center gap-3">
+          <ProgressBar
+            label="Progress to the target"
+            className="h-3 flex-1"
+            value={count}
+            max={target}
+          />
+          <Text tabular className="shrink font-semibold">
+            {reached ? `Target of ${target} reached` : `${count} of ${target}`}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import Play from 'lucide-react-native/icons/play';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { parseTarget } from '@/lib/session/target';
+import { colors } from '@/lib/theme/colors';
+import { session, useSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+import { EarlierSets } from './EarlierSets';
+import { FormTipsButton } from './FormTipsButton';
+import { Panel } from './Panel';
+
+export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
+  const canStart = useSession(({ camera }) => camera === 'running' || camera === 'resting');
+  const lastTarget = useSettings((state) => state.settings.targets[exercise]);
+  const [typed, setTyped] = useState(String(lastTarget ?? ''));
+  const target = parseTarget(typed);
+
+  function start() {
+    if (target.error !== undefined) return;
+    Keyboard.dismiss();
+    session.start(target.reps);
+  }
+
+  const footer = (
+    <View className="gap-1">
+      <View className="flex-row items-end gap-3">
+        <View className="flex-1">
+          <Field
+            label="Target reps"
+            placeholder="Optional"
+            inputMode="numeric"
+            returnKeyType="done"
+            disableFullscreenUI
+            selectTextOnFocus
+            value={typed}
+            onChangeText={setTyped}
+            className={target.error && 'border-danger'}
+          />
+        </View>
+        <Button
+          label="Start"
+          icon={Play}
+          className="flex-[1.5]"
+          disabled={!canStart}
+          onPress={start}
+        />
+      </View>
+      {target.error !== undefined && <ErrorText>{target.error}</ErrorText>}
+    </View>
+  );
+
+  return (
+    <Panel footer={footer}>
+      <View className="flex-row items-center gap-3">
+        <Smartphone size={24} color={colors.accent} />
+        <Text className="flex-1">{EXERCISES[exercise].placementHint}</Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
+        <EarlierSets exercise={exercise} />
+        <FormTipsButton />
+      </View>
+    </Panel>
+  );
+}

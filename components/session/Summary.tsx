@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { RepChart } from '@/components/charts/RepChart';
+import { Card } from '@/components/ui/Card';
+import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { EXERCISES } from '@/lib/counting/exercises';
+import { whyNothingCounted } from '@/lib/session/wording';
+import { countOf } from '@/lib/storage/records';
+import type { FinishedSet } from '@/stores/session';
+import { ChallengeGains } from './ChallengeGains';
+import { PartialReps } from './PartialReps';
+import { RecordCard } from './RecordCard';
+import { SetFigures } from './SetFigures';
+import { SummaryActions } from './SummaryActions';
+
+export function Summary({ workout: { session, reps }, result }: FinishedSet) {
+  const counted = countOf(session) > 0;
+  return (
+    <View className="flex-1">
+      {/* The actions below clear the home bar. */}
+      <Page inTabs>
+        <SetFigures session={session} />
+        {counted ? (
+          <RecordCard session={session} />
+        ) : (
+          <Card title="Nothing was counted">
+            <Text>{whyNothingCounted(result, EXERCISES[session.exercise])}</Text>
+          </Card>
+        )}
+        <PartialReps session={session} />
+        <ChallengeGains session={session} />
+        {counted && reps.length > 0 && (
+          <Card title="Rep by rep">
+            <RepChart reps={reps} exercise={session.exercise} />
+          </Card>
+        )}
+      </Page>
+      <SummaryActions canSave={counted} />
+    </View>
+  );
+}

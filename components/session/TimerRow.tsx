@@ -1,0 +1,55 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { classes } from '@/components/ui/classes';
+import { formatClock } from '@/lib/locale/numbers';
+import { session, useSession } from '@/stores/session';
+
+function Timer({ paused }: { paused: boolean }) {
+  const elapsedSec = useSession((state) => state.elapsedSec);
+  return (
+    <Text
+      tabular
+      testID="timer"
+      role="timer"
+      maxFontSizeMultiplier={1.3}
+      className={classes('text-3xl font-semibold', paused && 'text-subtle')}
+    >
+      {formatClock(elapsedSec)}
+    </Text>
+  );
+}
+
+function PhaseBadge() {
+  const down = useSession((state) => state.phase === 'down');
+  return (
+    <View className={classes('min-w-20 rounded-full px-3 py-1', down ? 'bg-success' : 'bg-track')}>
+      <Text
+        testID="phase"
+        maxFontSizeMultiplier={1.3}
+        className={classes('text-center text-lg font-bold', down && 'text-background')}
+      >
+        {down ? 'Down' : 'Up'}
+      </Text>
+    </View>
+  );
+}
+
+export function TimerRow() {
+  const paused = useSession((state) => state.paused !== null);
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <Timer paused={paused} />
+      {!paused && <PhaseBadge />}
+      <Button
+        className="ml-auto"
+        label={paused ? 'Resume' : 'Pause'}
+        icon={paused ? Play : Pause}
+        look={paused ? 'filled' : 'outline'}
+        onPress={paused ? session.resume : session.pause}
+      />
+    </View>
+  );
+}
