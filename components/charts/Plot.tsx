@@ -19,6 +19,8 @@ export interface PlotArea {
   /** The centre of a slot. */
   x: (slot: number) => number;
   y: (value: number) => number;
+  /** The slot that runs off the top, or -1. */
+  offScale: number;
 }
 
 interface Props {
@@ -30,11 +32,14 @@ interface Props {
   slots: number;
   slotLabel: (slot: number) => string;
   onPick: (slot: number) => void;
+  /** Each slot's highest value. One above the axis is drawn at the top, and written out. */
+  peaks?: readonly number[];
   children: (area: PlotArea) => ReactNode;
 }
 
 /** The axes, grid and touch handling of every chart. Its children draw the marks. */
-export function Plot({ summary, height, axis, slots, slotLabel, onPick, children }: Props) {
+export function Plot(props: Props) {
+  const { summary, height, axis, slots, slotLabel, onPick, peaks = [], children } = props;
   const [outerWidth, setOuterWidth] = useState(0);
   const { ticks, format } = axis;
   const tickLabels = ticks.map(format);
@@ -42,7 +47,10 @@ export function Plot({ summary, height, axis, slots, slotLabel, onPick, children
   const width = outerWidth - gutter;
   const slotWidth = width / slots;
   const x = (slot: number) => (slot + 0.5) * slotWidth;
-  const y = scaleLinear([ticks[0], ticks[ticks.length - 1]], [height - INSET, INSET]);
+  const ceiling = ticks[ticks.length - 1];
+  const offScale = peaks.findIndex((peak) => peak > ceiling);
+  const top = INSET + (offScale >= 0 ? LABEL_HEIGHT : 0);
+  const y = scaleLinear([ticks[0], ceiling], [height - INSET, top]).clamp(true);
   const labelWidth = () => 8 + CHARACTER_WIDTH * slotLabel(slots - 1).length;
 
   return (
@@ -65,7 +73,7 @@ export function Plot({ summary, height, axis, slots, slotLabel, onPick, children
                 stroke={index === 0 ? colors.border : colors.track}
               />
             ))}
-            {children({ width, height, slotWidth, x, y })}
+            {children({ width, height, slotWidth, x, y, offScale })}
           </Svg>
           {ticks.map((tick, index) => (
             <AxisLabel key={tick} left={width + 6} top={y(tick) - LABEL_HEIGHT / 2}>
@@ -77,6 +85,11 @@ export function Plot({ summary, height, axis, slots, slotLabel, onPick, children
               {slotLabel(slot)}
             </AxisLabel>
           ))}
+          {offScale >= 0 && (
+            <AxisLabel centred left={Math.max(12, x(offScale))} top={0}>
+              {format(peaks[offScale])}
+            </AxisLabel>
+          )}
           {/* Empty and on top, so that `locationX` is measured from the plot's own edge. */}
           <View
             testID="plot-touch"

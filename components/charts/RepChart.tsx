@@ -7,7 +7,8 @@ import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { MeasuredRep } from '@/lib/storage/records';
 import { colors } from '@/lib/theme/colors';
-import { ticksAround } from './axes';
+import { reachFor, ticksAround } from './axes';
+import { BarBreak } from './BarBreak';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
 import { barPath, barWidthIn, circlePath } from './shapes';
@@ -56,7 +57,8 @@ export function RepChart({ reps, exercise }: Props) {
       <Plot
         {...shared}
         summary={`Time of ${plural(reps.length, 'rep')}: from ${seconds(Math.min(...times))} to ${seconds(slowest)}.`}
-        axis={{ ticks: ticksAround(0, slowest), format: (tick) => seconds(tick, 0) }}
+        axis={{ ticks: ticksAround(0, reachFor(times)), format: (tick) => seconds(tick, 0) }}
+        peaks={times}
       >
         {(area) => (
           <>
@@ -69,6 +71,7 @@ export function RepChart({ reps, exercise }: Props) {
                 )
                 .join('')}
             />
+            <BarBreak area={area} />
           </>
         )}
       </Plot>

@@ -1,6 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 
 const GRID_STEPS = 3;
+/** A value this many times the next largest would flatten all the others. */
+const OUTLIER_FACTOR = 4;
+const MIN_VALUES_FOR_OUTLIER = 3;
 
 export interface ValueAxis {
   /** Ascending; the first and last are the ends of the axis. */
@@ -10,14 +13,28 @@ export interface ValueAxis {
 
 /** Round, whole-numbered ticks that enclose `low` to `high`. */
 export function ticksAround(low: number, high: number): number[] {
-  const domain = [low, Math.max(high, low + GRID_STEPS)];
-  return scaleLinear(domain, [0, 1]).nice(GRID_STEPS).ticks(GRID_STEPS);
+  const scale = scaleLinear([low, Math.max(high, low + GRID_STEPS)], [0, 1]);
+  const [first, second] = scale.ticks(GRID_STEPS + 1);
+  const step = Math.max(1, second - first);
+  const [from, to] = scale.domain().map((end) => end / step);
+  const count = Math.ceil(to) - Math.floor(from) + 1;
+  return Array.from({ length: count }, (_, index) => (Math.floor(from) + index) * step);
 }
 
-/** Evenly spaced slots whose labels do not touch, ending on the last one. */
+/** The highest value that an axis must reach. A lone outlier is left to run off the top. */
+export function reachFor(values: readonly number[]): number {
+  const largest = values.filter((value) => value > 0).sort((a, b) => b - a);
+  const lone = largest.length >= MIN_VALUES_FOR_OUTLIER && largest[0] > OUTLIER_FACTOR * largest[1];
+  return lone ? 1.3 * largest[1] : (largest[0] ?? 0);
+}
+
+/** Evenly spaced slots whose labels neither touch nor leave the chart. */
 export function labelledSlots(slots: number, width: number, labelWidth: number): number[] {
-  const step = Math.ceil((labelWidth * slots) / width);
+  const slotWidth = width / slots;
+  const step = Math.ceil(labelWidth / slotWidth);
+  // A label may overhang by its own margin, into the card's padding.
+  const first = Math.max(0, Math.ceil((labelWidth / 2 - 14) / slotWidth - 0.5));
   const labelled = [];
-  for (let slot = slots - 1; slot >= 0; slot -= step) labelled.unshift(slot);
+  for (let slot = slots - 1; slot >= first; slot -= step) labelled.unshift(slot);
   return labelled;
 }

@@ -20,3 +20,18 @@ export function formatClock(seconds: number): string {
   const whole = Math.floor(seconds);
   return `${twoDigits(Math.floor(whole / 60))}:${twoDigits(whole % 60)}`;
 }
+
+/** A length of time, rounded for reading: "45 s", "12 min", "3 h 20 min", "120 h". */
+export function formatDuration(seconds: number): string {
+  if (seconds < 60) return `${formatNumber(seconds)} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${formatNumber(minutes)} min`;
+  if (minutes % 60 === 0 || minutes >= 6000) return `${formatNumber(minutes / 60)} h`;
+  return `${formatNumber(Math.floor(minutes / 60))} h ${formatNumber(minutes % 60)} min`;
+}
+
+let percentFormatter: Intl.NumberFormat | undefined;
+
+/** 0.25 is "25%". */
+export const formatPercent = (fraction: number): string =>
+  (percentFormatter ??= new Intl.NumberFormat(undefined, { style: 'percent' })).format(fraction);

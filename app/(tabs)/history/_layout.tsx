@@ -1,5 +1,6 @@
 import { TopTabs } from 'expo-router/js-top-tabs';
 import { useWindowDimensions } from 'react-native';
+import { inTabScene } from '@/components/ui/TabScene';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { colors } from '@/lib/theme/colors';
 
@@ -10,6 +11,7 @@ export default function HistoryLayout() {
       <TitleBar title="Progress" />
       <TopTabs
         initialLayout={{ width }}
+        screenLayout={inTabScene}
         screenOptions={{
           lazy: true,
           tabBarActiveTintColor: colors.lilac,

@@ -1,0 +1,90 @@
+import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { Bucket } from '@/lib/stats/buckets';
+import { reachFor, ticksAround } from './axes';
+import { BarBreak } from './BarBreak';
+import { axisLabels, byExercise, spanName, type BucketChartProps } from './bucket-text';
+import { KEY_HEIGHT, KEY_WIDTH, Legend } from './Legend';
+import { Plot, type PlotArea } from './Plot';
+import { Readout } from './Readout';
+import { SeriesShape } from './series';
+import { barPath, barWidthIn } from './shapes';
+import { SlotHighlight } from './SlotHighlight';
+import { usePickedSlot } from './usePickedSlot';
+
+const MIN_BAR_HEIGHT = 2;
+
+function summaryOf({ buckets, unit }: BucketChartProps): string {
+  const total = buckets.reduce((sum, { reps }) => sum + reps, 0);
+  const opening = `Reps a ${unit}: ${formatNumber(total)} in ${plural(buckets.length, unit)}.`;
+  if (total === 0) return opening;
+  const most = buckets.reduce((best, bucket) => (bucket.reps > best.reps ? bucket : best));
+  return `${opening} Most: ${formatNumber(most.reps)}, ${spanName(most, unit)}.`;
+}
+
+/** One exercise's share of every bar, standing on those listed before it. */
+function layerPath(area: PlotArea, buckets: Bucket[], exercise: ExerciseId, below: ExerciseId[]) {
+  const floor = area.y(0);
+  return buckets
+    .map(({ reps, repsOf }, slot) => {
+      if (repsOf[exercise] === 0) return '';
+      const heightPerRep = Math.max(MIN_BAR_HEIGHT, floor - area.y(reps)) / reps;
+      const from = below.reduce((sum, id) => sum + repsOf[id], 0);
+      const to = from + repsOf[exercise];
+      return barPath(
+        area.x(slot),
+        barWidthIn(area.slotWidth),
+        floor - to * heightPerRep,
+        floor - from * heightPerRep,
+        to < reps ? 0 : undefined,
+      );
+    })
+    .join('');
+}
+
+/** Reps over time, stacked by exercise. It goes inside a card. */
+export function RepBars(props: BucketChartProps) {
+  const { buckets, unit, exercises } = props;
+  const [slot, pick] = usePickedSlot(buckets);
+  const picked: Bucket | undefined = buckets[slot];
+  const peaks = buckets.map(({ reps }) => reps);
+
+  return (
+    <>
+      <Readout
+        value={plural(picked?.reps ?? 0, 'rep')}
+        when={picked && spanName(picked, unit)}
+        detail={picked ? byExercise(picked.repsOf, exercises) : 'Saved sets show here as bars.'}
+      />
+      <Plot
+        summary={summaryOf(props)}
+        height={140}
+        axis={{ ticks: ticksAround(0, reachFor(peaks)), format: (tick) => formatNumber(tick) }}
+        peaks={peaks}
+        slots={buckets.length}
+        slotLabel={axisLabels(buckets, unit)}
+        onPick={pick}
+      >
+        {(area) => (
+          <>
+            {picked && <SlotHighlight area={area} slot={slot} />}
+            {exercises.map((id, layer) => (
+              <SeriesShape
+                key={id}
+                exercise={id}
+                d={layerPath(area, buckets, id, exercises.slice(0, layer))}
+              />
+            ))}
+            <BarBreak area={area} />
+          </>
+        )}
+      </Plot>
+      <Legend
+        keys={exercises.map((id) => ({
+          label: EXERCISES[id].name,
+          mark: <SeriesShape exercise={id} d={barPath(KEY_WIDTH / 2, KEY_WIDTH, 0, KEY_HEIGHT)} />,
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { formatNumber } from '@/lib/locale/numbers';
+import type { Today } from '@/lib/stats/today';
+import { Pictogram } from './Pictogram';
+
+interface Props {
+  exercise: ExerciseId;
+  figures: Today;
+  roomy: boolean;
+}
+
+export function ExerciseButton({ exercise, figures, roomy }: Props) {
+  const { name } = EXERCISES[exercise];
+  const best = figures.bestOf[exercise];
+  const today = figures.totals.repsOf[exercise];
+  let note = 'Count your first set';
+  if (today > 0) note = `${formatNumber(today)} today · best set ${formatNumber(best)}`;
+  else if (best > 0) note = `Best set ${formatNumber(best)}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      accessibilityHint={note}
+      onPress={() => router.navigate({ pathname: '/setup', params: { exercise } })}
+      className="min-h-20 grow flex-row items-center gap-2 rounded-lg bg-action px-5 py-2 active:opacity-70"
+    >
+      <View className="flex-1">
+        <Text maxFontSizeMultiplier={1.25} className="text-3xl font-bold">
+          {name}
+        </Text>
+        <Text className="text-sm">{note}</Text>
+      </View>
+      <Pictogram exercise={exercise} height={roomy ? 88 : 64} />
+    </Pressable>
+  );
+}

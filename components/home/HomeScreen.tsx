@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { classes } from '@/components/ui/classes';
+import { IconButton } from '@/components/ui/IconButton';
+import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { challengesOn } from '@/lib/challenges/progress';
+import { EXERCISE_IDS } from '@/lib/counting/exercises';
+import { challengeFraction, todayOf } from '@/lib/stats/today';
+import { useHistory } from '@/stores/history';
+import { useNow } from '@/stores/now';
+import { ExerciseButton } from './ExerciseButton';
+import { TodayCard } from './TodayCard';
+
+const ROOMY_HEIGHT = 760;
+
+export function HomeScreen() {
+  const sessions = useHistory((state) => state.sessions);
+  const challenges = useHistory((state) => state.challenges);
+  const now = useNow();
+  const figures = useMemo(() => todayOf(sessions, now), [sessions, now]);
+  const { width, height, fontScale } = useWindowDimensions();
+  const onItsSide = width > height;
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
+
+  return (
+    <>
+      <TitleBar
+        title={<Text className="text-2xl font-extrabold italic text-accent">Rep Counter</Text>}
+        action={
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => router.navigate('/settings')}
+          />
+        }
+      />
+      <Page inTabs className={classes(onItsSide && 'flex-row py-2')}>
+        <TodayCard
+          day={now.today}
+          figures={figures}
+          challengeFraction={challengeFraction(challengesOn(challenges, now.today))}
+          roomy={roomy}
+          className={onItsSide ? 'flex-1 gap-2 py-3' : 'grow'}
+        />
+        <View className={classes('gap-4', onItsSide ? 'flex-1' : 'grow-[3]')}>
+          {EXERCISE_IDS.map((id) => (
+            <ExerciseButton key={id} exercise={id} figures={figures} roomy={roomy} />
+          ))}
+        </View>
+      </Page>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import Flame from 'lucide-react-native/icons/flame';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { classes } from '@/components/ui/classes';
+import { Text } from '@/components/ui/Text';
+import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { Today } from '@/lib/stats/today';
+import type { Day } from '@/lib/storage/records';
+import { colors } from '@/lib/theme/colors';
+import { ChallengeRing } from './ChallengeRing';
+import { WeekStrip } from './WeekStrip';
+
+interface Props {
+  day: Day;
+  figures: Today;
+  challengeFraction: number;
+  /** There is height to spare. */
+  roomy: boolean;
+  className?: string;
+}
+
+function streakNote({ streak, totals }: Today): string {
+  if (totals.sets > 0) return `${plural(totals.sets, 'set')} today`;
+  return streak > 0 ? 'Train today to keep it' : 'One set begins it';
+}
+
+export function TodayCard({ day, figures, challengeFraction, roomy, className }: Props) {
+  const { totals, streak, week } = figures;
+  const flame = totals.sets > 0 ? colors.amber : colors.subtle;
+  return (
+    <Card className={classes('justify-between', roomy && 'gap-4', className)}>
+      <View className="grow flex-row flex-wrap items-center justify-between gap-2">
+        <View accessible>
+          <Text className="font-medium text-subtle">Reps today</Text>
+          <Text
+            testID="today-reps"
+            maxFontSizeMultiplier={1}
+            className={classes(
+              'font-bold',
+              roomy && totals.reps < 1000
+                ? 'text-[80px] leading-[88px]'
+                : 'text-[56px] leading-[64px]',
+            )}
+          >
+            {formatNumber(totals.reps)}
+          </Text>
+        </View>
+        <ChallengeRing fraction={challengeFraction} size={roomy ? 140 : 116} />
+      </View>
+      <View className="border-t-hairline border-border" />
+      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row items-center gap-1.5">
+          <Flame size={20} color={flame} fill={totals.sets > 0 ? flame : 'none'} />
+          <Text testID="streak" className="shrink font-semibold">
+            {formatNumber(streak)}-day streak
+          </Text>
+        </View>
+        <Text kind="caption">{streakNote(figures)}</Text>
+      </View>
+      <WeekStrip week={week} today={day} />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { classes } from '@/components/ui/classes';
+import { Text } from '@/components/ui/Text';
+import { sessionsBetween } from '@/lib/calendar/session-order';
+import { formatDay, formatTime } from '@/lib/locale/dates';
+import { formatClock, plural } from '@/lib/locale/numbers';
+import { bucketsOf } from '@/lib/stats/buckets';
+import { holds, shiftBy, spanAround, spanOfHistory, type Now } from '@/lib/stats/spans';
+import { currentStreak, longestStreak } from '@/lib/stats/streaks';
+import type { Day, Session } from '@/lib/storage/records';
+import { Figure, FigureGrid } from './Figure';
+import { MonthGrid, SHADE_CLASSES } from './MonthGrid';
+import { SessionLink } from './SessionLink';
+import { Stepper } from './Stepper';
+
+interface Props {
+  sessions: readonly Session[];
+  now: Now;
+  /** The calendar turns to this day's month whenever it changes. */
+  opensOn: Day;
+}
+
+export function CalendarCard({ sessions, now, opensOn }: Props) {
+  const [turned, setTurned] = useState<{ from: Day; to: Day }>();
+  const [chosen, setChosen] = useState<Day>();
+  const [current, longest] = useMemo(
+    () => [currentStreak(sessions, now.today), longestStreak(sessions)],
+    [sessions, now],
+  );
+  const month = spanAround(turned?.from === opensOn ? turned.to : opensOn, 'month', now);
+  const history = spanOfHistory(sessions, now.today);
+  const listed = chosen && holds(month, chosen) ? sessionsBetween(sessions, chosen, chosen) : [];
+
+  return (
+    <Card title="Consistency">
+      <FigureGrid>
+        <Figure label="Current streak" value={plural(current, 'day')} testID="current-streak" />
+        <Figure label="Longest streak" value={plural(longest, 'day')} testID="longest-streak" />
+      </FigureGrid>
+      <View className="w-full max-w-md self-center">
+        <Stepper
+          title={formatDay(month.first, 'monthYear')}
+          noun="calendar month"
+          hasEarlier={month.first > history.first}
+          hasLater={month.last < history.last}
+          onStep={(step) => setTurned({ from: opensOn, to: shiftBy(month.first, step, 'month') })}
+        />
+        <MonthGrid
+          days={bucketsOf(sessions, month, 'day', now)}
+          now={now}
+          chosen={listed[0]?.day}
+          onChoose={(day) => setChosen(day === chosen ? undefined : day)}
+        />
+      </View>
+      <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-1.5">
+        <Text kind="caption">Fewer reps</Text>
+        {SHADE_CLASSES.slice(1).map((shade) => (
+          <View key={shade} className={classes('h-3.5 w-3.5 rounded-full', shade)} />
+        ))}
+        <Text kind="caption">More</Text>
+      </View>
+      {listed.length > 0 && (
+        <View className="-mb-2">
+          <Text role="heading" aria-level={3} className="pb-2 font-semibold">
+            {formatDay(listed[0].day, 'full')}
+          </Text>
+          {listed.map((session) => (
+            <SessionLink
+              key={session.id}
+              session={session}
+              detail={`${formatTime(session.startedAt)} · lasted ${formatClock(session.activeSeconds)}`}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { RepBars } from '@/components/charts/RepBars';
+import { Card } from '@/components/ui/Card';
+import { Page } from '@/components/ui/Page';
+import { EXERCISE_IDS } from '@/lib/counting/exercises';
+import { overviewOf, RECENT_WEEKS } from '@/lib/stats/overview';
+import { useHistory } from '@/stores/history';
+import { useNow } from '@/stores/now';
+import { PeriodStats } from './PeriodStats';
+import { TotalsCard } from './TotalsCard';
+
+export function StatsScreen() {
+  const sessions = useHistory((state) => state.sessions);
+  const now = useNow();
+  const overview = useMemo(() => overviewOf(sessions, now), [sessions, now]);
+
+  return (
+    <Page inTabs>
+      <TotalsCard overview={overview} />
+      <Card title={`Last ${RECENT_WEEKS} weeks`}>
+        <RepBars buckets={overview.weeks} unit="week" exercises={EXERCISE_IDS} />
+      </Card>
+      <PeriodStats sessions={sessions} now={now} />
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
+import { dateOf, dayOf, monthOf, shiftDay, weekStartOf } from '@/lib/calendar/days';
+import { sessionsBetween } from '@/lib/calendar/session-order';
+import type { Day, Session, Settings } from '@/lib/storage/records';
+
+export type Unit = 'day' | 'week' | 'month' | 'year';
+
+/** From `first` to `last`, both included. */
+export interface Span {
+  first: Day;
+  last: Day;
+}
+
+/** Where the trainee stands in the calendar. */
+export interface Now extends Pick<Settings, 'weekStartsOn'> {
+  today: Day;
+}
+
+const ADD = { day: addDays, week: addWeeks, month: addMonths, year: addYears };
+
+/** A date that the other month lacks becomes its last: a month before 31 March is 28 February. */
+export const shiftBy = (day: Day, amount: number, unit: Unit): Day =>
+  dayOf(ADD[unit](dateOf(day), amount));
+
+/** The day, week, month or year that holds `day`. */
+export function spanAround(day: Day, unit: Unit, { weekStartsOn }: Now): Span {
+  switch (unit) {
+    case 'day':
+      return { first: day, last: day };
+    case 'week': {
+      const first = weekStartOf(day, weekStartsOn);
+      return { first, last: shiftDay(first, 6) };
+    }
+    case 'month': {
+      const first = `${monthOf(day)}-01`;
+      return { first, last: shiftDay(shiftBy(first, 1, 'month'), -1) };
+    }
+    case 'year':
+      return { first: `${day.slice(0, 4)}-01-01`, last: `${day.slice(0, 4)}-12-31` };
+  }
+}
+
+/** The whole days, weeks, months or years that cover `span`, oldest first. */
+export function splitSpan(span: Span, unit: Unit, now: Now): Span[] {
+  let part = spanAround(span.first, unit, now);
+  const parts = [part];
+  while (part.last < span.last) {
+    part = spanAround(shiftDay(part.last, 1), unit, now);
+    parts.push(part);
+  }
+  return parts;
+}
+
+export const holds = ({ first, last }: Span, day: Day): boolean => first <= day && day <= last;
+
+export const sessionsIn = (sessions: readonly Session[], { first, last }: Span): Session[] =>
+  sessionsBetween(sessions, first, last);
+
+/** From the first session to today, or to a later session: travel west leaves one in tomorrow. */
+export function spanOfHistory(sessions: readonly Session[], today: Day): Span {
+  const oldest = sessions[sessions.length - 1]?.day ?? today;
+  const newest = sessions[0]?.day ?? today;
+  return { first: oldest < today ? oldest : today, last: newest > today ? newest : today };
+}

@@ -1,0 +1,45 @@
+// Every list of sessions in this folder is newest first, as the store keeps it.
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/counting/exercises';
+import { countOf, type Day, type Session } from '@/lib/storage/records';
+
+export type PerExercise<Value> = Record<ExerciseId, Value>;
+
+export function perExercise<Value>(make: (exercise: ExerciseId) => Value): PerExercise<Value> {
+  const values = {} as PerExercise<Value>;
+  for (const exercise of EXERCISE_IDS) values[exercise] = make(exercise);
+  return values;
+}
+
+export interface Tally {
+  reps: number;
+  sets: number;
+  activeSeconds: number;
+  /** Reps a set; 0 without sets. */
+  averageSet: number;
+  activeDays: number;
+  repsOf: PerExercise<number>;
+  bestOf: PerExercise<number>;
+}
+
+export function tally(sessions: readonly Session[]): Tally {
+  const repsOf = perExercise(() => 0);
+  const bestOf = perExercise(() => 0);
+  let reps = 0;
+  let activeSeconds = 0;
+  let activeDays = 0;
+  let day: Day | undefined;
+
+  for (const session of sessions) {
+    const count = countOf(session);
+    reps += count;
+    repsOf[session.exercise] += count;
+    if (count > bestOf[session.exercise]) bestOf[session.exercise] = count;
+    activeSeconds += session.activeSeconds;
+    if (session.day !== day) activeDays++;
+    day = session.day;
+  }
+
+  const sets = sessions.length;
+  const averageSet = sets > 0 ? reps / sets : 0;
+  return { reps, sets, activeSeconds, averageSet, activeDays, repsOf, bestOf };
+}

@@ -1,0 +1,24 @@
+import type { Challenge, Session } from '@/lib/storage/records';
+import { mean } from './averages';
+import { bucketsOf } from './buckets';
+import { sessionsIn, spanAround, type Now } from './spans';
+import { currentStreak } from './streaks';
+import { tally } from './tally';
+
+/** The figures on Home. */
+export function todayOf(sessions: readonly Session[], now: Now) {
+  return {
+    totals: tally(sessionsIn(sessions, spanAround(now.today, 'day', now))),
+    streak: currentStreak(sessions, now.today),
+    week: bucketsOf(sessions, spanAround(now.today, 'week', now), 'day', now),
+    bestOf: tally(sessions).bestOf,
+  };
+}
+
+export type Today = ReturnType<typeof todayOf>;
+
+/** From 0 to 1. Each challenge is capped, so that one cannot make up for another. */
+export const challengeFraction = (challenges: readonly Challenge[]): number =>
+  challenges.length > 0
+    ? mean(challenges.map(({ progress, target }) => Math.min(1, progress / target)))
+    : 0;
