@@ -1,5 +1,6 @@
 // The install step: everything that the app ships but the repository does not hold.
 import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import { drawAppIcons } from './app-icons';
 import { buildModels } from './models/build-models';
 import { writeSounds } from './sounds';
 
@@ -8,4 +9,7 @@ cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true })
 writeSounds('assets/generated');
 for (const [name, model] of Object.entries(buildModels())) {
   writeFileSync(`assets/generated/${name}.tflite`, model);
+}
+for (const [file, picture] of Object.entries(drawAppIcons())) {
+  writeFileSync(`assets/generated/${file}`, picture);
 }
