@@ -37,7 +37,7 @@ export function createSessionStore(
       const session = asStored(workout.session, sessionRows);
       // The events first and the month last, so that a cut-off save leaves no half session.
       const events = await shelf.open(repsKey(session.id), repRows);
-      await events.write(storableReps(workout.reps));
+      if (workout.reps.length > 0 || events.exists) await events.write(storableReps(workout.reps));
       await putSession(await openMonthOf(shelf, session), session);
       return session;
     }),

@@ -94,7 +94,8 @@ const toSessionRow = (session: Session): SessionRow => [
   session.note,
 ];
 
-export const sessionRows = codec(sessionRow, toSession, toSessionRow);
+// Compiled, because a launch checks every session: this halves its time in Hermes.
+export const sessionRows = codec(z.compile(sessionRow), toSession, toSessionRow);
 
 const repRow = z.tuple([z.number(), z.number(), z.number()]);
 type RepRow = z.infer<typeof repRow>;

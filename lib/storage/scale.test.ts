@@ -1,0 +1,78 @@
+import { isDeepStrictEqual } from 'node:util';
+import { challengesOver, generateHistory, makeWorkout } from '@/bench/history-generator';
+import { androidStorage } from '@/testing/android-storage';
+import { readWorkouts } from '@/testing/read-workouts';
+import { createSessionStore } from './key-value-store';
+import { MAX_STORED_NOTE_LENGTH } from './rows';
+
+const largestValue = ({ calls }) => calls.reduce((most, { bytes }) => Math.max(most, bytes), 0);
+
+describe('ten years of history', () => {
+  const workouts = generateHistory({ sessions: 11_000, lastDay: '2026-12-31' });
+  const storage = androidStorage();
+
+  beforeAll(async () => {
+    const store = createSessionStore(storage);
+    for (const workout of workouts.toReversed()) await store.saveSession(workout);
+    await store.saveChallenges(challengesOver(workouts));
+  });
+
+  test('is read back unchanged, and no value passes 1 MB', async () => {
+    const read = await readWorkouts(createSessionStore(storage));
+    expect(read).toHaveLength(11_000);
+    expect(read.reduce((sum, { reps }) => sum + reps.length, 0)).toBe(330_000);
+    expect(
+      read.find((workout, index) => !isDeepStrictEqual(workout, workouts[index])),
+    ).toBeUndefined();
+    expect(largestValue(storage)).toBeLessThan(1e6);
+  });
+
+  test('is listed without reading a rep event', async () => {
+    const fresh = androidStorage(storage.entries);
+    const store = createSessionStore(fresh);
+    await Promise.all([store.listSessions(), store.listDrafts(), store.getChallenges()]);
+    expect(fresh.calls.filter(({ key }) => key?.includes(':reps:'))).toEqual([]);
+  });
+
+  test('adds nothing to the cost of a save but the sessions of its own month', async () => {
+    async function callsToSave(day, entries) {
+      const fresh = androidStorage(entries);
+      await createSessionStore(fresh).saveSession(makeWorkout({ id: 'new', day, reps: 0 }));
+      return fresh.calls;
+    }
+    const onEmpty = await callsToSave('2027-01-01', []);
+    expect(await callsToSave('2027-01-01', storage.entries)).toEqual(onEmpty);
+
+    const atMonthEnd = await callsToSave('2026-12-31', storage.entries);
+    expect(atMonthEnd.length).toBeLessThanOrEqual(onEmpty.length + 1);
+    expect(atMonthEnd.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThan(50_000);
+  });
+});
+
+test('no value passes 1 MB in a month of many sessions, edited to the longest notes', async () => {
+  const storage = androidStorage();
+  const store = createSessionStore(storage);
+  const huge = Number.MAX_SAFE_INTEGER;
+  const workouts = Array.from({ length: 200 }, (_, index) => {
+    const { session } = makeWorkout({ day: '2027-01-04', reps: 0 });
+    const id = String(index).padEnd(64, '\u0001');
+    return { session: { ...session, id, reps: huge, activeSeconds: huge }, reps: [] };
+  });
+  // JSON spends six bytes on each control character.
+  const note = '\u0001'.repeat(MAX_STORED_NOTE_LENGTH);
+  for (const workout of workouts) await store.saveSession(workout);
+  for (const { session } of workouts) await store.updateSession(session, { note });
+
+  expect((await store.listSessions()).filter((session) => session.note === note)).toHaveLength(200);
+  expect(largestValue(storage)).toBeLessThan(1e6);
+});
+
+test('the fastest possible hour fits, and more rep events than fit are refused', async () => {
+  const storage = androidStorage();
+  const store = createSessionStore(storage);
+  await store.saveSession(makeWorkout({ day: '2027-01-04', reps: 6000 }));
+  const impossible = makeWorkout({ day: '2027-01-04', reps: 60_000 });
+  await expect(store.saveSession(impossible)).rejects.toThrow('too large');
+  await expect(store.saveDraft(impossible)).rejects.toThrow('too large');
+  expect(await store.listSessions()).toHaveLength(1);
+});

@@ -1,0 +1,17 @@
+import type { Workout } from '@/lib/storage/records';
+import type { SessionStore } from '@/lib/storage/session-store';
+
+/** Every session with its reps, newest first, in the shape in which they were saved. */
+export async function readWorkouts(store: SessionStore): Promise<Workout[]> {
+  const workouts: Workout[] = [];
+  for (const session of await store.listSessions()) {
+    const events = await store.getRepEvents(session.id);
+    const reps = events.map(({ tSeconds, minAngle, durationSec }) => ({
+      tSeconds,
+      minAngle,
+      durationSec,
+    }));
+    workouts.push({ session, reps });
+  }
+  return workouts;
+}
