@@ -25,7 +25,7 @@ export default function TabsLayout() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.subtle,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
         // iOS shows a held tab's label enlarged; Android's would be cut off.
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },

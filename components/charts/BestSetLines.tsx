@@ -70,13 +70,13 @@ export function BestSetLines(props: Props) {
   const peaks = buckets.map(({ bestOf }) => Math.max(...exercises.map((id) => bestOf[id])));
   const lowest = Math.min(...buckets.flatMap((b) => trainedIn(b).map((id) => b.bestOf[id])));
   const reach = reachFor(peaks);
+  const pickedRecord = picked && records.some(({ session }) => holds(picked, session.day));
 
   return (
     <>
       <Readout
-        value={plural(peaks[slot] ?? 0, 'rep')}
-        when={picked && spanName(picked, unit)}
-        detail={pickedExercises.length > 0 ? byExercise(picked.bestOf, pickedExercises) : 'No sets'}
+        value={pickedExercises.length > 0 ? byExercise(picked.bestOf, pickedExercises) : 'No sets'}
+        detail={picked ? spanName(picked, unit) + (pickedRecord ? ' · new record' : '') : ''}
       />
       <Plot
         summary={summaryOf(props)}

@@ -1,6 +1,6 @@
-import { scaleLinear } from 'd3-scale';
-
-const GRID_STEPS = 3;
+const MIN_RANGE = 3;
+const MAX_STEPS = 4;
+const ROUND_STEPS = [1, 2, 2.5, 5];
 /** A value this many times the next largest would flatten all the others. */
 const OUTLIER_FACTOR = 4;
 const MIN_VALUES_FOR_OUTLIER = 3;
@@ -13,12 +13,17 @@ export interface ValueAxis {
 
 /** Round, whole-numbered ticks that enclose `low` to `high`. */
 export function ticksAround(low: number, high: number): number[] {
-  const scale = scaleLinear([low, Math.max(high, low + GRID_STEPS)], [0, 1]);
-  const [first, second] = scale.ticks(GRID_STEPS + 1);
-  const step = Math.max(1, second - first);
-  const [from, to] = scale.domain().map((end) => end / step);
-  const count = Math.ceil(to) - Math.floor(from) + 1;
-  return Array.from({ length: count }, (_, index) => (Math.floor(from) + index) * step);
+  const top = Math.max(high, low + MIN_RANGE);
+  for (let magnitude = 1; ; magnitude *= 10) {
+    for (const step of ROUND_STEPS.map((round) => round * magnitude).filter(Number.isInteger)) {
+      const first = Math.floor(low / step);
+      const steps = Math.ceil(top / step) - first;
+      // Negated, so that a range that is not a number ends the search too.
+      if (!(steps > MAX_STEPS)) {
+        return Array.from({ length: steps + 1 }, (_, index) => (first + index) * step);
+      }
+    }
+  }
 }
 
 /** The highest value that an axis must reach. A lone outlier is left to run off the top. */

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { Today } from '@/lib/stats/today';
 import { Pictogram } from './Pictogram';
+
+/** From this size on, the words need the whole button. */
+const LARGE_TEXT = 1.15;
 
 interface Props {
   exercise: ExerciseId;
@@ -14,6 +17,7 @@ interface Props {
 
 export function ExerciseButton({ exercise, figures, roomy }: Props) {
   const { name } = EXERCISES[exercise];
+  const { fontScale } = useWindowDimensions();
   const best = figures.bestOf[exercise];
   const today = figures.totals.repsOf[exercise];
   let note = 'Count your first set';
@@ -34,7 +38,7 @@ export function ExerciseButton({ exercise, figures, roomy }: Props) {
         </Text>
         <Text className="text-sm">{note}</Text>
       </View>
-      <Pictogram exercise={exercise} height={roomy ? 88 : 64} />
+      {fontScale < LARGE_TEXT && <Pictogram exercise={exercise} height={roomy ? 88 : 60} />}
     </Pressable>
   );
 }

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { useLowScreen } from '@/components/ui/useLowScreen';
 import { challengesOn } from '@/lib/challenges/progress';
 import { EXERCISE_IDS } from '@/lib/counting/exercises';
 import { challengeFraction, todayOf } from '@/lib/stats/today';
@@ -22,8 +23,8 @@ export function HomeScreen() {
   const challenges = useHistory((state) => state.challenges);
   const now = useNow();
   const figures = useMemo(() => todayOf(sessions, now), [sessions, now]);
-  const { width, height, fontScale } = useWindowDimensions();
-  const onItsSide = width > height;
+  const { height, fontScale } = useWindowDimensions();
+  const low = useLowScreen();
   const roomy = height / fontScale >= ROOMY_HEIGHT;
 
   return (
@@ -38,15 +39,15 @@ export function HomeScreen() {
           />
         }
       />
-      <Page inTabs className={classes(onItsSide && 'flex-row py-2')}>
+      <Page inTabs className={classes(low && 'flex-row py-3')}>
         <TodayCard
           day={now.today}
           figures={figures}
           challengeFraction={challengeFraction(challengesOn(challenges, now.today))}
           roomy={roomy}
-          className={onItsSide ? 'flex-1 gap-2 py-3' : 'grow'}
+          low={low}
         />
-        <View className={classes('gap-4', onItsSide ? 'flex-1' : 'grow-[3]')}>
+        <View className={classes('gap-4', low ? 'flex-1' : 'grow-[2]')}>
           {EXERCISE_IDS.map((id) => (
             <ExerciseButton key={id} exercise={id} figures={figures} roomy={roomy} />
           ))}

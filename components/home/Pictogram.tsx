@@ -7,7 +7,7 @@ const HEIGHT = 84;
 
 /** Side views. */
 const POSES: Record<ExerciseId, { head: [number, number]; trunk: string; limbs: string }> = {
-  pushup: { head: [104, 29], trunk: 'M86 38L54 52', limbs: 'M54 52L10 71V73M86 38L76 56L88 73H94' },
+  pushup: { head: [104, 29], trunk: 'M86 38L54 52', limbs: 'M54 52L10 71V73M86 38L88 73H94' },
   squat: { head: [69, 10], trunk: 'M61 27L44 50', limbs: 'M44 51L72 52L60 74H69M61 27L94 29' },
 };
 

@@ -10,13 +10,17 @@ import { colors } from '@/lib/theme/colors';
 import { ChallengeRing } from './ChallengeRing';
 import { WeekStrip } from './WeekStrip';
 
+/** The font size at which one digit would fill the space beside the ring on a small phone. */
+const COUNT_ROOM = 250;
+
 interface Props {
   day: Day;
   figures: Today;
   challengeFraction: number;
   /** There is height to spare. */
   roomy: boolean;
-  className?: string;
+  /** The screen is on its side, with no height for the week's days. */
+  low: boolean;
 }
 
 function streakNote({ streak, totals }: Today): string {
@@ -24,25 +28,23 @@ function streakNote({ streak, totals }: Today): string {
   return streak > 0 ? 'Train today to keep it' : 'One set begins it';
 }
 
-export function TodayCard({ day, figures, challengeFraction, roomy, className }: Props) {
+export function TodayCard({ day, figures, challengeFraction, roomy, low }: Props) {
   const { totals, streak, week } = figures;
+  const count = formatNumber(totals.reps);
+  const countSize = Math.min(roomy ? 80 : 60, COUNT_ROOM / count.length);
   const flame = totals.sets > 0 ? colors.amber : colors.subtle;
   return (
-    <Card className={classes('justify-between', roomy && 'gap-4', className)}>
-      <View className="grow flex-row flex-wrap items-center justify-between gap-2">
-        <View accessible>
+    <Card className={classes(roomy && 'gap-4', low ? 'flex-1 gap-2 py-3' : 'grow')}>
+      <View className="grow flex-row items-center gap-2">
+        <View accessible className="flex-1">
           <Text className="font-medium text-subtle">Reps today</Text>
           <Text
             testID="today-reps"
             maxFontSizeMultiplier={1}
-            className={classes(
-              'font-bold',
-              roomy && totals.reps < 1000
-                ? 'text-[80px] leading-[88px]'
-                : 'text-[56px] leading-[64px]',
-            )}
+            className="font-bold"
+            style={{ fontSize: countSize, lineHeight: 1.15 * countSize }}
           >
-            {formatNumber(totals.reps)}
+            {count}
           </Text>
         </View>
         <ChallengeRing fraction={challengeFraction} size={roomy ? 140 : 116} />
@@ -57,7 +59,7 @@ export function TodayCard({ day, figures, challengeFraction, roomy, className }:
         </View>
         <Text kind="caption">{streakNote(figures)}</Text>
       </View>
-      <WeekStrip week={week} today={day} />
+      {!low && <WeekStrip week={week} today={day} />}
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatPercent } from '@/lib/locale/numbers';
-import type { Trend } from '@/lib/stats/trend';
 import { colors } from '@/lib/theme/colors';
 
 export const DIRECTIONS = {
@@ -13,8 +12,24 @@ export const DIRECTIONS = {
   steady: { Icon: MoveRight, color: colors.subtle, word: 'Steady' },
 };
 
-/** An arrow with a percentage, then what it is measured against. Nothing has grown from 0 by a percentage. */
-export function Change({ direction, from, to, against }: Trend & { against: string }) {
+/** Less would show as a change of 0%. */
+const SAME_WITHIN = 0.005;
+
+function directionOf(from: number, to: number) {
+  if (Math.abs(to - from) <= SAME_WITHIN * from) return 'steady';
+  return to > from ? 'up' : 'down';
+}
+
+interface Props {
+  from: number;
+  to: number;
+  format: (value: number) => string;
+}
+
+/** "12% from 120", behind an arrow. A rise from 0 has no percentage. */
+export function Change({ from, to, format }: Props) {
+  const direction = directionOf(from, to);
+  const against = `${direction === 'steady' ? 'at' : 'from'} ${format(from)}`;
   const { Icon, color, word } = DIRECTIONS[direction];
   const percent = direction !== 'steady' && from > 0 && formatPercent(Math.abs(to / from - 1));
   return (

@@ -27,7 +27,7 @@ const KINDS = [
 ] as const;
 
 const FILTERS = [
-  { value: null, label: 'Both' },
+  { value: null, label: 'All exercises' },
   ...EXERCISE_IDS.map((id) => ({ value: id, label: EXERCISES[id].name })),
 ];
 
@@ -60,6 +60,7 @@ export function PeriodStats({ sessions: all, now }: { sessions: Session[]; now: 
     <>
       <View className="-mb-2 mt-2 gap-2">
         <Pills
+          joined
           label="Period"
           options={KINDS}
           value={kind}

@@ -20,14 +20,6 @@ const FIGURES = [
   },
 ] as const;
 
-/** Less would show as a change of 0%. */
-const SAME_WITHIN = 0.005;
-
-function directionOf(from: number, to: number) {
-  if (Math.abs(to - from) <= SAME_WITHIN * from) return 'steady';
-  return to > from ? 'up' : 'down';
-}
-
 export function PeriodTotalsCard({ period, report }: { period: Period; report: Report }) {
   const { totals, previous } = report;
   const compared = previous !== null && previous.sets > 0;
@@ -43,18 +35,13 @@ export function PeriodTotalsCard({ period, report }: { period: Period; report: R
       <FigureGrid>
         {FIGURES.map(({ key, label, format }) => (
           <Figure key={key} label={label} value={format(totals[key])} testID={`period-${key}`}>
-            {compared && (
-              <Change
-                direction={directionOf(previous[key], totals[key])}
-                from={previous[key]}
-                to={totals[key]}
-                against={`from ${format(previous[key])}`}
-              />
+            {compared && (totals.sets > 0 || key !== 'averageSet') && (
+              <Change from={previous[key]} to={totals[key]} format={format} />
             )}
           </Figure>
         ))}
       </FigureGrid>
-      {period.previous && (
+      {period.previous && (compared || totals.sets > 0) && (
         <Text kind="caption">
           {compared ? 'Compared with ' : 'No sets to compare with in '}
           {formatDayRange(period.previous.first, period.previous.last)}

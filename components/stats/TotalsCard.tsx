@@ -5,9 +5,33 @@ import { Text } from '@/components/ui/Text';
 import { EXERCISE_IDS, EXERCISES } from '@/lib/counting/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import { RECENT_WEEKS, type Overview } from '@/lib/stats/overview';
+import type { Trend } from '@/lib/stats/trend';
 import { colors } from '@/lib/theme/colors';
-import { Change } from './Change';
+import { DIRECTIONS } from './Change';
 import { Figure, FigureGrid } from './Figure';
+
+const VERDICTS = { up: 'Getting stronger', down: 'Smaller sets', steady: 'Holding steady' };
+
+function Verdict({ trend: { direction, from, to } }: { trend: Trend }) {
+  const { Icon, color } = DIRECTIONS[direction];
+  const change =
+    direction === 'steady'
+      ? `About ${formatNumber(to)} for`
+      : `${formatNumber(from)} to ${formatNumber(to)} in`;
+  return (
+    <View className="mt-2">
+      <View className="flex-row items-center gap-1">
+        <Icon size={16} color={color} />
+        <Text className="shrink text-sm font-semibold" style={{ color }}>
+          {VERDICTS[direction]}
+        </Text>
+      </View>
+      <Text kind="caption">
+        {change} {RECENT_WEEKS} weeks
+      </Text>
+    </View>
+  );
+}
 
 /** Total reps and the best set of each exercise, where its strength is heading, and active days. */
 export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overview: Overview }) {
@@ -28,12 +52,7 @@ export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overv
                 {formatNumber(allTime.bestOf[id])}
               </Text>
             </View>
-            {trends[id] && (
-              <Change
-                {...trends[id]}
-                against={`${trends[id].direction === 'steady' ? 'Steady for' : 'in'} ${RECENT_WEEKS} weeks`}
-              />
-            )}
+            {trends[id] && <Verdict trend={trends[id]} />}
           </Figure>
         ))}
       </FigureGrid>

@@ -7,12 +7,18 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** On one shared track, to stand apart from a row of pills beside it. */
+  joined?: boolean;
 }
 
 /** One choice out of a few. */
-export function Pills<Value>({ label, options, value, onChange }: Props<Value>) {
+export function Pills<Value>({ label, options, value, onChange, joined }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row flex-wrap', joined ? 'rounded-lg bg-track' : 'gap-2')}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -25,6 +31,7 @@ export function Pills<Value>({ label, options, value, onChange }: Props<Value>) 
             className={classes(
               'min-h-11 min-w-11 grow items-center justify-center rounded-full px-3 active:opacity-70',
               chosen ? 'bg-action' : 'bg-track',
+              joined && 'min-w-[24%] rounded-lg px-1',
             )}
           >
             <Text className={classes('text-sm font-semibold', !chosen && 'text-subtle')}>

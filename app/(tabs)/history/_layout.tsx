@@ -1,14 +1,18 @@
 import { TopTabs } from 'expo-router/js-top-tabs';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { inTabScene } from '@/components/ui/TabScene';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { useLowScreen } from '@/components/ui/useLowScreen';
 import { colors } from '@/lib/theme/colors';
 
 export default function HistoryLayout() {
   const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const low = useLowScreen();
   return (
     <>
-      <TitleBar title="Progress" />
+      {low ? <View style={{ height: top }} /> : <TitleBar title="Progress" />}
       <TopTabs
         initialLayout={{ width }}
         screenLayout={inTabScene}
@@ -16,7 +20,7 @@ export default function HistoryLayout() {
           lazy: true,
           tabBarActiveTintColor: colors.lilac,
           tabBarInactiveTintColor: colors.subtle,
-          tabBarLabelStyle: { fontSize: 15, fontWeight: '600' },
+          tabBarLabelStyle: { fontFamily: 'System', fontSize: 15, fontWeight: '600' },
           tabBarStyle: { borderBottomWidth: 1, borderBottomColor: colors.border, elevation: 0 },
         }}
       >
