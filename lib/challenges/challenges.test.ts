@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { makeWorkout } from '@/bench/history-generator';
 import { daysBetween, shiftDay } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
