@@ -26,6 +26,8 @@ const phone = (platform) => ({
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ...alias,
   },
+  // d3-shape ships as .mjs, which the preset leaves untransformed.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|@shopify/flash-list|d3-|internmap))',
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,5 +1,4 @@
-import { makeMutable } from 'react-native-reanimated';
-import { create } from 'zustand';
+import { create, createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { EXERCISE_IDS, EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
 import type { PoseFrame } from '@/lib/pose/frame';
@@ -34,7 +33,7 @@ export const useSession = create<SessionState>(() => ({
 }));
 
 /** It changes with every frame, so it goes to the gauge without passing through React. */
-export const liveDepth = makeMutable(0);
+export const liveDepth = createStore(() => 0);
 
 export const hasUnsavedReps = ({ open, count }: SessionState): boolean => open && count > 0;
 
@@ -43,7 +42,7 @@ let draft: Draft | null = null;
 let shown = OPENING_VIEW;
 
 function onFrame({ width, height }: PoseFrame, depth: number) {
-  liveDepth.set(depth);
+  liveDepth.setState(depth);
   const picture = { width, height };
   if (!shallow(picture, useSession.getState().picture)) useSession.setState({ picture });
 }
@@ -52,7 +51,7 @@ function onStep(flow: SessionFlow) {
   const view = flow.view();
   if (shallow(view, shown)) return;
   shown = view;
-  if (view.cue === 'moveIntoFrame' || view.paused) liveDepth.set(0);
+  if (view.cue === 'moveIntoFrame' || view.paused) liveDepth.setState(0);
 
   const { exercise, finished } = useSession.getState();
   const result = flow.result();

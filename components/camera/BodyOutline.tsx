@@ -1,8 +1,10 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, G, Mask, Path, Rect } from 'react-native-svg';
 import type { ExerciseId } from '@/lib/counting/exercises';
+import { cameraSource } from '@/lib/pose/camera-source';
 import { colors } from '@/lib/theme/colors';
-import { fitPicture, type Size } from './skeleton-paths';
+import { fitPicture, headSide, type Size } from './skeleton-paths';
 
 interface Silhouette extends Size {
   /** Each part of the body is a line with round ends. */
@@ -54,6 +56,18 @@ interface Props {
 export function BodyOutline({ exercise, picture, box, detected }: Props) {
   const { parts, ...size } = SILHOUETTES[exercise];
   const { left, top, width, height } = fitPicture(picture, box);
+  const [side, setSide] = useState<1 | -1>(1);
+
+  // Either way round counts, so the outline turns to suit the trainee.
+  useEffect(() => {
+    let shown = 1;
+    return cameraSource.subscribe({
+      onFrame(frame) {
+        const seen = headSide(frame);
+        if (seen !== 0 && seen !== shown) setSide((shown = seen));
+      },
+    });
+  }, []);
 
   // As a mask, a dim body on a slightly larger bright one leaves one edge around all the parts.
   const body = (stroke: string, growCm: number) =>
@@ -62,7 +76,12 @@ export function BodyOutline({ exercise, picture, box, detected }: Props) {
     ));
 
   return (
-    <View testID="body-outline" aria-hidden className="absolute" style={{ left, top }}>
+    <View
+      testID="body-outline"
+      aria-hidden
+      className="absolute"
+      style={{ left, top, transform: [{ scaleX: side }] }}
+    >
       <Svg width={width} height={height} viewBox={`0 0 ${size.width} ${size.height}`}>
         <Defs>
           <Mask id="outline" maskUnits="userSpaceOnUse" x={0} y={0} {...size}>
@@ -76,7 +95,7 @@ export function BodyOutline({ exercise, picture, box, detected }: Props) {
           {...size}
           mask="url(#outline)"
           fill={detected ? colors.success : colors.accent}
-          opacity={detected ? 0.5 : 1}
+          opacity={detected ? 0.4 : 1}
         />
       </Svg>
     </View>

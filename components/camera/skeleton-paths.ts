@@ -30,6 +30,14 @@ export function fitPicture(picture: Size, box: Size) {
   return { scale, width, height, left: (box.width - width) / 2, top: (box.height - height) / 2 };
 }
 
+/** 1 when a lying body's head is shown on the right, -1 on the left, and 0 for no such body. */
+export function headSide({ landmarks, flipX }: PoseFrame): 1 | -1 | 0 {
+  if (!landmarks) return 0;
+  const { leftShoulder: shoulder, leftHip: hip } = landmarks;
+  if (!(Math.abs(shoulder.x - hip.x) > Math.abs(shoulder.y - hip.y))) return 0;
+  return shoulder.x > hip.x === !flipX ? 1 : -1;
+}
+
 export const NO_SKELETON = { bones: 'M0 0', joints: 'M0 0' };
 
 /** SVG paths in the points of `box`. A joint is a stub of a line, which round caps make a dot. */

@@ -17,14 +17,15 @@ function KeepAwake() {
 
 function SetupOutline({ box }: { box: Size }) {
   const exercise = useSession((state) => state.exercise);
-  const picture = useSession((state) => (state.stage === 'live' ? null : state.picture));
-  const detected = useSession((state) => state.stage !== 'live' && state.framing === 'detected');
+  const picture = useSession((state) => state.picture);
+  const detected = useSession((state) => state.framing === 'detected');
   return picture && <BodyOutline {...{ exercise, picture, box, detected }} />;
 }
 
 /** The camera's picture and all that is drawn on it. It stays mounted from Setup to Finish. */
 export function CameraStage() {
   const camera = useSession((state) => state.camera);
+  const live = useSession((state) => state.stage === 'live');
   const [box, setBox] = useState<Size>();
   return (
     <View
@@ -38,7 +39,7 @@ export function CameraStage() {
       {isCameraOn(camera) && <KeepAwake />}
       {box && camera === 'running' && (
         <>
-          <SetupOutline box={box} />
+          {!live && <SetupOutline box={box} />}
           <Skeleton box={box} />
         </>
       )}

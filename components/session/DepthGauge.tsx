@@ -1,18 +1,34 @@
 import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { colors } from '@/lib/theme/colors';
 import { liveDepth, useSession } from '@/stores/session';
 
 /** How far down the gauge the line lies that a rep must pass. */
 const LINE_PERCENT = 80;
+/** Bridges the gap between a slow phone's frames. */
+const GLIDE = { duration: 70, easing: Easing.linear };
 
 /** Fills downwards with the body, and turns green from the moment a rep is deep enough. */
 export function DepthGauge() {
   const deepEnough = useSession((state) => state.phase === 'down');
-  const fill = useAnimatedStyle(() => ({
-    height: `${Math.min(100, Math.max(0, liveDepth.get() * LINE_PERCENT))}%`,
-  }));
+  const percent = useSharedValue(0);
+  const fill = useAnimatedStyle(() => ({ height: `${percent.get()}%` }));
+
+  useEffect(
+    () =>
+      liveDepth.subscribe((depth) =>
+        percent.set(withTiming(Math.min(100, Math.max(0, depth * LINE_PERCENT)), GLIDE)),
+      ),
+    [percent],
+  );
+
   return (
     <View
       accessible
