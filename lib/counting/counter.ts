@@ -1,50 +1,74 @@
+import type { Landmarks } from '@/lib/pose/frame';
+import { createBodyLineWatch } from './body-line';
 import type { Exercise } from './exercises';
-import { trackedSides } from './framing';
-import { angleAt } from './geometry';
-import type { CounterEvent, Phase, RepCounter } from './reading';
+import { createLimbGauge } from './limb-gauge';
+import { createLockoutCorrection } from './lockout';
+import { mergeSides, profileOf, sideShares, type Moment } from './profile';
+import type { CounterEvent, Reading, RepCounter } from './reading';
+import { createRepMachine } from './rep-machine';
+import { createSmoother } from './smoother';
 
-const MIN_REP_GAP_MS = 600;
+/** Landmarks to angle, angle to reps. Frames come in with the time since the one before. */
+function createPipeline(exercise: Exercise) {
+  const { downBelowDeg, upAboveDeg } = exercise;
+  const gauge = createLimbGauge(exercise);
+  const smooth = createSmoother();
+  const correct = createLockoutCorrection(exercise);
+  const machine = createRepMachine(exercise);
+  const watchBodyLine = createBodyLineWatch(exercise);
+  let clockMs = 0;
+  let latest: Moment | null = null;
+
+  /** The merged joints and then the angle, or null when the frame is not usable. */
+  function measure(landmarks: Landmarks, elapsedMs: number): number[] | null {
+    const shares = sideShares(landmarks, exercise);
+    if (shares.length === 0) return null;
+    const values = mergeSides(landmarks, shares);
+    values.push(gauge(landmarks, shares, elapsedMs));
+    return values.every(Number.isFinite) ? values : null;
+  }
+
+  return function read(landmarks: Landmarks | null, elapsedMs: number): Reading {
+    clockMs += elapsedMs;
+    const measured = landmarks && measure(landmarks, elapsedMs);
+    const events: CounterEvent[] = [];
+    for (const { timeMs, values } of measured
+      ? smooth({ timeMs: clockMs, values: measured })
+      : []) {
+      const angleDeg = correct(values[values.length - 1], timeMs);
+      latest = { timeMs, angleDeg, pose: profileOf(values) };
+      const event = machine.step(latest);
+      if (event) events.push(event);
+    }
+
+    const now = measured && latest;
+    const exercising = machine.inPosition() ? now : null;
+    const descentDeg = exercising ? upAboveDeg - exercising.angleDeg : 0;
+    return {
+      usable: now !== null,
+      atTop: descentDeg < 0,
+      phase: machine.phase(),
+      angleDeg: now && now.angleDeg,
+      depth: Math.max(0, descentDeg) / (upAboveDeg - downBelowDeg),
+      hipsOutOfLine: watchBodyLine(exercising && exercising.pose, elapsedMs),
+      events,
+    };
+  };
+}
 
 export function createRepCounter(exercise: Exercise): RepCounter {
-  const { limb, downBelowDeg, upAboveDeg } = exercise;
-  let phase: Phase | null = null;
-  let minAngle = 180;
-  let leftTopAtMs = 0;
-  let countedAtMs = -Infinity;
-
-  function advance(angle: number, nowMs: number): CounterEvent[] {
-    minAngle = Math.min(minAngle, angle);
-    if (phase && angle < downBelowDeg) phase = 'down';
-    if (angle <= upAboveDeg) return [];
-    const before = phase;
-    const rep = { type: 'rep', minAngle, durationSec: (nowMs - leftTopAtMs) / 1000 } as const;
-    phase = 'up';
-    minAngle = angle;
-    leftTopAtMs = nowMs;
-    if (before !== 'down') return before ? [] : [{ type: 'ready' }];
-    if (nowMs - countedAtMs < MIN_REP_GAP_MS) return [{ type: 'partial', reason: 'tooFast' }];
-    countedAtMs = nowMs;
-    return [rep];
-  }
+  let pipeline = createPipeline(exercise);
+  let previousMs = NaN;
 
   return {
     read({ landmarks, timestampMs }) {
-      const [side] = landmarks ? trackedSides(landmarks, exercise.neededJoints) : [];
-      const [root, hinge, tip] = landmarks && side ? limb.map((j) => landmarks[`${side}${j}`]) : [];
-      const angle = side ? angleAt(hinge, root, tip) : upAboveDeg;
-      const events = side ? advance(angle, timestampMs) : [];
-      return {
-        usable: side !== undefined,
-        atTop: angle > upAboveDeg,
-        phase: phase ?? 'up',
-        depth: Math.max(0, (upAboveDeg - angle) / (upAboveDeg - downBelowDeg)),
-        hipsOutOfLine: false,
-        events,
-      };
+      // A timestamp that repeats, goes back or is no number lets no time pass.
+      const elapsedMs = timestampMs - previousMs;
+      previousMs = timestampMs;
+      return pipeline(landmarks, Number.isFinite(elapsedMs) ? Math.max(0, elapsedMs) : 0);
     },
     restart() {
-      phase = null;
-      countedAtMs = -Infinity;
+      pipeline = createPipeline(exercise);
     },
   };
 }

@@ -17,6 +17,14 @@ export interface Exercise {
   limb: readonly [root: LimbJoint, hinge: LimbJoint, tip: LimbJoint];
   downBelowDeg: number;
   upAboveDeg: number;
+  /** At the top, these joints are between these heights above the limb's tip, in limb lengths. */
+  startPosture: readonly { joint: LimbJoint; minHeight: number; maxHeight?: number }[];
+  /** A joint that the limb carries down and up with it. */
+  carriedJoint?: LimbJoint;
+  /** The exercise is done standing, so this joint does not rest on the floor. */
+  freeJoint?: LimbJoint;
+  /** The hips must stay straighter than this, or a cue shows. */
+  bodyLineAboveDeg?: number;
 }
 
 export const EXERCISES: Record<ExerciseId, Exercise> = {
@@ -29,6 +37,9 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     limb: ['Shoulder', 'Elbow', 'Wrist'],
     downBelowDeg: 90,
     upAboveDeg: 155,
+    // Someone standing has the knees below the hands; someone hanging has them far "above".
+    startPosture: [{ joint: 'Knee', minHeight: -0.15, maxHeight: 2 }],
+    bodyLineAboveDeg: 150,
   },
   squat: {
     id: 'squat',
@@ -39,5 +50,12 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     limb: ['Hip', 'Knee', 'Ankle'],
     downBelowDeg: 100,
     upAboveDeg: 160,
+    // The torso continues the line of the legs, and the hands are off the floor.
+    startPosture: [
+      { joint: 'Shoulder', minHeight: 1.2 },
+      { joint: 'Wrist', minHeight: 0.4 },
+    ],
+    carriedJoint: 'Shoulder',
+    freeJoint: 'Wrist',
   },
 };

@@ -18,6 +18,8 @@ export interface Reading {
   /** The body is in the exercise's start position. */
   atTop: boolean;
   phase: Phase;
+  /** The smoothed angle that the thresholds apply to, or null when the frame is not usable. */
+  angleDeg: number | null;
   /** 0 at the top threshold and 1 at the bottom one; more than 1 is deeper still. */
   depth: number;
   /** "Keep hips level" applies. It is already steady enough to show as it is. */
