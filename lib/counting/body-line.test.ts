@@ -3,8 +3,11 @@ import { countSet, profileAtAngle } from '@/testing/counting';
 import { createBodyLineWatch } from './body-line';
 import { EXERCISES } from './exercises';
 
-const plank = (hipSagDeg, options = {}) => profileAtAngle('pushup', 170, { hipSagDeg, ...options });
-const cueAfterASecond = (pose) => createBodyLineWatch(EXERCISES.pushup)(pose, 1000);
+const plank = (hipSagDeg, options = {}) => ({
+  angleDeg: 140,
+  pose: profileAtAngle('pushup', 140, { hipSagDeg, ...options }),
+});
+const cueAfterASecond = (moment) => createBodyLineWatch(EXERCISES.pushup)(moment, 1000);
 
 test.each([
   [29.9, false],
@@ -16,9 +19,13 @@ test.each([
 });
 
 test('judges a kneeling push-up by shoulder, hip and knee', () => {
-  const kneeling = (pose) => ({ ...pose, Ankle: { x: pose.Knee.x, y: pose.Knee.y - 150 } });
+  const kneeling = ({ pose }, angleDeg = 140) => ({
+    angleDeg,
+    pose: { ...pose, Ankle: { x: pose.Knee.x, y: pose.Knee.y - 150 } },
+  });
   expect(cueAfterASecond(kneeling(plank(0)))).toBe(false);
   expect(cueAfterASecond(kneeling(plank(-40)))).toBe(true);
+  expect(cueAfterASecond(kneeling(plank(-40), 170))).toBe(false);
 });
 
 test('gives no verdict from the front', () => {

@@ -1,6 +1,6 @@
 import type { Exercise } from './exercises';
 import { angleAt, distance } from './geometry';
-import type { Profile } from './profile';
+import type { Moment, Profile } from './profile';
 
 /** Knees bent further than this are on the floor, and the body line ends at them. */
 const KNEELING_BELOW_DEG = 145;
@@ -10,23 +10,26 @@ const MIN_SIDE_ON_LENGTH = 1.35;
 const SHOW_AFTER_MS = 400;
 const HIDE_AFTER_MS = 900;
 
-function isOutOfLine(pose: Profile, limitDeg: number): boolean {
+function isOutOfLine(pose: Profile, atTop: boolean, limitDeg: number): boolean {
   const { Shoulder, Elbow, Wrist, Hip, Knee, Ankle } = pose;
   const armLength = distance(Shoulder, Elbow) + distance(Elbow, Wrist);
   const bodyLength = distance(Shoulder, Hip) + distance(Hip, Knee);
   if (bodyLength < MIN_SIDE_ON_LENGTH * armLength) return false;
   const kneeling = angleAt(Knee, Hip, Ankle) < KNEELING_BELOW_DEG;
+  // On all fours with straight arms is a rest, or the way down to the floor.
+  if (kneeling && atTop) return false;
   return angleAt(Hip, Shoulder, kneeling ? Knee : Ankle) <= limitDeg;
 }
 
-/** Whether to show "Keep hips level". The pose is null while nobody is doing the exercise. */
-export function createBodyLineWatch({ bodyLineAboveDeg }: Exercise) {
+/** Whether to show "Keep hips level". The moment is null while nobody is doing the exercise. */
+export function createBodyLineWatch({ bodyLineAboveDeg, upAboveDeg }: Exercise) {
   let showing = false;
   let disagreedMs = 0;
 
-  return function watch(pose: Profile | null, elapsedMs: number): boolean {
+  return function watch(now: Moment | null, elapsedMs: number): boolean {
     if (bodyLineAboveDeg === undefined) return false;
-    const outOfLine = pose !== null && isOutOfLine(pose, bodyLineAboveDeg);
+    const outOfLine =
+      now !== null && isOutOfLine(now.pose, now.angleDeg > upAboveDeg, bodyLineAboveDeg);
     disagreedMs = outOfLine === showing ? 0 : disagreedMs + elapsedMs;
     if (disagreedMs >= (showing ? HIDE_AFTER_MS : SHOW_AFTER_MS)) {
       showing = outOfLine;

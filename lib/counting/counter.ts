@@ -50,7 +50,7 @@ function createPipeline(exercise: Exercise) {
       phase: machine.phase(),
       angleDeg: now && now.angleDeg,
       depth: Math.max(0, descentDeg) / (upAboveDeg - downBelowDeg),
-      hipsOutOfLine: watchBodyLine(exercising && exercising.pose, elapsedMs),
+      hipsOutOfLine: watchBodyLine(exercising, elapsedMs),
       events,
     };
   };

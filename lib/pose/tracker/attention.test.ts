@@ -56,6 +56,12 @@ test('a lost trainee is sought in place for a second, before anyone behind', () 
   expect(chooseCandidates(attention, [behind], null, NOW_MS + 1100)).toEqual([behind]);
 });
 
+test('a lost trainee is not mistaken for a faint detection that is upside down', () => {
+  const { attention, body } = following();
+  const flipped = { ...detection(100, 200, false), upY: 200 };
+  expect(chooseCandidates(attention, [flipped], null, NOW_MS)).toEqual([body.crop]);
+});
+
 test('the detector checks a still body within a second, and a moving one rarely', () => {
   const { attention, body, rivals } = following();
   rivals();

@@ -114,12 +114,13 @@ function findTrainee(attention: Attention, detections: Detection[], nowMs: numbe
   'worklet';
   const last = attention.sureCrop;
   if (!last || msBetween(attention.sureAtMs, nowMs) > GRACE_MS) return detections;
-  const near = detections.filter((crop) => radiusOf(crop) > BEHIND_RATIO * radiusOf(last));
-  const clear: Crop[] = near.filter((crop) => crop.clear);
-  return clear.concat(
-    last,
-    near.filter((crop) => !crop.clear),
+  // A faint detection elsewhere, or turned round, cannot be someone who was just here.
+  const plausible: Crop[] = detections.filter((crop) =>
+    crop.clear
+      ? radiusOf(crop) > BEHIND_RATIO * radiusOf(last)
+      : gapBetween(last, crop) <= SAME_PERSON_GAP,
   );
+  return plausible.slice(0, MAX_CANDIDATES - 1).concat(last);
 }
 
 /** The crops, best first, that are worth a run of the landmark model after a search. */
