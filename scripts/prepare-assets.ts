@@ -5,7 +5,11 @@ import { buildModels } from './models/build-models';
 import { writeSounds } from './sounds';
 
 mkdirSync('assets/generated', { recursive: true });
-cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true });
+cpSync('node_modules/@litertjs/core/wasm', 'public/litert', {
+  recursive: true,
+  // That build is for GPUs.
+  filter: (file) => !file.includes('jspi'),
+});
 writeSounds('assets/generated');
 for (const [name, model] of Object.entries(buildModels())) {
   writeFileSync(`assets/generated/${name}.tflite`, model);

@@ -21,17 +21,14 @@ async function runModel(model: CompiledModel, buffers: ArrayBuffer[]): Promise<A
 export async function createModelRunner(
   sourceOf: (name: ModelName) => string | Uint8Array,
   numThreads: number,
+  names: readonly ModelName[] = MODEL_NAMES,
 ): Promise<ModelRunner> {
   const compiled = await Promise.all(
-    MODEL_NAMES.map((name) =>
-      loadAndCompile(sourceOf(name), {
-        accelerator: 'wasm',
-        // Each model has threads of its own, and a crop is too little work to share out.
-        cpuOptions: { numThreads: name.endsWith('Crop') ? 1 : numThreads },
-      }),
+    names.map((name) =>
+      loadAndCompile(sourceOf(name), { accelerator: 'wasm', cpuOptions: { numThreads } }),
     ),
   );
-  return ({ model, inputs }) => runModel(compiled[MODEL_NAMES.indexOf(model)], inputs);
+  return ({ model, inputs }) => runModel(compiled[names.indexOf(model)], inputs);
 }
 
 export async function trackImage(

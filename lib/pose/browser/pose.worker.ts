@@ -1,6 +1,8 @@
 import { loadLiteRt, supportsFeature } from '@litertjs/core';
 import { createModelRunner, trackImage, type ModelRunner } from '../litert-runner';
+import { DETECTOR_SIDE, LANDMARK_SIDE } from '../tracker/models';
 import { createTracker, resetTracker } from '../tracker/tracker';
+import { sampleCrop } from './sample-crop';
 import type { ModelUrls, Snapshot, WorkerReply, WorkerRequest } from './worker-messages';
 
 const MAX_THREADS = 4;
@@ -8,7 +10,17 @@ const MAX_THREADS = 4;
 const tracker = createTracker();
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { willReadFrequently: true })!;
-let runner: ModelRunner;
+const crops = {
+  detectorCrop: new Float32Array(3 * DETECTOR_SIDE ** 2),
+  landmarkCrop: new Float32Array(3 * LANDMARK_SIDE ** 2),
+};
+let runPoseModel: ModelRunner;
+
+const runner: ModelRunner = async (run) => {
+  if (run.model === 'detector' || run.model === 'landmarks') return runPoseModel(run);
+  sampleCrop(run.inputs, crops[run.model]);
+  return [crops[run.model].buffer];
+};
 
 async function load(modelUrls: ModelUrls): Promise<WorkerReply> {
   const folder = `${self.origin}/litert/`;
@@ -24,7 +36,10 @@ async function load(modelUrls: ModelUrls): Promise<WorkerReply> {
   await loadLiteRt(folder, { threads });
   // The camera and the page need cores too, and a thread that waits for one stalls the others.
   const threadCount = Math.min(MAX_THREADS, Math.floor(navigator.hardwareConcurrency / 2) + 1);
-  runner = await createModelRunner((name) => modelUrls[name], threads ? threadCount : 1);
+  runPoseModel = await createModelRunner((name) => modelUrls[name], threads ? threadCount : 1, [
+    'detector',
+    'landmarks',
+  ]);
   return {};
 }
 
