@@ -52,6 +52,14 @@ function isWorthOffering({ session: draft }: Workout, sessions: Session[]): bool
 
 export const useHistory = create<HistoryState>((set, get) => {
   const inTurn = createTurns();
+  let challengesUnsaved = false;
+
+  /** Nothing waits for this. If it fails, the next save or launch tries again. */
+  function storeChallenges() {
+    if (!challengesUnsaved) return;
+    challengesUnsaved = false;
+    sessionStore.saveChallenges(get().challenges).catch(() => (challengesUnsaved = true));
+  }
 
   // Stored progress is a snapshot that `startDay` recounts, so a save never rewrites every week.
   function show(sessions: Session[], changedDay: Day) {
@@ -65,10 +73,7 @@ export const useHistory = create<HistoryState>((set, get) => {
     const { weekStartsOn } = useSettings.getState().settings;
     const challenges = rollOver(stored, sessions, today, weekStartsOn);
     set({ sessions, challenges, today });
-    if (challenges.some((challenge, index) => challenge !== stored[index])) {
-      // If this fails, the next launch makes the week's challenges again.
-      sessionStore.saveChallenges(challenges).catch(ignoreFailure);
-    }
+    challengesUnsaved = challenges.some((challenge, index) => challenge !== stored[index]);
   }
 
   async function load() {
@@ -96,16 +101,17 @@ export const useHistory = create<HistoryState>((set, get) => {
     today: dayOf(new Date()),
     drafts: [],
 
-    load: inTurn(load),
+    load: inTurn(() => load().then(storeChallenges)),
 
     refreshDay: inTurn(async () => {
-      if (dayOf(new Date()) !== get().today) await startDay(get().sessions);
+      if (dayOf(new Date()) !== get().today) await startDay(get().sessions).then(storeChallenges);
     }),
 
     save: inTurn(async (workout) => {
       const session = await sessionStore.saveSession(workout);
       show(withSession(get().sessions, session), session.day);
       await clearDraft(session.id);
+      storeChallenges();
     }),
 
     edit: inTurn(async (ref, edit) => {
@@ -120,7 +126,8 @@ export const useHistory = create<HistoryState>((set, get) => {
     }),
 
     deleteAll: inTurn(async () => {
-      // Also after a failure, which may have removed some of it.
+      // Read again even after a failure, which may have removed some of it. The new week is
+      // stored with its first save, so that no key is left now.
       await sessionStore.deleteAll().finally(load);
     }),
 

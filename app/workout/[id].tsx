@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { SessionDetail } from '@/components/history/SessionDetail';
 import { MissingScreen } from '@/components/launch/MissingScreen';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { EXERCISES } from '@/lib/counting/exercises';
 import { useHistory } from '@/stores/history';
 
 export default function WorkoutRoute() {
@@ -16,7 +15,7 @@ export default function WorkoutRoute() {
 
   return (
     <>
-      <TitleBar title={EXERCISES[session.exercise].name} onBack={router.back} />
+      <TitleBar title="Workout" onBack={router.back} />
       <SessionDetail session={session} onDeleted={router.back} />
     </>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
@@ -16,6 +15,7 @@ interface Props {
   onPutOff: () => void;
 }
 
+/** The body of the dialog that offers an interrupted session. */
 export function DraftOffer({ draft, onPutOff }: Props) {
   const { save, clearDraft } = useHistory.getState();
   const { attempt, busy, failed } = useAttempt();
@@ -23,11 +23,7 @@ export function DraftOffer({ draft, onPutOff }: Props) {
   const { session } = draft;
 
   return (
-    <Dialog
-      title={discarding ? 'Discard this workout?' : 'Save your unfinished workout?'}
-      message={discarding ? 'This cannot be undone.' : 'It was interrupted before it was saved.'}
-      onDismiss={discarding ? () => setDiscarding(false) : onPutOff}
-    >
+    <>
       <Text className="font-semibold">
         {EXERCISES[session.exercise].name}: {plural(countOf(session), 'rep')} in{' '}
         {formatClock(session.activeSeconds)}
@@ -37,6 +33,7 @@ export function DraftOffer({ draft, onPutOff }: Props) {
       </Text>
       {discarding ? (
         <>
+          <ErrorText>Discard it? This cannot be undone.</ErrorText>
           {/* Keep comes where Discard was, so that a double tap destroys nothing. */}
           <Button label="Discard" look="destructive" onPress={() => clearDraft(session.id)} />
           <Button label="Keep" look="outline" onPress={() => setDiscarding(false)} />
@@ -53,6 +50,6 @@ export function DraftOffer({ draft, onPutOff }: Props) {
           {failed && <Button label="Ask me next time" look="ghost" onPress={onPutOff} />}
         </>
       )}
-    </Dialog>
+    </>
   );
 }

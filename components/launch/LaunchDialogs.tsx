@@ -15,7 +15,7 @@ const PROBLEM_TEXTS: Record<StorageProblem, string> = {
     'Some data comes from a newer version of this app and has been left as it is. Update the app to see it.',
 };
 
-/** What the stored data calls for, one dialog at a time: iOS cannot show two. */
+/** What the stored data calls for, in one dialog whose content changes: iOS cannot show two. */
 export function LaunchDialogs() {
   const { found, told } = useStorageProblems();
   const drafts = useHistory((state) => state.drafts);
@@ -35,5 +35,14 @@ export function LaunchDialogs() {
   const draft = drafts.find(({ session }) => !putOff.includes(session.id));
   if (!draft) return null;
   const { id } = draft.session;
-  return <DraftOffer key={id} draft={draft} onPutOff={() => setPutOff([...putOff, id])} />;
+  const notNow = () => setPutOff([...putOff, id]);
+  return (
+    <Dialog
+      title="Save your unfinished workout?"
+      message="It was interrupted before it was saved."
+      onDismiss={notNow}
+    >
+      <DraftOffer key={id} draft={draft} onPutOff={notNow} />
+    </Dialog>
+  );
 }

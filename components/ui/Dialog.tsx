@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 
 /** A panel on a scrim, shown for as long as it is mounted. */
 export function Dialog({ title, message, onDismiss, children }: Props) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -25,6 +27,7 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background/80">
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          style={{ marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right }}
           contentContainerClassName="grow items-center justify-center p-4"
         >
           <View className="w-full max-w-md gap-3 rounded-lg border border-border bg-card p-6">

@@ -57,7 +57,8 @@ export function createSessionStore(
       // A leftover draft would offer the session again at the next launch.
       await storage.multiRemove([draftKey(ref.id)]);
       await dropSession(await openMonthOf(shelf, ref), ref.id);
-      await storage.multiRemove([repsKey(ref.id)]);
+      // The session is gone by now. Events that stay behind are never read.
+      await storage.multiRemove([repsKey(ref.id)]).catch(() => {});
     }),
 
     deleteAll: inTurn(async () => {

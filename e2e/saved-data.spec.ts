@@ -1,0 +1,132 @@
+import { expect, type Page } from '@playwright/test';
+import { generateHistory, makeWorkout } from '@/bench/history-generator';
+import { dayOf } from '@/lib/calendar/days';
+import { test } from './support/camera';
+import { seedStore } from './support/seed';
+
+const today = dayOf(new Date());
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).last().click();
+const pushupChallenge = (page: Page) => page.getByTestId('challenge-pushup-reps');
+
+test('acceptance 9: deleting a session lowers totals, best set and challenge progress', async ({
+  page,
+}) => {
+  await seedStore(page, { workouts: [12, 20].map((reps) => makeWorkout({ day: today, reps })) });
+
+  async function expectFigures(total: number, best: number) {
+    await openTab(page, 'Stats');
+    await expect(page.getByTestId('total-pushup')).toHaveText(String(total));
+    await expect(page.getByTestId('best-pushup')).toHaveText(String(best));
+    await openTab(page, 'Challenges');
+    await expect(pushupChallenge(page)).toContainText(`${total} / 50`);
+  }
+
+  await page.goto('/history');
+  await expectFigures(32, 20);
+
+  await page.goto('/history');
+  await tap(page, /^Push-ups, 20 reps/);
+  await tap(page, 'Delete workout');
+  await tap(page, 'Delete');
+  await expectFigures(12, 12);
+
+  await page.goto('/history');
+  await expectFigures(12, 12);
+});
+
+test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async ({
+  openWithCamera,
+}) => {
+  const page = await openWithCamera({
+    exercise: 'pushup',
+    moves: [{ holdSec: 8 }, { reps: 10 }, { holdSec: 8 }],
+  });
+  await seedStore(page, {
+    workouts: [makeWorkout({ day: today, reps: 45 })],
+    settings: { countdownSec: 0 },
+  });
+  await page.goto('/challenges');
+  await expect(pushupChallenge(page)).toContainText('45 / 50');
+  await expect(pushupChallenge(page)).not.toContainText('Completed');
+
+  await openTab(page, 'Home');
+  await tap(page, 'Push-ups');
+  await tap(page, 'Start');
+  await expect(page.getByTestId('rep-count')).toHaveText('10', { timeout: 90_000 });
+  await tap(page, 'Finish');
+  await tap(page, 'Save');
+
+  await openTab(page, 'Challenges');
+  await expect(pushupChallenge(page)).toContainText('55 / 50');
+  await expect(pushupChallenge(page)).toContainText('Completed');
+});
+
+test('two tabs that save in turn keep both sessions', async ({ page, context }) => {
+  const drafts = [7, 9].map((reps) => makeWorkout({ id: `draft-${reps}`, day: today, reps }));
+  await seedStore(page, { more: (store) => Promise.all(drafts.map(store.saveDraft)) });
+  const other = await context.newPage();
+  for (const tab of [page, other]) {
+    await tab.goto('/history');
+    await expect(tab.getByText('Push-ups: 7 reps')).toBeVisible();
+  }
+
+  await tap(page, 'Save');
+  await other.keyboard.press('Escape');
+  await expect(other.getByText('Push-ups: 9 reps')).toBeVisible();
+  await tap(other, 'Save');
+  await expect(other.getByRole('dialog')).toBeHidden();
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^Push-ups, [79] reps/ })).toHaveCount(2);
+});
+
+test('History draws only the rows in view, and reaches the oldest', async ({ page }) => {
+  const workouts = generateHistory({ sessions: 1100, lastDay: today, withRepEvents: 0 });
+  workouts[1099].session.note = 'The very first';
+  await seedStore(page, { workouts });
+  await page.goto('/history');
+
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(page.getByText('The very first')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await page.getByRole('button', { name: /reps, / }).count()).toBeLessThan(60);
+});
+
+for (const [locale, day] of [
+  ['en-US', 'Sunday'],
+  ['de-DE', 'Monday'],
+  ['ar-EG', 'Monday'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test(`the week starts on ${day}`, async ({ page }) => {
+      await page.goto('/settings');
+      await expect(page.getByRole('radio', { name: day })).toBeChecked();
+    });
+  });
+}
+
+test('a switch follows the keyboard, and keeps its state over a reload', async ({ page }) => {
+  await page.goto('/settings');
+  const haptics = page.getByRole('switch', { name: 'Haptics' });
+  for (const [key, checked] of [
+    ['Space', false],
+    ['Enter', true],
+    ['Space', false],
+  ] as const) {
+    await haptics.press(key);
+    await expect(haptics).toBeChecked({ checked });
+  }
+  await page.reload();
+  await expect(haptics).not.toBeChecked();
+});
+
+test('the router’s sitemap is not part of the app', async ({ page }) => {
+  await page.goto('/_sitemap');
+  await tap(page, 'Back to Home');
+  await expect(page.getByRole('button', { name: 'Squats' })).toBeVisible();
+});
