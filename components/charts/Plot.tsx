@@ -87,7 +87,9 @@ export function Plot(props: Props) {
           ))}
           {offScale >= 0 && (
             <AxisLabel centred left={Math.max(12, x(offScale))} top={0}>
-              {format(peaks[offScale])}
+              <Text className="text-[12px] font-semibold leading-[20px]">
+                {format(peaks[offScale])}
+              </Text>
             </AxisLabel>
           )}
           {/* Empty and on top, so that `locationX` is measured from the plot's own edge. */}
@@ -109,7 +111,7 @@ export function Plot(props: Props) {
 
 const LABEL_BOX = 88;
 
-function AxisLabel(props: { left: number; top: number; centred?: boolean; children: string }) {
+function AxisLabel(props: { left: number; top: number; centred?: boolean; children: ReactNode }) {
   const { left, top, centred, children } = props;
   return (
     <Text

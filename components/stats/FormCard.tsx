@@ -43,13 +43,14 @@ function ExerciseForm({ exercise, form }: { exercise: ExerciseId; form: Form }) 
 export function FormCard({ sets }: { sets: readonly Session[] }) {
   const form = useForm(sets);
   const unmeasured = form !== undefined && EXERCISE_IDS.every((id) => form[id] === null);
-  const source = sets.length === 1 ? 'one set' : `latest ${plural(sets.length, 'set')}`;
+  const source =
+    sets.length === 1 ? 'From one set' : `Averages of the latest ${plural(sets.length, 'set')}`;
   return (
     <Card title="Form">
       <Text kind="caption">
         {unmeasured
           ? 'The camera measured no reps in these sets.'
-          : `Averages of the period’s ${source}. A smaller angle is deeper.`}
+          : `${source}. A smaller angle is deeper.`}
       </Text>
       {EXERCISE_IDS.map(
         (id) => form?.[id] && <ExerciseForm key={id} exercise={id} form={form[id]} />,

@@ -12,7 +12,14 @@ import { Figure, FigureGrid } from './Figure';
 
 const VERDICTS = { up: 'Getting stronger', down: 'Smaller sets', steady: 'Holding steady' };
 
-function Verdict({ trend: { direction, from, to } }: { trend: Trend }) {
+function Verdict({ trend }: { trend: Trend | null }) {
+  if (!trend)
+    return (
+      <Text kind="caption" className="mt-2">
+        No clear trend yet
+      </Text>
+    );
+  const { direction, from, to } = trend;
   const { Icon, color } = DIRECTIONS[direction];
   const change =
     direction === 'steady'
@@ -52,7 +59,7 @@ export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overv
                 {formatNumber(allTime.bestOf[id])}
               </Text>
             </View>
-            {trends[id] && <Verdict trend={trends[id]} />}
+            {allTime.repsOf[id] > 0 && <Verdict trend={trends[id]} />}
           </Figure>
         ))}
       </FigureGrid>

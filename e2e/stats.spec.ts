@@ -1,0 +1,86 @@
+import { expect, test, type Page } from '@playwright/test';
+import { makeWorkout } from '@/bench/history-generator';
+import { seedStore } from './support/seed';
+
+const TODAY = '2027-01-21';
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(`${TODAY}T18:00:00`));
+
+async function openHistory(page: Page) {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'History' }).click();
+}
+
+async function expectFigures(page: Page, figures: Record<string, string>) {
+  for (const [id, value] of Object.entries(figures)) {
+    await expect(page.getByTestId(id)).toHaveText(value);
+    await expect(page.getByTestId(id)).toBeInViewport();
+  }
+}
+
+test('acceptance 2: a fresh install has an empty History, and Stats of 0', async ({ page }) => {
+  await openHistory(page);
+  await expect(page.getByText('No workouts yet — start one from Home.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await expectFigures(page, {
+    'total-pushup': '0',
+    'total-squat': '0',
+    'best-pushup': '0',
+    'best-squat': '0',
+    'active-days': '0',
+    'active-days-month': '0',
+  });
+  await expect(page.getByRole('img', { name: 'Reps a week: 0 in 8 weeks.' })).toBeVisible();
+  await expect(page.getByTestId(/^period-/)).toHaveText(['0', '0', '0 s', '0']);
+  await expect(page.getByTestId(/-streak$/)).toHaveText(['0 days', '0 days']);
+  expect(await page.locator('#root').innerHTML()).not.toMatch(/NaN|Infinity|undefined/);
+});
+
+test('acceptance 8: sets of 12 and 20 push-ups total 32, best 20, on 1 day', async ({ page }) => {
+  await seedStore(page, { workouts: [12, 20].map((reps) => makeWorkout({ day: TODAY, reps })) });
+  await openHistory(page);
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await expectFigures(page, {
+    'total-pushup': '32',
+    'best-pushup': '20',
+    'active-days': '1',
+    'total-squat': '0',
+    'best-squat': '0',
+  });
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE', hasTouch: true });
+
+  test('a tap on a bar shows its week and value in the locale', async ({ page }) => {
+    const workouts = [
+      makeWorkout({ day: '2026-12-08', reps: 20, manualAdjust: 1200 }),
+      makeWorkout({ day: TODAY, reps: 30 }),
+    ];
+    await seedStore(page, { workouts });
+    await page.goto('/history/stats');
+    await expect(page.getByText('18. Jan. – 24. Jan. 2027')).toBeVisible();
+
+    await page.getByRole('img', { name: 'Reps a week' }).tap({ position: { x: 55, y: 70 } });
+    await expect(page.getByText('7. Dez. – 13. Dez. 2026')).toBeVisible();
+    await expect(page.getByText('Push-ups 1.220 · Squats 0')).toBeVisible();
+  });
+});
+
+test('Home needs no scrolling on a small phone, a large one or one on its side', async ({
+  page,
+}) => {
+  await seedStore(page, { workouts: [makeWorkout({ day: TODAY, reps: 120 })] });
+  await page.goto('/');
+  for (const [width, height] of [
+    [360, 640],
+    [390, 844],
+    [844, 390],
+  ]) {
+    await page.setViewportSize({ width, height });
+    for (const name of ['Settings', 'Weekly challenges', 'Push-ups', 'Squats']) {
+      await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 0.99 });
+    }
+  }
+});

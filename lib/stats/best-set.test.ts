@@ -1,0 +1,18 @@
+import { makeWorkout } from '@/bench/history-generator';
+import { bestSetOf } from './best-set';
+
+const sessions = [
+  { day: '2027-01-04', reps: 50, exercise: 'squat' },
+  { day: '2027-01-03', reps: 18, manualAdjust: 3 },
+  { day: '2027-01-02', reps: 25, manualAdjust: -10 },
+].map((fields) => makeWorkout(fields).session);
+
+test('the best set is the corrected count of one exercise', () => {
+  expect(bestSetOf(sessions, 'pushup')).toBe(21);
+  expect(bestSetOf([], 'pushup')).toBe(0);
+});
+
+test('a set is measured against earlier ones, not itself', () => {
+  expect(bestSetOf(sessions, 'pushup', sessions[1].startedAt)).toBe(15);
+  expect(bestSetOf(sessions, 'pushup', sessions[2].startedAt)).toBe(0);
+});

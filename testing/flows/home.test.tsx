@@ -1,0 +1,56 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { makeWorkout } from '@/bench/history-generator';
+import { useHistory } from '@/stores/history';
+import { renderApp } from '@/testing/render-app';
+
+const TODAY = '2027-01-06';
+
+// A Wednesday, a minute before midnight.
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 23, 59) }));
+
+function expectHome(reps, streak, ring) {
+  expect(screen.getByTestId('today-reps')).toHaveTextContent(reps);
+  expect(screen.getByTestId('streak')).toHaveTextContent(streak);
+  expect(screen.getByRole('button', { name: `Weekly challenges, ${ring} done` })).toBeVisible();
+}
+
+test('a fresh install shows zeros, and Home leads everywhere', async () => {
+  await renderApp();
+  expectHome('0', '0-day streak', '0%');
+  expect(screen.getByRole('button', { name: 'Squats' })).toBeVisible();
+
+  fireEvent.press(screen.getByRole('button', { name: /Weekly challenges/ }));
+  expect(screen).toHavePathname('/challenges');
+  fireEvent.press(screen.getByLabelText('Home'));
+  fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+  expect(screen).toHavePathname('/settings');
+});
+
+test('Home follows a save, an edit and a delete', async () => {
+  await renderApp({ workouts: [makeWorkout({ day: '2027-01-05', reps: 25 })] });
+  const { save, edit, remove } = useHistory.getState();
+  // Half of 50 push-ups, none of 75 squats, one of three days.
+  expectHome('0', '1-day streak', '28%');
+  expect(screen.getByText('Train today to keep it')).toBeVisible();
+
+  const workout = makeWorkout({ day: TODAY, reps: 30, exercise: 'squat' });
+  await act(() => save(workout));
+  expectHome('30', '2-day streak', '52%');
+  expect(screen.getByText('30 today · best set 30')).toBeVisible();
+
+  await act(() => edit(workout.session, { manualAdjust: 120 }));
+  expectHome('150', '2-day streak', '72%');
+
+  await act(() => remove(workout.session));
+  expectHome('0', '1-day streak', '28%');
+});
+
+test.each([
+  ['keeps a streak that reached today', TODAY, '1-day streak'],
+  ['ends a streak that stopped yesterday', '2027-01-05', '0-day streak'],
+])('midnight %s', async (_, day, streakAfter) => {
+  await renderApp({ workouts: [makeWorkout({ day, reps: 25 })] });
+  expectHome(day === TODAY ? '25' : '0', '1-day streak', '28%');
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  expectHome('0', streakAfter, '28%');
+});
