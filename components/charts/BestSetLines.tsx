@@ -114,7 +114,7 @@ export function BestSetLines(props: Props) {
                   <Series key={id} exercise={id} points={points} marked={points} size={size} />
                 );
               })}
-              <Stars points={stars} size={size + 4} />
+              <Stars points={stars} size={2 * size} />
             </>
           );
         }}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
-/** Two figures a row; one that is too wide for half a row takes a whole one. */
+const LARGE_TEXT = 1.2;
+
+/** Two figures a row, or one with large text. */
 export function FigureGrid({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-y-3">{children}</View>;
 }
@@ -16,8 +18,9 @@ interface Props {
 }
 
 export function Figure({ label, value, testID, children }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible className="min-w-[50%] max-w-full pr-2">
+    <View accessible className={fontScale > LARGE_TEXT ? 'w-full' : 'w-1/2 pr-2'}>
       <Text kind="caption">{label}</Text>
       <Text kind="figure" testID={testID}>
         {value}

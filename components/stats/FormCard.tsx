@@ -28,7 +28,7 @@ function ExerciseForm({ exercise, form }: { exercise: ExerciseId; form: Form }) 
       <Text className="font-semibold text-lilac">{name}</Text>
       <View testID={`form-${exercise}`} className="flex-row flex-wrap gap-y-2">
         {measures.map(([label, value, note]) => (
-          <View key={label} accessible className="min-w-[33%] pr-2">
+          <View key={label} accessible className="min-w-[33%] pr-4">
             <Text kind="caption">{label}</Text>
             <Text kind="figure">{value}</Text>
             <Text kind="caption">{note}</Text>

@@ -22,7 +22,7 @@ export function SessionLink({ session, detail, icon: Icon }: Props) {
     <Pressable
       role="button"
       aria-label={`${title}, ${detail}`}
-      onPress={() => router.push({ pathname: '/workout/[id]', params: { id: session.id } })}
+      onPress={() => router.navigate({ pathname: '/workout/[id]', params: { id: session.id } })}
       className="min-h-14 flex-row items-center gap-3 border-t-hairline border-border py-2 active:opacity-70"
     >
       {Icon && <Icon size={20} color={colors.amber} />}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { RepBars } from '@/components/charts/RepBars';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
@@ -13,6 +13,8 @@ export function StatsScreen() {
   const sessions = useHistory((state) => state.sessions);
   const now = useNow();
   const overview = useMemo(() => overviewOf(sessions, now), [sessions, now]);
+  // Most of the page is below the fold, so the first screenful does not wait for it.
+  const topIsShown = useDeferredValue(true, false);
 
   return (
     <Page inTabs>
@@ -20,7 +22,7 @@ export function StatsScreen() {
       <Card title={`Last ${RECENT_WEEKS} weeks`}>
         <RepBars buckets={overview.weeks} unit="week" exercises={EXERCISE_IDS} />
       </Card>
-      <PeriodStats sessions={sessions} now={now} />
+      {topIsShown && <PeriodStats sessions={sessions} now={now} />}
     </Page>
   );
 }

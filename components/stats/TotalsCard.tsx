@@ -27,7 +27,7 @@ function Verdict({ trend }: { trend: Trend | null }) {
       : `${formatNumber(from)} to ${formatNumber(to)} in`;
   return (
     <View className="mt-2">
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-1.5">
         <Icon size={16} color={color} />
         <Text className="shrink text-sm font-semibold" style={{ color }}>
           {VERDICTS[direction]}
@@ -52,7 +52,7 @@ export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overv
             value={formatNumber(allTime.repsOf[id])}
             testID={`total-${id}`}
           >
-            <View className="mt-1 flex-row items-center gap-1">
+            <View className="mt-1 flex-row flex-wrap items-center gap-x-1.5">
               <Trophy size={16} color={allTime.bestOf[id] > 0 ? colors.amber : colors.subtle} />
               <Text kind="caption">Best set</Text>
               <Text testID={`best-${id}`} className="font-semibold">
