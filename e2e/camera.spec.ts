@@ -1,0 +1,141 @@
+import { cpSync, existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { expect, type Page } from '@playwright/test';
+import type { Choreography } from '../scripts/figure/figure';
+import { serveSite } from '../scripts/site-server';
+import { test } from './support/camera';
+import { seedStore } from './support/seed';
+
+const FOOTAGE = '../shared/footage';
+/** Time for the models to load and Start to be tapped, on a busy machine too. */
+const LEAD_IN_SEC = 8;
+const STANDING: Choreography = { exercise: 'squat', moves: [{ holdSec: 1 }] };
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function openSetup(page: Page, exerciseName = 'Squats', site = '/') {
+  await seedStore(page, { settings: { countdownSec: 0 } });
+  await page.goto(site);
+  await button(page, exerciseName).click();
+}
+
+async function expectCount(page: Page, reps: number) {
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('rep-count')).toHaveText(String(reps), { timeout: 60_000 });
+  // Had a rep been counted twice, the last one would still be to come.
+  await page.waitForTimeout(4000);
+  await expect(page.getByTestId('rep-count')).toHaveText(String(reps));
+}
+
+for (const [clip, exerciseName, reps] of [
+  ['pushup-002', 'Push-ups', 8],
+  ['squat-027', 'Squats', 6],
+] as const) {
+  test(`a real person in ${clip} counts ${reps}`, async ({ openWithCamera }) => {
+    const file = `${FOOTAGE}/${clip}.mp4`;
+    test.skip(!existsSync(file), `The footage is not part of the project: ${file} is missing.`);
+    const page = await openWithCamera({ file, leadInSec: LEAD_IN_SEC, leadOutSec: 10 });
+    await openSetup(page, exerciseName);
+    await expectCount(page, reps);
+  });
+}
+
+test('a copy of the site on a plain host counts reps, and asks nothing of any other', async ({
+  openWithCamera,
+}, testInfo) => {
+  cpSync('dist', testInfo.outputPath('site'), { recursive: true });
+  const server = (await serveSite(testInfo.outputPath('site'), 0, false)).unref();
+  const site = `http://localhost:${(server.address() as AddressInfo).port}`;
+  const page = await openWithCamera({
+    exercise: 'squat',
+    repSec: 3,
+    moves: [{ holdSec: LEAD_IN_SEC }, { reps: 3 }, { holdSec: 5 }],
+  });
+  const requests: URL[] = [];
+  page.context().on('request', (request) => requests.push(new URL(request.url())));
+
+  await openSetup(page, 'Squats', site);
+  expect(await page.evaluate(() => crossOriginIsolated)).toBe(false);
+  await expectCount(page, 3);
+  await button(page, 'Finish').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Squats')).toBeVisible();
+
+  // The worker fetches the models, so its requests are among these.
+  expect(requests.some(({ pathname }) => pathname.endsWith('.tflite'))).toBe(true);
+  expect(requests.filter(({ origin }) => origin !== site).map(String)).toEqual([]);
+  server.close();
+});
+
+test('no camera is explained, with Start disabled', async ({ openWithCamera }) => {
+  const page = await openWithCamera(null);
+  await openSetup(page);
+  await expect(page.getByText('No camera found')).toBeVisible();
+  await expect(button(page, 'Start')).toBeDisabled();
+});
+
+for (const [part, files] of [
+  ['model', '**/landmarks.*.tflite'],
+  ['runtime', '**/*.wasm'],
+  ['worker', '**/pose-*.js'],
+]) {
+  test(`a ${part} that fails to load is explained, and can be tried again`, async ({
+    openWithCamera,
+  }) => {
+    const page = await openWithCamera(STANDING);
+    await page.context().route(files, (route) => route.fulfill({ status: 404, body: 'Not found' }));
+    await openSetup(page);
+    await expect(page.getByText('Pose detection did not load')).toBeVisible();
+    await expect(button(page, 'Start')).toBeDisabled();
+
+    await page.context().unroute(files);
+    await button(page, 'Try again').click();
+    await expect(button(page, 'Start')).toBeEnabled();
+  });
+}
+
+test('permission granted after a refusal works without a restart', async ({ openWithCamera }) => {
+  const page = await openWithCamera(STANDING, { allowed: false });
+  await openSetup(page);
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+
+  await page.context().grantPermissions(['camera']);
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Body detected')).toBeVisible();
+  await expect(button(page, 'Start')).toBeEnabled();
+});
+
+test('leaving releases the camera, even one still opening, and models load once', async ({
+  openWithCamera,
+}) => {
+  const page = await openWithCamera(STANDING);
+  let modelLoads = 0;
+  page.context().on('request', (request) => (modelLoads += +request.url().includes('landmarks.')));
+  await page.addInitScript(`
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    window.tracks = [];
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await open(constraints);
+      tracks.push(...stream.getTracks());
+      await window.slowCamera;
+      return stream;
+    };`);
+  const trackStates = () => page.evaluate('tracks.map((track) => track.readyState)');
+
+  await openSetup(page);
+  await expect(button(page, 'Start')).toBeEnabled();
+  await page.goBack();
+  await expect.poll(trackStates).toEqual(['ended']);
+
+  await page.evaluate('void (slowCamera = new Promise((resolve) => (finishOpening = resolve)))');
+  await button(page, 'Squats').click();
+  await expect.poll(trackStates).toEqual(['ended', 'live']);
+  await page.goBack();
+  await expect(button(page, 'Start')).toBeHidden();
+  await page.evaluate('finishOpening()');
+  await expect.poll(trackStates).toEqual(['ended', 'ended']);
+
+  await button(page, 'Squats').click();
+  await expect(button(page, 'Start')).toBeEnabled();
+  expect(modelLoads).toBe(1);
+});
