@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { localeStartsOnSunday } from '@/lib/calendar/locale-week';
+import { sparingIosManifest } from '@/lib/storage/ios-manifest';
 import { createSessionStore } from '@/lib/storage/key-value-store';
 import type { StorageProblem } from '@/lib/storage/session-store';
 
@@ -13,7 +15,9 @@ interface StorageProblems {
 
 export const useStorageProblems = create<StorageProblems>(() => ({ found: [], told: [] }));
 
-export const sessionStore = createSessionStore(AsyncStorage, {
+const storage = Platform.OS === 'ios' ? sparingIosManifest(AsyncStorage) : AsyncStorage;
+
+export const sessionStore = createSessionStore(storage, {
   weekStartsOn: localeStartsOnSunday() ? 0 : 1,
   onProblem(problem) {
     const { found } = useStorageProblems.getState();

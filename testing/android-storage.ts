@@ -5,7 +5,7 @@ const MB = 1024 * 1024;
 /** A larger value is written, but does not fit the cursor window that reads it back. */
 const READABLE_BYTES = 2 * MB;
 
-export interface StorageCall {
+interface StorageCall {
   method: keyof KeyValueStorage;
   key?: string;
   bytes: number;

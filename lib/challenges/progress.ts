@@ -43,7 +43,7 @@ export const rescoreWeek = (
     covers(challenge, changedDay) ? scored(challenge, sessions, today) : challenge,
   );
 
-export interface ChallengeGain {
+interface ChallengeGain {
   challenge: Challenge;
   before: number;
   after: number;

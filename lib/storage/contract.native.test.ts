@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { challengesOver, makeWorkout } from '@/bench/history-generator';
 import { readWorkouts } from '@/testing/read-workouts';
+import { sparingIosManifest } from './ios-manifest';
 import { createSessionStore } from './key-value-store';
 import { memoryStorage } from './memory-storage';
 import { defaultSettings } from './records';
@@ -11,6 +12,7 @@ const tuesday = makeWorkout({ day: '2027-01-05', reps: 8, note: 'a "b",\n],[ \\ 
 
 describe.each([
   ['AsyncStorage', () => AsyncStorage],
+  ['AsyncStorage as on iOS', () => sparingIosManifest(AsyncStorage)],
   ['memory', () => memoryStorage()],
 ])('a SessionStore on %s', (_name, openStorage) => {
   let storage;
@@ -147,4 +149,13 @@ describe.each([
     expect(await readWorkouts(store)).toEqual([tuesday, monday]);
     expect(await store.getSettings()).toMatchObject({ soundOn: false, hapticsOn: false });
   });
+});
+
+test('on iOS, rep events and drafts are too long to go into the manifest', async () => {
+  const entries = new Map();
+  const store = createSessionStore(sparingIosManifest(memoryStorage(entries)));
+  await store.saveSession(monday);
+  await store.saveDraft(tuesday);
+  const inManifest = [...entries].filter(([, value]) => value.length <= 1024);
+  expect(inManifest.map(([key]) => key)).toEqual(['repcounter:sessions:2027-01']);
 });

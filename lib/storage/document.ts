@@ -9,8 +9,7 @@ const MAX_VALUE_BYTES = 1_000_000;
 const versioned = z.object({ format: z.number() });
 const current = z.object({ format: z.literal(FORMAT), rows: z.array(z.unknown()) });
 
-export type ParsedDocument<Item> =
-  { state: 'whole' | 'damaged'; items: Item[] } | { state: 'newer' };
+type ParsedDocument<Item> = { state: 'whole' | 'damaged'; items: Item[] } | { state: 'newer' };
 
 function parseJson(text: string): unknown {
   try {

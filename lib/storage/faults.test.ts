@@ -6,10 +6,15 @@ import { createSessionStore } from './key-value-store';
 const earlier = generateHistory({ sessions: 30, lastDay: '2027-01-04' });
 const [latest, ...older] = earlier;
 const added = makeWorkout({ day: '2027-01-05', reps: 15 });
+const inNewMonth = makeWorkout({ day: '2027-02-01', reps: 15 });
 const edit = { note: 'Changed', manualAdjust: -2 };
 
 const OPERATIONS = {
   save: { run: (store) => store.saveSession(added), after: [added, ...earlier] },
+  'first save of a month': {
+    run: (store) => store.saveSession(inNewMonth),
+    after: [inNewMonth, ...earlier],
+  },
   edit: {
     run: (store) => store.updateSession(latest.session, edit),
     after: [{ ...latest, session: { ...latest.session, ...edit } }, ...older],
@@ -58,8 +63,12 @@ test.each(cases)('%s on %s, when each storage call in turn %s', async (name, sta
     expect(succeeded ? [after] : [earlier, after]).toContainEqual(await afterRestart(storage));
 
     storage.fault = () => undefined;
-    await run(store);
+    if (!succeeded) await run(store);
     expect(await afterRestart(storage)).toEqual(after);
+
+    // Wherever the fault made a session go, it can still be found there.
+    await store.deleteSession(after[0].session);
+    expect(await afterRestart(storage)).toEqual(after.slice(1));
   }
 });
 

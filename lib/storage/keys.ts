@@ -1,5 +1,6 @@
 export const APP_PREFIX = 'repcounter:';
 export const MONTH_PREFIX = `${APP_PREFIX}sessions:`;
+export const REPS_PREFIX = `${APP_PREFIX}reps:`;
 export const DRAFT_PREFIX = `${APP_PREFIX}draft:`;
 export const SETTINGS_KEY = `${APP_PREFIX}settings`;
 export const CHALLENGES_KEY = `${APP_PREFIX}challenges`;
@@ -8,7 +9,7 @@ export const CHALLENGES_KEY = `${APP_PREFIX}challenges`;
 export const monthKey = (month: string, part: number): string =>
   `${MONTH_PREFIX}${month}${part > 1 ? `.${part}` : ''}`;
 
-export const repsKey = (sessionId: string): string => `${APP_PREFIX}reps:${sessionId}`;
+export const repsKey = (sessionId: string): string => `${REPS_PREFIX}${sessionId}`;
 
 export const draftKey = (sessionId: string): string => `${DRAFT_PREFIX}${sessionId}`;
 

@@ -32,16 +32,17 @@ interface Month {
 export async function openMonthOf(shelf: Shelf, { id, day }: SessionRef): Promise<Month> {
   const slots: Slot<Session>[] = [];
   let lockedKeys = 0;
-  let last: Slot<Session>;
-  do {
-    last = await shelf.open(monthKey(monthOf(day), slots.length + 1), sessionRows);
-    slots.push(last);
-    if (last.locked && ++lockedKeys > MAX_LOCKED_KEYS) throw new Error('Storage cannot be read.');
-  } while (last.exists);
+  // A key that failed to read may turn out not to exist, which leaves a gap to look past.
+  for (let missingInARow = 0; missingInARow <= MAX_LOCKED_KEYS;) {
+    const slot = await shelf.open(monthKey(monthOf(day), slots.length + 1), sessionRows);
+    slots.push(slot);
+    missingInARow = slot.exists ? 0 : missingInARow + 1;
+    if (slot.locked && ++lockedKeys > MAX_LOCKED_KEYS) throw new Error('Storage cannot be read.');
+  }
 
   return {
     holding: slots.filter(({ items }) => items.some((session) => session.id === id)),
-    withRoom: slots.find(({ locked, items }) => !locked && items.length < SESSIONS_PER_KEY) ?? last,
+    withRoom: slots.filter(({ locked, items }) => !locked && items.length < SESSIONS_PER_KEY)[0],
     partlyLocked: lockedKeys > 0,
   };
 }
@@ -55,6 +56,6 @@ export async function putSession({ holding, withRoom }: Month, session: Session)
 
 export async function dropSession({ holding, partlyLocked }: Month, id: string): Promise<void> {
   if (holding.length === 0 && partlyLocked) throw new Error('The session cannot be read.');
-  // An emptied key stays, because a month's keys are found by counting up to the first gap.
+  // An emptied key stays, because a month's keys are found by counting up.
   for (const slot of holding) await slot.write(slot.items.filter((other) => other.id !== id));
 }

@@ -1,0 +1,20 @@
+import { DRAFT_PREFIX, REPS_PREFIX } from './keys';
+import type { KeyValueStorage } from './session-store';
+
+/** `RCTInlineValueThreshold` in RNCAsyncStorage.mm. */
+const LONGEST_INLINE_VALUE = 1024;
+
+/**
+ * On iOS, AsyncStorage keeps all short values in one manifest, which it reads at launch and
+ * rewrites at each change. Trailing spaces give rep events and drafts files of their own, so that
+ * a checkpoint during a set does not rewrite every rep of the past years.
+ */
+export function sparingIosManifest(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    ...storage,
+    setItem(key, value) {
+      const ownFile = key.startsWith(REPS_PREFIX) || key.startsWith(DRAFT_PREFIX);
+      return storage.setItem(key, ownFile ? value.padEnd(LONGEST_INLINE_VALUE + 1) : value);
+    },
+  };
+}
