@@ -19,26 +19,41 @@ interface Props {
   onClose: () => void;
 }
 
+/** A browser's Back button closes the screen with no chance to ask, so the text waits here. */
+const unfinished = new Map<string, string>();
+
 /** Changes one field of a saved session. What was typed is dropped only after a question. */
 export function EditDialog({ title, session, initial, field, hint, check, onClose }: Props) {
-  const [typed, setTyped] = useState(initial);
+  const slot = `${session.id} ${field.label}`;
+  const [typed, setTyped] = useState(unfinished.get(slot) ?? initial);
   const [leaving, setLeaving] = useState(false);
   const [triedSaving, setTriedSaving] = useState(false);
   const { attempt, busy, failed } = useAttempt();
   const checked = check(typed);
 
+  function type(text: string) {
+    unfinished.set(slot, text);
+    setTyped(text);
+  }
+
+  function close() {
+    unfinished.delete(slot);
+    onClose();
+  }
+
   function save() {
     setTriedSaving(true);
     if (checked.error !== undefined) return;
-    void attempt(() => useHistory.getState().edit(session, checked.edit).then(onClose));
+    void attempt(() => useHistory.getState().edit(session, checked.edit).then(close));
   }
-  const cancel = () => (typed.trim() === initial ? onClose() : setLeaving(true));
+  const changed = typed.trim() !== initial;
+  const cancel = () => (changed ? setLeaving(true) : close());
 
   if (leaving) {
     const stay = () => setLeaving(false);
     return (
       <Dialog title="Discard your changes?" message="They have not been saved." onDismiss={stay}>
-        <Button label="Discard changes" look="destructive" onPress={onClose} />
+        <Button label="Discard changes" look="destructive" onPress={close} />
         <Button label="Keep editing" look="outline" onPress={stay} />
       </Dialog>
     );
@@ -49,7 +64,7 @@ export function EditDialog({ title, session, initial, field, hint, check, onClos
       <Field
         autoFocus
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={type}
         onSubmitEditing={field.multiline ? undefined : save}
         hint={hint(typed)}
         // A field is empty for a moment while its value is replaced, which is no mistake yet.
