@@ -128,6 +128,28 @@ test.each([
   expect(countSet('pushup', frames).events).toEqual([]);
 });
 
+test('bench dips, with the legs out in front, are no push-ups', () => {
+  const frames = set('pushup').map((frame) => {
+    const { rightShoulder, rightWrist } = frame.landmarks;
+    const seated = {
+      Hip: { x: rightShoulder.x + 20, y: rightShoulder.y + 140 },
+      Knee: { x: rightWrist.x + 140, y: rightWrist.y - 10 },
+      Ankle: { x: rightWrist.x + 160, y: rightWrist.y + 100 },
+    };
+    return alterLandmarks(frame, (_, joint) => seated[joint.replace(/left|right/, '')]);
+  });
+  expect(countSet('pushup', frames).events).toEqual([]);
+});
+
+test('lunges, with the rear shin along the floor, are no squats', () => {
+  const frames = set('squat').map((frame) => {
+    const knee = frame.landmarks.leftKnee.world;
+    const behind = { world: { ...knee, x: knee.x + 0.42 } };
+    return alterLandmarks(frame, (_, joint) => (joint === 'leftAnkle' ? behind : {}));
+  });
+  expect(countSet('squat', frames)).toMatchObject({ reps: 0, partials: [] });
+});
+
 test('sinking from a plank onto the knees is no squat', () => {
   const handsDown = (_, joint) => (joint.endsWith('Wrist') ? { x: 450, y: 180 } : {});
   const frames = set('squat').map((frame) => alterLandmarks(frame, handsDown));

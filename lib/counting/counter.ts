@@ -3,7 +3,7 @@ import { createBodyLineWatch } from './body-line';
 import type { Exercise } from './exercises';
 import { createLimbGauge } from './limb-gauge';
 import { createLockoutCorrection } from './lockout';
-import { mergeSides, profileOf, sideShares, type Moment } from './profile';
+import { mergeSides, profileOf, sideShares, splayOf, type Moment } from './profile';
 import type { CounterEvent, Reading, RepCounter } from './reading';
 import { createRepMachine } from './rep-machine';
 import { createSmoother } from './smoother';
@@ -19,12 +19,12 @@ function createPipeline(exercise: Exercise) {
   let clockMs = 0;
   let latest: Moment | null = null;
 
-  /** The merged joints and then the angle, or null when the frame is not usable. */
+  /** The merged joints, the angle and the splay, or null when the frame is not usable. */
   function measure(landmarks: Landmarks, elapsedMs: number): number[] | null {
     const shares = sideShares(landmarks, exercise);
     if (shares.length === 0) return null;
     const values = mergeSides(landmarks, shares);
-    values.push(gauge(landmarks, shares, elapsedMs));
+    values.push(gauge(landmarks, shares, elapsedMs), splayOf(landmarks, shares, exercise));
     return values.every(Number.isFinite) ? values : null;
   }
 
@@ -32,11 +32,10 @@ function createPipeline(exercise: Exercise) {
     clockMs += elapsedMs;
     const measured = landmarks && measure(landmarks, elapsedMs);
     const events: CounterEvent[] = [];
-    for (const { timeMs, values } of measured
-      ? smooth({ timeMs: clockMs, values: measured })
-      : []) {
-      const angleDeg = correct(values[values.length - 1], timeMs);
-      latest = { timeMs, angleDeg, pose: profileOf(values) };
+    const samples = measured ? smooth({ timeMs: clockMs, values: measured }) : [];
+    for (const { timeMs, values } of samples) {
+      const [angleDeg, splayDeg] = values.slice(-2);
+      latest = { timeMs, angleDeg: correct(angleDeg, timeMs), splayDeg, pose: profileOf(values) };
       const event = machine.step(latest);
       if (event) events.push(event);
     }

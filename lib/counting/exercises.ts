@@ -23,6 +23,8 @@ export interface Exercise {
   carriedJoint?: LimbJoint;
   /** The exercise is done standing, so this joint does not rest on the floor. */
   freeJoint?: LimbJoint;
+  /** Both limbs work alike: their outer halves point within this angle of each other. */
+  maxSplayDeg?: number;
   /** The hips must stay straighter than this, or a cue shows. */
   bodyLineAboveDeg?: number;
 }
@@ -37,8 +39,11 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     limb: ['Shoulder', 'Elbow', 'Wrist'],
     downBelowDeg: 90,
     upAboveDeg: 155,
-    // Someone standing has the knees below the hands; someone hanging has them far "above".
-    startPosture: [{ joint: 'Knee', minHeight: -0.15, maxHeight: 2 }],
+    // Standing or dipping, the hips are level with the hands; hanging, the knees are far "above".
+    startPosture: [
+      { joint: 'Hip', minHeight: 0.2 },
+      { joint: 'Knee', minHeight: -0.25, maxHeight: 2 },
+    ],
     bodyLineAboveDeg: 150,
   },
   squat: {
@@ -57,5 +62,7 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     ],
     carriedJoint: 'Shoulder',
     freeJoint: 'Wrist',
+    // A wide squat's shins are up to 45° apart, and a lunge's about 90°.
+    maxSplayDeg: 60,
   },
 };

@@ -3,7 +3,7 @@
 import type { LimbJoint } from '@/lib/pose/frame';
 import type { Exercise } from './exercises';
 import { distance, dot, lengthOf, minus } from './geometry';
-import type { Profile } from './profile';
+import type { Moment, Profile } from './profile';
 
 /** Shares of the body's descent by which a planted hand or foot may seem to sink, and to slip. */
 const PLANTED_SHARE = 0.7;
@@ -24,9 +24,13 @@ export function isStartPosture(pose: Profile, exercise: Exercise): boolean {
   });
 }
 
-/** Whether the body, coming from or going to `top`, is lowered onto planted hands or feet. */
-export function isLowered(top: Profile, low: Profile, exercise: Exercise): boolean {
-  const { limb, carriedJoint, freeJoint } = exercise;
+/** Whether the body at the second moment is lowered from the first onto planted hands or feet. */
+export function isLowered(
+  { pose: top }: Moment,
+  { pose: low, splayDeg }: Moment,
+  exercise: Exercise,
+): boolean {
+  const { limb, carriedJoint, freeJoint, maxSplayDeg = 180 } = exercise;
   const [root, , tip] = limb;
   const up = upOf(top, exercise);
   const sink = (joint: LimbJoint) => dot(minus(top[joint], low[joint]), up) / lengthOf(up);
@@ -39,6 +43,7 @@ export function isLowered(top: Profile, low: Profile, exercise: Exercise): boole
 
   return (
     isPlanted(tip) &&
+    splayDeg <= maxSplayDeg &&
     !(carriedJoint && sink(carriedJoint) < CARRIED_SHARE * sank) &&
     !(freeJoint && liesAcrossFrame && isPlanted(freeJoint))
   );

@@ -1,7 +1,7 @@
 import type { Landmarks, LimbJoint, Side } from '@/lib/pose/frame';
 import type { Exercise } from './exercises';
 import { trackedSides } from './framing';
-import type { Vector } from './geometry';
+import { angleAt3, type Vector } from './geometry';
 
 /** The body with its two sides merged into one. */
 export type Profile = Record<LimbJoint, Vector>;
@@ -10,6 +10,8 @@ export type Profile = Record<LimbJoint, Vector>;
 export interface Moment {
   timeMs: number;
   angleDeg: number;
+  /** The angle between the two forearms or shins. */
+  splayDeg: number;
   pose: Profile;
 }
 
@@ -57,4 +59,15 @@ export function profileOf(coordinates: number[]): Profile {
     profile[joint] = { x: coordinates[2 * index], y: coordinates[2 * index + 1] };
   });
   return profile as Profile;
+}
+
+/** 0 unless both sides are tracked in three dimensions. */
+export function splayOf(landmarks: Landmarks, shares: SideShare[], exercise: Exercise): number {
+  const [, hinge, tip] = exercise.limb;
+  const [first, second] = shares.map(({ side }) => {
+    const from = landmarks[`${side}${tip}`].world;
+    const to = landmarks[`${side}${hinge}`].world;
+    return from && to && { x: to.x - from.x, y: to.y - from.y, z: to.z - from.z };
+  });
+  return first && second ? angleAt3({ x: 0, y: 0, z: 0 }, first, second) : 0;
 }

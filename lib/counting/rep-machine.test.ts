@@ -7,7 +7,12 @@ function run(exercise, angles, stepMs = 1000) {
   const phases = [];
   const events = angles.flatMap((step, index) => {
     const [angleDeg, timeMs] = Array.isArray(step) ? step : [step, index * stepMs];
-    const event = machine.step({ timeMs, angleDeg, pose: profileAtAngle(exercise, angleDeg) });
+    const event = machine.step({
+      timeMs,
+      angleDeg,
+      splayDeg: 0,
+      pose: profileAtAngle(exercise, angleDeg),
+    });
     phases.push(machine.phase());
     return event ? [event] : [];
   });

@@ -24,7 +24,7 @@ export function createRepMachine(exercise: Exercise) {
   let previousDeg = 0;
 
   const cameBack = ({ start, bottom: low, end }: Swing) =>
-    isLowered(end.pose, low.pose, exercise) && isSamePlace(start.pose, end.pose, exercise);
+    isLowered(end, low, exercise) && isSamePlace(start.pose, end.pose, exercise);
 
   function count({ start, bottom: low, end }: Swing): CounterEvent {
     if (end.timeMs - countedAtMs < MIN_REP_GAP_MS) return { type: 'partial', reason: 'tooFast' };
@@ -51,7 +51,7 @@ export function createRepMachine(exercise: Exercise) {
   function stepBent(now: Moment): null {
     bentAtMs = now.timeMs;
     const deepest = now.angleDeg < (bottom?.angleDeg ?? downBelowDeg);
-    if (top && deepest && isLowered(top.pose, now.pose, exercise)) bottom = now;
+    if (top && deepest && isLowered(top, now, exercise)) bottom = now;
     return null;
   }
 
@@ -61,7 +61,7 @@ export function createRepMachine(exercise: Exercise) {
     const attempted =
       low.angleDeg < upAboveDeg - MIN_DIP_DEG &&
       isStartPosture(start.pose, exercise) &&
-      isLowered(start.pose, low.pose, exercise) &&
+      isLowered(start, low, exercise) &&
       cameBack(swing);
     if (!attempted || (deep && end.angleDeg > upAboveDeg)) return null;
     return { type: 'partial', reason: deep ? 'notStraightened' : 'tooShallow' };
