@@ -90,12 +90,14 @@ export const session = {
     shown = OPENING_VIEW;
     useSession.setState({ ...useSession.getInitialState(), open: true, exercise });
     runner = runSession(EXERCISES[exercise], { onStep, onFrame });
-    step((flow) => flow.wake());
+    step((flow) => flow.resume());
   },
 
-  /** The screens are gone. If a crash took them, the checkpoint stays to be offered. */
+  /** The screens are gone. */
   close() {
     step((flow) => flow.pause());
+    // A crash or a browser's back button took them unasked. Loading offers the checkpoint.
+    if (hasUnsavedReps(useSession.getState())) void useHistory.getState().load();
     end();
     useSession.setState(useSession.getInitialState());
   },
@@ -114,7 +116,6 @@ export const session = {
     step((flow) => flow.restartCamera());
   },
 
-  retryCamera: () => step((flow) => flow.wake()),
   touch: () => step((flow) => flow.touch()),
   cancelCountdown: () => step((flow) => flow.cancelCountdown()),
   pause: () => step((flow) => flow.pause()),

@@ -6,7 +6,14 @@ import type { Signal } from '@/lib/session/signals';
 
 const STEP_MS = 100;
 const FRAME: PoseFrame = { timestampMs: 0, width: 640, height: 480, landmarks: null };
-const AT_TOP = { usable: true, atTop: true, phase: 'up', depth: 0, hipsOutOfLine: false } as const;
+const AT_TOP = {
+  usable: true,
+  atTop: true,
+  phase: 'up',
+  angleDeg: 170,
+  depth: 0,
+  hipsOutOfLine: false,
+} as const;
 
 type Scene = Partial<Reading> & { problem?: FramingProblem };
 
@@ -41,7 +48,7 @@ export function createRig() {
   }
 
   const happen = (event: CounterEvent) => frame({ events: [event] });
-  flow.wake();
+  flow.resume();
   flow.report('running');
 
   return {

@@ -6,19 +6,19 @@ import { useSessionMetrics } from './use-session-metrics';
 const TONES = {
   good: { surface: 'bg-success', text: 'text-background' },
   warning: { surface: 'bg-amber', text: 'text-background' },
-  neutral: { surface: 'border border-border bg-card/90', text: 'text-foreground' },
+  neutral: { surface: 'bg-track', text: 'text-foreground' },
 };
 
 interface Props {
   tone: keyof typeof TONES;
   message: string;
   detail?: string;
-  /** Two thirds of the size, for longer messages that must leave the picture in view. */
+  /** Smaller, so that a longer message stays on one line. */
   compact?: boolean;
   testID: string;
 }
 
-/** One message over the camera, in a colour that tells its meaning before the words can be read. */
+/** One message across the camera's top, in a colour that tells its meaning before the words can be read. */
 export function Banner({ tone, message, detail, compact, testID }: Props) {
   const { bannerFontSize } = useSessionMetrics();
   const { surface, text } = TONES[tone];
@@ -32,8 +32,8 @@ export function Banner({ tone, message, detail, compact, testID }: Props) {
     </Text>
   );
   return (
-    <View testID={testID} aria-live="polite" className={classes('rounded-lg px-3 py-2', surface)}>
-      {line(message, compact ? 2 / 3 : 1)}
+    <View testID={testID} aria-live="polite" className={classes('px-2 py-2', surface)}>
+      {line(message, compact ? 0.62 : 1)}
       {detail !== undefined && line(detail, 0.55)}
     </View>
   );

@@ -17,12 +17,18 @@ export function CameraNotice({ icon: Icon, title, message, children }: Props) {
   return (
     <ScrollView
       tabIndex={0}
-      className="absolute inset-0 bg-background/85"
+      className="absolute inset-0 bg-background/90"
       contentContainerClassName="grow items-center justify-center gap-3 p-4"
     >
       <Icon size={32} color={colors.accent} />
       <View aria-live="polite" className="max-w-sm gap-1">
-        <Text kind="figure" role="heading" aria-level={2} className="text-center">
+        <Text
+          kind="figure"
+          maxFontSizeMultiplier={1.25}
+          role="heading"
+          aria-level={2}
+          className="text-center"
+        >
           {title}
         </Text>
         <Text className="text-center text-subtle">{message}</Text>

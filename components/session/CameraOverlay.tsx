@@ -8,7 +8,6 @@ import { session, useSession } from '@/stores/session';
 import { CueBanner } from './CueBanner';
 import { DepthGauge } from './DepthGauge';
 import { FaultNotice } from './FaultNotice';
-import { FramingBanner } from './FramingBanner';
 import { CameraNotice } from './CameraNotice';
 import { PausedNotice } from './PausedNotice';
 
@@ -23,22 +22,23 @@ export function CameraOverlay() {
   if (camera === 'resting') {
     return (
       <CameraNotice icon={Moon} title="Camera off" message="It stopped after five idle minutes.">
-        <Button label="Turn camera on" look="outline" onPress={session.retryCamera} />
+        <Button label="Turn camera on" look="outline" onPress={session.resume} />
       </CameraNotice>
     );
   }
   if (camera !== 'running') {
     return (
-      <View className="absolute inset-0 items-center justify-center gap-3 bg-background/85 p-4">
+      <View className="absolute inset-0 items-center justify-center gap-3 bg-background/90 p-4">
         <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
         <Text className="text-center text-subtle">Starting the camera…</Text>
       </View>
     );
   }
+  if (!live) return null;
   return (
-    <View className="absolute inset-0 flex-row gap-2 p-2">
-      <View className="flex-1">{live ? <CueBanner /> : <FramingBanner />}</View>
-      {live && <DepthGauge />}
-    </View>
+    <>
+      <DepthGauge />
+      <CueBanner />
+    </>
   );
 }

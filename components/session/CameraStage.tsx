@@ -8,6 +8,7 @@ import type { Size } from '@/components/camera/skeleton-paths';
 import { isCameraOn } from '@/lib/session/camera-control';
 import { useSession } from '@/stores/session';
 import { CameraOverlay } from './CameraOverlay';
+import { FramingBanner } from './FramingBanner';
 
 function KeepAwake() {
   // A browser may refuse the lock, and releasing one that was refused would throw.
@@ -27,23 +28,24 @@ export function CameraStage() {
   const camera = useSession((state) => state.camera);
   const live = useSession((state) => state.stage === 'live');
   const [box, setBox] = useState<Size>();
+  const running = camera === 'running';
   return (
-    <View
-      testID="camera-stage"
-      className="min-h-[30%] flex-1 overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) =>
-        setBox({ width: layout.width, height: layout.height })
-      }
-    >
-      <CameraPreview />
+    <View className="min-h-[40%] flex-1">
       {isCameraOn(camera) && <KeepAwake />}
-      {box && camera === 'running' && (
-        <>
-          {!live && <SetupOutline box={box} />}
-          <Skeleton box={box} />
-        </>
-      )}
-      <CameraOverlay />
+      {/* Above the picture, not on it: while framing, all of it must be in view. */}
+      {running && !live && <FramingBanner />}
+      <View
+        testID="camera-stage"
+        className="flex-1 overflow-hidden"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setBox({ width: layout.width, height: layout.height })
+        }
+      >
+        <CameraPreview />
+        {box && running && !live && <SetupOutline box={box} />}
+        {box && running && <Skeleton box={box} />}
+        <CameraOverlay />
+      </View>
     </View>
   );
 }

@@ -10,8 +10,10 @@ export function CountdownPanel() {
   return (
     <Panel>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <Text kind="figure">Get ready</Text>
-        <Button label="Cancel" look="outline" onPress={session.cancelCountdown} />
+        <Text kind="figure" maxFontSizeMultiplier={1.25}>
+          Get ready
+        </Text>
+        <Button tight label="Cancel" look="outline" onPress={session.cancelCountdown} />
       </View>
       <View className="grow justify-center">
         <BigNumber

@@ -34,7 +34,7 @@ export function DepthGauge() {
       accessible
       role="img"
       aria-label={deepEnough ? 'Depth: deep enough' : 'Depth: not yet deep enough'}
-      className="w-7 overflow-hidden rounded-full border border-border bg-background/70"
+      className="absolute bottom-3 right-3 top-[30%] w-8 overflow-hidden rounded-full border border-border bg-background/70"
     >
       <Animated.View
         testID="depth-fill"

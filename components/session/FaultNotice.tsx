@@ -32,7 +32,7 @@ export function FaultNotice({ fault }: { fault: SourceFault }) {
   return (
     <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]}>
       {fault === 'denied' && <OpenSettingsButton />}
-      <Button label="Try again" look="outline" onPress={session.retryCamera} />
+      <Button label="Try again" look="outline" onPress={session.resume} />
     </CameraNotice>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { hasUnsavedReps, useSession } from '@/stores/session';
 import { DiscardDialog } from './DiscardDialog';
 
-/** Asks before any way back, whether button, gesture or key, drops reps. */
+/** Asks before the back button, the swipe or Android's back key drops reps. */
 export function LeaveGuard() {
   const [asking, setAsking] = useState(false);
   usePreventRemove(useSession(hasUnsavedReps), () => setAsking(true));

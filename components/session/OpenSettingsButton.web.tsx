@@ -16,7 +16,7 @@ export function OpenSettingsButton() {
           message="Select the icon at the left of the address bar, open the site’s settings and set Camera to Allow."
           onDismiss={close}
         >
-          <Button label="Try again" onPress={session.retryCamera} />
+          <Button label="Try again" onPress={session.resume} />
           <Button label="Close" look="outline" onPress={close} />
         </Dialog>
       )}

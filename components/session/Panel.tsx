@@ -5,7 +5,7 @@ import { classes } from '@/components/ui/classes';
 import { useSessionMetrics } from './use-session-metrics';
 
 /** The controls: under the camera when upright, beside it when on its side. */
-export function Panel({ children, footer }: { children: ReactNode; footer?: ReactNode }) {
+export function Panel({ children, footer }: { children?: ReactNode; footer?: ReactNode }) {
   const { landscape, panelWidth } = useSessionMetrics();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -16,15 +16,17 @@ export function Panel({ children, footer }: { children: ReactNode; footer?: Reac
       )}
       style={{ width: panelWidth, paddingBottom: bottom }}
     >
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow justify-between gap-2 px-4 py-3"
-      >
-        {children}
-      </ScrollView>
-      {footer && <View className="px-4 pb-3">{footer}</View>}
+      {children && (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow justify-between gap-2 px-4 py-3"
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View className="border-t-hairline border-border px-4 pb-3 pt-2">{footer}</View>}
     </View>
   );
 }

@@ -1,21 +1,34 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { View } from 'react-native';
 import type { PauseReason } from '@/lib/session/live-set';
 import { useSession } from '@/stores/session';
-import { FormTipsButton } from './FormTipsButton';
+import { Banner } from './Banner';
 import { CameraNotice } from './CameraNotice';
+import { FormTipsButton } from './FormTipsButton';
 
-const MESSAGES: Record<PauseReason, string> = {
+const MESSAGES: Record<PauseReason | 'resting', string> = {
   user: 'The timer and the count are on hold.',
-  outOfFrame: 'You were out of view for a minute. Hold the start position to carry on.',
+  outOfFrame: 'Hold the start position to carry on',
   background: 'The camera stopped when you left the app. Tap Resume to carry on.',
   camera: 'The camera stopped. Tap Resume to carry on.',
+  resting: 'The camera is off to save the battery. Tap Resume to carry on.',
 };
-const RESTING = 'The camera is off to save the battery. Tap Resume to carry on.';
 
 export function PausedNotice({ reason }: { reason: PauseReason }) {
-  const resting = useSession((state) => state.camera === 'resting');
+  const cause = useSession((state) => (state.camera === 'resting' ? 'resting' : reason));
+  if (cause === 'outOfFrame') {
+    // This pause is ended from the floor, so the picture stays clear and the words large.
+    return (
+      <View className="flex-1 justify-between">
+        <Banner testID="auto-pause" tone="neutral" message="Paused" detail={MESSAGES[cause]} />
+        <View className="items-center p-3">
+          <FormTipsButton />
+        </View>
+      </View>
+    );
+  }
   return (
-    <CameraNotice icon={CirclePause} title="Paused" message={resting ? RESTING : MESSAGES[reason]}>
+    <CameraNotice icon={CirclePause} title="Paused" message={MESSAGES[cause]}>
       <FormTipsButton />
     </CameraNotice>
   );

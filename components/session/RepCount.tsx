@@ -15,13 +15,20 @@ export function RepCount() {
     <>
       <View className="grow flex-row items-center justify-between">
         <Button
+          tight
           label="−1"
           look="outline"
           className={CORRECTION}
           onPress={() => session.correct(-1)}
         />
-        <BigNumber testID="rep-count" className={reached ? 'text-success' : ''} value={count} />
+        <BigNumber
+          testID="rep-count"
+          aria-live="polite"
+          className={reached ? 'text-success' : ''}
+          value={count}
+        />
         <Button
+          tight
           label="+1"
           look="outline"
           className={CORRECTION}
@@ -36,7 +43,7 @@ export function RepCount() {
             value={count}
             max={target}
           />
-          <Text tabular className="shrink font-semibold">
+          <Text tabular maxFontSizeMultiplier={1.25} className="shrink font-semibold">
             {reached ? `Target of ${target} reached` : `${count} of ${target}`}
           </Text>
         </View>

@@ -14,7 +14,7 @@ export function SessionBar() {
   const action = {
     setup: <IconButton label="Switch camera" icon={SwitchCamera} onPress={session.switchCamera} />,
     countdown: null,
-    live: <Button label="Finish" className="mr-2 min-h-11" onPress={session.finish} />,
+    live: <Button tight label="Finish" className="mr-2 min-h-11" onPress={session.finish} />,
   }[stage];
   return <TitleBar title={name} onBack={goHome} action={action} />;
 }

@@ -7,6 +7,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { isCameraFault } from '@/lib/session/camera-control';
 import { parseTarget } from '@/lib/session/target';
 import { colors } from '@/lib/theme/colors';
 import { session, useSession } from '@/stores/session';
@@ -14,12 +15,15 @@ import { useSettings } from '@/stores/settings';
 import { EarlierSets } from './EarlierSets';
 import { FormTipsButton } from './FormTipsButton';
 import { Panel } from './Panel';
+import { useSessionMetrics } from './use-session-metrics';
 
 export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
   const canStart = useSession(({ camera }) => camera === 'running' || camera === 'resting');
+  const faulty = useSession(({ camera }) => isCameraFault(camera));
   const lastTarget = useSettings((state) => state.settings.targets[exercise]);
   const [typed, setTyped] = useState(String(lastTarget ?? ''));
   const target = parseTarget(typed);
+  const { landscape } = useSessionMetrics();
 
   function start() {
     if (target.error !== undefined) return;
@@ -37,27 +41,23 @@ export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
             inputMode="numeric"
             returnKeyType="done"
             disableFullscreenUI
-            selectTextOnFocus
             value={typed}
             onChangeText={setTyped}
             className={target.error && 'border-danger'}
           />
         </View>
-        <Button
-          label="Start"
-          icon={Play}
-          className="flex-[1.5]"
-          disabled={!canStart}
-          onPress={start}
-        />
+        <Button label="Start" icon={Play} className="flex-1" disabled={!canStart} onPress={start} />
       </View>
       {target.error !== undefined && <ErrorText>{target.error}</ErrorText>}
     </View>
   );
 
+  // The explanation of a fault needs the room more than advice on a camera that is off.
+  if (faulty && !landscape) return <Panel footer={footer} />;
+
   return (
     <Panel footer={footer}>
-      <View className="flex-row items-center gap-3">
+      <View className="grow flex-row items-center gap-3">
         <Smartphone size={24} color={colors.accent} />
         <Text className="flex-1">{EXERCISES[exercise].placementHint}</Text>
       </View>

@@ -19,14 +19,13 @@ export function Summary({ workout: { session, reps }, result }: FinishedSet) {
     <View className="flex-1">
       {/* The actions below clear the home bar. */}
       <Page inTabs>
-        <SetFigures session={session} />
-        {counted ? (
-          <RecordCard session={session} />
-        ) : (
-          <Card title="Nothing was counted">
+        {!counted && (
+          <Card title="Nothing was counted" className="border-amber/60">
             <Text>{whyNothingCounted(result, EXERCISES[session.exercise])}</Text>
           </Card>
         )}
+        <SetFigures session={session} />
+        <RecordCard session={session} />
         <PartialReps session={session} />
         <ChallengeGains session={session} />
         {counted && reps.length > 0 && (

@@ -14,7 +14,7 @@ function Timer({ paused }: { paused: boolean }) {
       tabular
       testID="timer"
       role="timer"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.15}
       className={classes('text-3xl font-semibold', paused && 'text-subtle')}
     >
       {formatClock(elapsedSec)}
@@ -28,7 +28,7 @@ function PhaseBadge() {
     <View className={classes('min-w-20 rounded-full px-3 py-1', down ? 'bg-success' : 'bg-track')}>
       <Text
         testID="phase"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         className={classes('text-center text-lg font-bold', down && 'text-background')}
       >
         {down ? 'Down' : 'Up'}
@@ -40,10 +40,11 @@ function PhaseBadge() {
 export function TimerRow() {
   const paused = useSession((state) => state.paused !== null);
   return (
-    <View className="flex-row flex-wrap items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-2">
       <Timer paused={paused} />
       {!paused && <PhaseBadge />}
       <Button
+        tight
         className="ml-auto"
         label={paused ? 'Resume' : 'Pause'}
         icon={paused ? Play : Pause}

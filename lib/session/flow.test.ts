@@ -167,7 +167,7 @@ describe('camera', () => {
     expect(view().camera).toBe('running');
     wait(1);
     expect(view().camera).toBe('resting');
-    flow.wake();
+    flow.resume();
     wait(1000);
     expect(view().camera).toBe('starting');
   });

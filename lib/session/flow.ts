@@ -108,7 +108,6 @@ export function createSessionFlow(options: Options) {
 
   return {
     tick,
-    wake,
     finish,
     close: () => camera.turnOff(),
     pause: () => liveSet()?.pause('user'),
@@ -142,8 +141,9 @@ export function createSessionFlow(options: Options) {
       if (stage === 'countdown') stage = 'setup';
     },
 
+    /** Turns the camera on, and runs a set that was paused. */
     resume() {
-      if (stage !== 'live') return;
+      if (stage === 'summary') return;
       set?.resume();
       wake();
     },
