@@ -3,19 +3,19 @@
 
 const utc = (day) => new Date(`${day}T00:00:00Z`);
 
-export function dayAfter(day, days = 1) {
+function dayAfter(day, days = 1) {
   const date = utc(day);
   date.setUTCDate(date.getUTCDate() + days);
   return date.toISOString().slice(0, 10);
 }
 
-export function daysOf({ first, last }) {
+function daysOf({ first, last }) {
   const days = [];
   for (let day = first; day <= last; day = dayAfter(day)) days.push(day);
   return days;
 }
 
-export function span(day, unit, weekStartsOn) {
+function span(day, unit, weekStartsOn) {
   const startsOne = {
     day: () => true,
     week: (other) => utc(other).getUTCDay() === weekStartsOn,

@@ -58,7 +58,8 @@ export function Plot(props: Props) {
       accessible
       role="img"
       aria-label={summary}
-      style={{ height: height + LABEL_HEIGHT }}
+      // A right-to-left phone would mirror the labels, but not the marks.
+      style={{ height: height + LABEL_HEIGHT, direction: 'ltr' }}
       onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (

@@ -38,7 +38,7 @@ export function ChallengeRing({ fraction, size }: { fraction: number; size: numb
         <Text kind="figure" testID="challenge-percent" maxFontSizeMultiplier={1.15}>
           {percent}
         </Text>
-        <Text maxFontSizeMultiplier={1.15} className="text-center text-xs text-subtle">
+        <Text maxFontSizeMultiplier={1} className="text-center text-xs text-subtle">
           {'weekly\nchallenges'}
         </Text>
       </View>

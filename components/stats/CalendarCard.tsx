@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
-import { sessionsBetween } from '@/lib/calendar/session-order';
 import { formatDay, formatTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import { bucketsOf } from '@/lib/stats/buckets';
-import { holds, shiftBy, spanAround, spanOfHistory, type Now } from '@/lib/stats/spans';
+import { sessionsIn, shiftBy, spanAround, spanOfHistory, type Now } from '@/lib/stats/spans';
 import { currentStreak, longestStreak } from '@/lib/stats/streaks';
 import type { Day, Session } from '@/lib/storage/records';
 import { Figure, FigureGrid } from './Figure';
@@ -31,7 +30,10 @@ export function CalendarCard({ sessions, now, opensOn }: Props) {
   );
   const month = spanAround(turned?.from === opensOn ? turned.to : opensOn, 'month', now);
   const history = spanOfHistory(sessions, now.today);
-  const listed = chosen && holds(month, chosen) ? sessionsBetween(sessions, chosen, chosen) : [];
+  const days = bucketsOf(sessions, month, 'day', now);
+  // A day is always open, so that the place where its sets appear is already in view.
+  const trained = days.filter(({ sets }) => sets > 0);
+  const open = trained.find(({ first }) => first === chosen) ?? trained.at(-1);
 
   return (
     <Card title="Consistency">
@@ -47,12 +49,7 @@ export function CalendarCard({ sessions, now, opensOn }: Props) {
           hasLater={month.last < history.last}
           onStep={(step) => setTurned({ from: opensOn, to: shiftBy(month.first, step, 'month') })}
         />
-        <MonthGrid
-          days={bucketsOf(sessions, month, 'day', now)}
-          now={now}
-          chosen={listed[0]?.day}
-          onChoose={(day) => setChosen(day === chosen ? undefined : day)}
-        />
+        <MonthGrid days={days} now={now} chosen={open?.first} onChoose={setChosen} />
       </View>
       <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-1.5">
         <Text kind="caption">Fewer reps</Text>
@@ -61,12 +58,12 @@ export function CalendarCard({ sessions, now, opensOn }: Props) {
         ))}
         <Text kind="caption">More</Text>
       </View>
-      {listed.length > 0 && (
+      {open && (
         <View className="-mb-2">
           <Text role="heading" aria-level={3} className="pb-2 font-semibold">
-            {formatDay(listed[0].day, 'full')}
+            {formatDay(open.first, 'full')}
           </Text>
-          {listed.map((session) => (
+          {sessionsIn(sessions, open).map((session) => (
             <SessionLink
               key={session.id}
               session={session}

@@ -7,18 +7,13 @@ import { formatPercent } from '@/lib/locale/numbers';
 import { colors } from '@/lib/theme/colors';
 
 export const DIRECTIONS = {
-  up: { Icon: TrendingUp, color: colors.success, word: 'Up' },
-  down: { Icon: TrendingDown, color: colors.subtle, word: 'Down' },
-  steady: { Icon: MoveRight, color: colors.subtle, word: 'Steady' },
+  up: { Icon: TrendingUp, color: colors.success },
+  down: { Icon: TrendingDown, color: colors.subtle },
+  steady: { Icon: MoveRight, color: colors.subtle },
 };
 
 /** Less would show as a change of 0%. */
 const SAME_WITHIN = 0.005;
-
-function directionOf(from: number, to: number) {
-  if (Math.abs(to - from) <= SAME_WITHIN * from) return 'steady';
-  return to > from ? 'up' : 'down';
-}
 
 interface Props {
   from: number;
@@ -28,14 +23,16 @@ interface Props {
 
 /** "12% from 120", behind an arrow. A rise from 0 has no percentage. */
 export function Change({ from, to, format }: Props) {
-  const direction = directionOf(from, to);
-  const against = `${direction === 'steady' ? 'at' : 'from'} ${format(from)}`;
-  const { Icon, color, word } = DIRECTIONS[direction];
-  const percent = direction !== 'steady' && from > 0 && formatPercent(Math.abs(to / from - 1));
+  if (format(from) === format(to) || Math.abs(to - from) < SAME_WITHIN * from) {
+    return <Text kind="caption">No change</Text>;
+  }
+  const { Icon, color } = DIRECTIONS[to > from ? 'up' : 'down'];
+  const percent = from > 0 && formatPercent(Math.abs(to / from - 1));
+  const against = `from ${format(from)}`;
   return (
     <View
       role="img"
-      aria-label={[word, percent, against].filter(Boolean).join(' ')}
+      aria-label={[to > from ? 'Up' : 'Down', percent, against].filter(Boolean).join(' ')}
       className="flex-row flex-wrap items-center gap-x-1"
     >
       <Icon size={16} color={color} />

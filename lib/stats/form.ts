@@ -11,7 +11,7 @@ const REST_FACTOR = 3;
 const END_REPS = 3;
 
 /** What the camera measured. It knows nothing of the timer's pauses or of corrections. */
-export interface MeasuredSet {
+interface MeasuredSet {
   exercise: ExerciseId;
   reps: readonly MeasuredRep[];
 }
