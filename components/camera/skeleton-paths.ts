@@ -1,11 +1,10 @@
+import { trackedSides } from '@/lib/counting/framing';
 import type { Joint, PoseFrame } from '@/lib/pose/frame';
 
 export interface Size {
   width: number;
   height: number;
 }
-
-const MIN_CONFIDENCE = 0.5;
 
 const BONES: readonly (readonly [Joint, Joint])[] = [
   ['leftShoulder', 'rightShoulder'],
@@ -21,7 +20,7 @@ const BONES: readonly (readonly [Joint, Joint])[] = [
       ] as const,
   ),
 ];
-const JOINTS = [...new Set(BONES.flat())];
+const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
 /** Where a picture lies in a box when it is shown whole and centred, as the preview shows it. */
 export function fitPicture(picture: Size, box: Size) {
@@ -46,17 +45,17 @@ export function skeletonPaths(frame: PoseFrame, box: Size): typeof NO_SKELETON {
   if (!landmarks) return NO_SKELETON;
   const { scale, left, top } = fitPicture(frame, box);
 
-  const isSeen = (joint: Joint) => {
-    const { x, y, confidence } = landmarks[joint];
-    return confidence >= MIN_CONFIDENCE && Number.isFinite(x + y);
-  };
+  const seen: Joint[] = LIMB_JOINTS.flatMap((joint) =>
+    trackedSides(landmarks, [joint]).map((side) => `${side}${joint}` as const),
+  );
+  const isSeen = (joint: Joint) => seen.includes(joint);
   const at = (joint: Joint) => {
     const { x, y } = landmarks[joint];
     return `${(left + scale * (flipX ? width - x : x)).toFixed(1)} ${(top + scale * y).toFixed(1)}`;
   };
 
   const bones = BONES.filter((ends) => ends.every(isSeen)).map(([a, b]) => `M${at(a)}L${at(b)}`);
-  const joints = JOINTS.filter(isSeen).map((joint) => `M${at(joint)}h.1`);
+  const joints = seen.map((joint) => `M${at(joint)}h.1`);
   return {
     bones: bones.join('') || NO_SKELETON.bones,
     joints: joints.join('') || NO_SKELETON.joints,

@@ -34,7 +34,7 @@ export async function startFromTheTop(page: Page, exercise = 'Push-ups') {
   await tap(page, 'Start');
 }
 
-export async function timerSec(page: Page): Promise<number> {
+async function timerSec(page: Page): Promise<number> {
   const [minutes, seconds] = (await page.getByTestId('timer').innerText()).split(':').map(Number);
   return 60 * minutes + seconds;
 }

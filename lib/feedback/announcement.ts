@@ -5,7 +5,7 @@ import type { Settings } from '@/lib/storage/records';
 
 export type SoundName = 'rep' | 'target' | 'attention';
 
-export interface Announcement {
+interface Announcement {
   sounds: SoundName[];
   haptic?: 'light' | 'success';
   words?: string;
