@@ -141,6 +141,15 @@ test('bench dips, with the legs out in front, are no push-ups', () => {
   expect(countSet('pushup', frames).events).toEqual([]);
 });
 
+test('drawing the feet in as the hips slide towards them is no squat', () => {
+  const frames = set('squat');
+  const hipY = (frame) => frame.landmarks.rightHip.y;
+  const tucks = frames.map((frame) =>
+    alterLandmarks(frame, ({ y }) => ({ y: y - 0.3 * (hipY(frame) - hipY(frames[0])) })),
+  );
+  expect(countSet('squat', tucks).reps).toBe(0);
+});
+
 test('lunges, with the rear shin along the floor, are no squats', () => {
   const frames = set('squat').map((frame) => {
     const knee = frame.landmarks.leftKnee.world;

@@ -19,6 +19,8 @@ export interface Exercise {
   upAboveDeg: number;
   /** At the top, these joints are between these heights above the limb's tip, in limb lengths. */
   startPosture: readonly { joint: LimbJoint; minHeight: number; maxHeight?: number }[];
+  /** A planted tip may seem to lift by this share of the body's descent. Wrists are the vaguer. */
+  maxTipLift: number;
   /** A joint that the limb carries down and up with it. */
   carriedJoint?: LimbJoint;
   /** The exercise is done standing, so this joint does not rest on the floor. */
@@ -44,6 +46,7 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
       { joint: 'Hip', minHeight: 0.2 },
       { joint: 'Knee', minHeight: -0.25, maxHeight: 2 },
     ],
+    maxTipLift: 0.7,
     bodyLineAboveDeg: 150,
   },
   squat: {
@@ -60,6 +63,7 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
       { joint: 'Shoulder', minHeight: 1.2 },
       { joint: 'Wrist', minHeight: 0.4 },
     ],
+    maxTipLift: 0.3,
     carriedJoint: 'Shoulder',
     freeJoint: 'Wrist',
     // A wide squat's shins are up to 45° apart, and a lunge's about 90°.

@@ -30,13 +30,14 @@ export function isLowered(
   { pose: low, splayDeg }: Moment,
   exercise: Exercise,
 ): boolean {
-  const { limb, carriedJoint, freeJoint, maxSplayDeg = 180 } = exercise;
+  const { limb, maxTipLift, carriedJoint, freeJoint, maxSplayDeg = 180 } = exercise;
   const [root, , tip] = limb;
   const up = upOf(top, exercise);
   const sink = (joint: LimbJoint) => dot(minus(top[joint], low[joint]), up) / lengthOf(up);
   const sank = sink(root);
   const isPlanted = (joint: LimbJoint) =>
-    Math.abs(sink(joint)) < PLANTED_SHARE * sank &&
+    sink(joint) < PLANTED_SHARE * sank &&
+    -sink(joint) < maxTipLift * sank &&
     distance(top[joint], low[joint]) < SLIP_SHARE * sank;
   // Sinking back from a plank onto the knees is a squat on its side, but for the hands.
   const liesAcrossFrame = Math.abs(up.x) > Math.abs(up.y);

@@ -1,7 +1,7 @@
 import type { Moment } from './profile';
 
 /** A change of angle smaller than this is a wobble, not an attempt at a rep. */
-const MIN_SWING_DEG = 22;
+const MIN_SWING_DEG = 20;
 /** A rise that stays short of the top is over once it sinks again by this much, or stalls. */
 const TURN_DEG = 12;
 const STALL_MS = 1200;
