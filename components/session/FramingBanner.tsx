@@ -4,6 +4,7 @@ import { Banner } from './Banner';
 
 export function FramingBanner() {
   const framing = useSession((state) => state.framing);
-  const tone = framing === 'detected' ? 'good' : framing === 'nobody' ? 'neutral' : 'warning';
+  const waiting = framing === 'nobody' || framing === 'found';
+  const tone = framing === 'detected' ? 'good' : waiting ? 'neutral' : 'warning';
   return <Banner compact testID="framing" tone={tone} message={FRAMING_TEXT[framing]} />;
 }

@@ -40,6 +40,8 @@ export function createCoach(now: Clock, emit: Emit) {
         lastUsableMs = now();
       }
       hipsOutOfLine = reading.hipsOutOfLine;
+      // "Go lower" has been obeyed, and would now contradict the gauge.
+      if (partial?.reason === 'tooShallow' && reading.depth > 1) partial = null;
       for (const event of reading.events) {
         ready = true;
         if (event.type === 'rep') {

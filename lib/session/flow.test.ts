@@ -19,7 +19,7 @@ describe('framing', () => {
     frame();
     wait(3000);
     frame();
-    expect(view().framing).toBe('nobody');
+    expect(view().framing).toBe('found');
   });
 
   test('a blink keeps the detection, and a real loss gives its reason', () => {

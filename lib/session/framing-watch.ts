@@ -7,7 +7,8 @@ const GRACE_MS = 700;
 /** Advice stays at least this long, so that it can be read. */
 const READING_MS = 1000;
 
-export type Framing = 'detected' | FramingProblem;
+/** `found` is the second between being tracked and "Body detected". */
+export type Framing = 'detected' | 'found' | FramingProblem;
 
 /** Steadies each frame's verdict into "Body detected", or one reason why not. */
 export function createFramingWatch(now: Clock) {
@@ -29,7 +30,7 @@ export function createFramingWatch(now: Clock) {
         framing = latestProblem;
         changedMs = now();
       }
-      return framing;
+      return framing === 'nobody' && !outOfView ? 'found' : framing;
     },
   };
 }

@@ -174,6 +174,15 @@ describe('cues', () => {
     expect(flow.result().partials).toEqual({ tooShallow: 1, notStraightened: 0, tooFast: 0 });
   });
 
+  test('"Go lower" goes as soon as the next rep is deep enough', () => {
+    const { happen, watch, view } = createLiveRig();
+    happen({ type: 'partial', reason: 'tooShallow' });
+    watch(300, { depth: 0.9 });
+    expect(view().cue).toBe('tooShallow');
+    watch(100, { depth: 1.1, phase: 'down' });
+    expect(view().cue).toBeNull();
+  });
+
   test('a good rep takes the complaint down', () => {
     const { happen, rep, view } = createLiveRig();
     happen({ type: 'partial', reason: 'tooFast' });

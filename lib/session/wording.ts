@@ -6,6 +6,7 @@ import type { Cue } from './signals';
 
 export const FRAMING_TEXT: Record<Framing, string> = {
   detected: 'Body detected',
+  found: 'Found you: stay in view',
   nobody: 'Looking for you: step into view',
   tooDark: 'More light',
   feetOut: 'Step back: feet are out of view',
