@@ -4,7 +4,7 @@ import { formatNumber } from '@/lib/locale/numbers';
 import { bestSetOf } from '@/lib/stats/best-set';
 import { countOf } from '@/lib/storage/records';
 import { useHistory } from '@/stores/history';
-import { Figure } from './Figure';
+import { Figure } from '@/components/ui/Figure';
 
 export function EarlierSets({ exercise }: { exercise: ExerciseId }) {
   const last = useHistory(({ sessions }) => sessions.find((set) => set.exercise === exercise));

@@ -5,7 +5,7 @@ import { EXERCISES } from '@/lib/counting/exercises';
 import { formatClock, formatNumber } from '@/lib/locale/numbers';
 import { MAX_ACTIVE_SECONDS } from '@/lib/session/live-set';
 import { countOf, type Session } from '@/lib/storage/records';
-import { Figure } from './Figure';
+import { Figure } from '@/components/ui/Figure';
 
 export function SetFigures({ session }: { session: Session }) {
   const { exercise, activeSeconds, reps, manualAdjust, targetReps } = session;

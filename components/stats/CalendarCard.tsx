@@ -9,7 +9,7 @@ import { bucketsOf } from '@/lib/stats/buckets';
 import { sessionsIn, shiftBy, spanAround, spanOfHistory, type Now } from '@/lib/stats/spans';
 import { currentStreak, longestStreak } from '@/lib/stats/streaks';
 import type { Day, Session } from '@/lib/storage/records';
-import { Figure, FigureGrid } from './Figure';
+import { FigureGrid, GridFigure } from './FigureGrid';
 import { MonthGrid, SHADE_CLASSES } from './MonthGrid';
 import { SessionLink } from './SessionLink';
 import { Stepper } from './Stepper';
@@ -38,8 +38,8 @@ export function CalendarCard({ sessions, now, opensOn }: Props) {
   return (
     <Card title="Consistency">
       <FigureGrid>
-        <Figure label="Current streak" value={plural(current, 'day')} testID="current-streak" />
-        <Figure label="Longest streak" value={plural(longest, 'day')} testID="longest-streak" />
+        <GridFigure label="Current streak" value={plural(current, 'day')} testID="current-streak" />
+        <GridFigure label="Longest streak" value={plural(longest, 'day')} testID="longest-streak" />
       </FigureGrid>
       <View className="w-full max-w-md self-center">
         <Stepper

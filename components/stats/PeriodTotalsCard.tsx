@@ -7,7 +7,7 @@ import type { Period } from '@/lib/stats/periods';
 import type { Report } from '@/lib/stats/report';
 import { trendSentence } from '@/lib/stats/trend';
 import { Change } from './Change';
-import { Figure, FigureGrid } from './Figure';
+import { FigureGrid, GridFigure } from './FigureGrid';
 
 const FIGURES = [
   { key: 'reps', label: 'Reps', format: formatNumber },
@@ -34,11 +34,11 @@ export function PeriodTotalsCard({ period, report }: { period: Period; report: R
       )}
       <FigureGrid>
         {FIGURES.map(({ key, label, format }) => (
-          <Figure key={key} label={label} value={format(totals[key])} testID={`period-${key}`}>
+          <GridFigure key={key} label={label} value={format(totals[key])} testID={`period-${key}`}>
             {compared && (totals.sets > 0 || key !== 'averageSet') && (
               <Change from={previous[key]} to={totals[key]} format={format} />
             )}
-          </Figure>
+          </GridFigure>
         ))}
       </FigureGrid>
       {period.previous && (compared || totals.sets > 0) && (

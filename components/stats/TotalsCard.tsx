@@ -8,7 +8,7 @@ import { RECENT_WEEKS, type Overview } from '@/lib/stats/overview';
 import type { Trend } from '@/lib/stats/trend';
 import { colors } from '@/lib/theme/colors';
 import { DIRECTIONS } from './Change';
-import { Figure, FigureGrid } from './Figure';
+import { FigureGrid, GridFigure } from './FigureGrid';
 
 const VERDICTS = { up: 'Getting stronger', down: 'Smaller sets', steady: 'Holding steady' };
 
@@ -46,7 +46,7 @@ export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overv
     <Card>
       <FigureGrid>
         {EXERCISE_IDS.map((id) => (
-          <Figure
+          <GridFigure
             key={id}
             label={`Total ${EXERCISES[id].name.toLowerCase()}`}
             value={formatNumber(allTime.repsOf[id])}
@@ -60,13 +60,17 @@ export function TotalsCard({ overview: { allTime, thisMonth, trends } }: { overv
               </Text>
             </View>
             {allTime.repsOf[id] > 0 && <Verdict trend={trends[id]} />}
-          </Figure>
+          </GridFigure>
         ))}
       </FigureGrid>
       <View className="border-t-hairline border-border" />
       <FigureGrid>
-        <Figure label="Active days" value={formatNumber(allTime.activeDays)} testID="active-days" />
-        <Figure
+        <GridFigure
+          label="Active days"
+          value={formatNumber(allTime.activeDays)}
+          testID="active-days"
+        />
+        <GridFigure
           label="Active this month"
           value={formatNumber(thisMonth.activeDays)}
           testID="active-days-month"

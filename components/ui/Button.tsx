@@ -19,9 +19,12 @@ const surface = cva('flex-row items-center justify-center gap-2 rounded-lg activ
 });
 
 type Props = Omit<PressableProps, 'children'> &
-  VariantProps<typeof surface> & { label: string; icon?: LucideIcon;
- /** In a bar or row that cannot wrap, the label follows the text setting only part of the way. */
- tight?: boolean };
+  VariantProps<typeof surface> & {
+    label: string;
+    icon?: LucideIcon;
+    /** In a bar or row that cannot wrap, the label follows the text setting only part of the way. */
+    tight?: boolean;
+  };
 
 export function Button({ label, icon: Icon, look, size, tight, className, ...props }: Props) {
   const large = size === 'large';
@@ -33,7 +36,10 @@ export function Button({ label, icon: Icon, look, size, tight, className, ...pro
       {...props}
     >
       {Icon && <Icon size={large ? 28 : 20} color={colors.foreground} />}
-      <Text maxFontSizeMultiplier={tight ? 1.25 : undefined} className={classes('shrink text-center font-semibold', large && 'text-2xl')}>
+      <Text
+        maxFontSizeMultiplier={tight ? 1.25 : undefined}
+        className={classes('shrink text-center font-semibold', large && 'text-2xl')}
+      >
         {label}
       </Text>
     </Pressable>

@@ -11,7 +11,7 @@ export const minus = (a: Vector, b: Vector): Vector => ({ x: a.x - b.x, y: a.y -
 export const dot = (a: Vector, b: Vector): number => a.x * b.x + a.y * b.y;
 export const lengthOf = ({ x, y }: Vector): number => Math.hypot(x, y);
 export const distance = (a: Vector, b: Vector): number => Math.hypot(a.x - b.x, a.y - b.y);
-export const distance3 = (a: Point3, b: Point3) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
+const distance3 = (a: Point3, b: Point3) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
 export const mix = (from: number, to: number, share: number) => from + share * (to - from);

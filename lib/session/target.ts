@@ -1,13 +1,12 @@
+import { plainDigits } from '@/lib/locale/typed-digits';
+
 const MAX_TARGET_REPS = 500;
 
 type ParsedTarget = { reps: number | null; error?: undefined } | { error: string };
 
-/** Number pads in Arabic, Persian and East Asian locales type digits of their own. */
-const LOCAL_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
-
 /** Reads the optional target as it was typed. Nothing typed means no target. */
 export function parseTarget(typed: string): ParsedTarget {
-  const text = typed.trim().replace(LOCAL_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  const text = plainDigits(typed);
   if (text === '') return { reps: null };
   if (!/^-?\d+$/.test(text)) return { error: `Enter a whole number, 1 to ${MAX_TARGET_REPS}.` };
   const reps = Number(text);

@@ -1,5 +1,6 @@
 // What people type into a saved session, checked before it is stored.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { plainDigits } from '@/lib/locale/typed-digits';
 import type { Session } from './records';
 import { MAX_STORED_NOTE_LENGTH } from './rows';
 import type { SessionEdit } from './session-store';
@@ -26,11 +27,7 @@ export function checkNote(typed: string): CheckedEdit {
 
 /** The camera's own count is kept; the difference goes into `manualAdjust`. */
 export function checkCount(typed: string, { reps }: Pick<Session, 'reps'>): CheckedEdit {
-  // Arabic and Persian number pads type digits of their own.
-  const digits = typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  const digits = plainDigits(typed);
   const count = /^\d+$/.test(digits) ? Number(digits) : Infinity;
   if (count === 0) return { error: 'A workout needs at least 1 rep. To remove it, delete it.' };
   if (count > MAX_CORRECTED_REPS)

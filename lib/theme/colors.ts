@@ -17,5 +17,3 @@ export const colors = {
   /** Error text: `destructive` on the background reaches only 4.1:1. */
   danger: '#F87171',
 } as const;
-
-export type ColorName = keyof typeof colors;
