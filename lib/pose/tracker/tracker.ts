@@ -138,7 +138,9 @@ export function beginFrame(tracker: Tracker, image: Image): ModelRun | null {
   if (byteCount >= tracker.pixels.length) {
     throw new Error(`A ${width}×${height} frame is too large to track.`);
   }
-  tracker.pixels.set(image.pixels.subarray(0, byteCount));
+  // The last row may lack its padding. Hermes allocates the whole length for a `subarray`.
+  const { buffer, byteOffset, length } = image.pixels;
+  tracker.pixels.set(new Uint8Array(buffer, byteOffset, Math.min(byteCount, length)));
   if (width !== tracker.frame.width || height !== tracker.frame.height) resetTracker(tracker);
 
   const brightness = brightnessOf(image);
