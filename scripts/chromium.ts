@@ -7,3 +7,9 @@ export function chromiumOptions(args: string[] = []): LaunchOptions {
     process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
   return { executablePath, args: ['--disable-gpu', '--disable-quic', ...args] };
 }
+
+/** Arguments that make a Motion JPEG file the camera. It starts when the camera opens, and loops. */
+export const fakeCamera = (video: string): string[] => [
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${video}`,
+];

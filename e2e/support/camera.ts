@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { test as base, chromium, type Browser, type Page } from '@playwright/test';
-import { chromiumOptions } from '../../scripts/chromium';
+import { chromiumOptions, fakeCamera } from '../../scripts/chromium';
 import { createFigure, type Choreography } from '../../scripts/figure/figure';
 import { writeFigureVideo } from '../../scripts/figure/video';
 
@@ -40,7 +40,7 @@ export const test = base.extend<{ openWithCamera: OpenWithCamera }>({
       else if (scene) await writeFigureVideo(createFigure(scene), video);
 
       const camera = scene
-        ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`]
+        ? fakeCamera(video)
         : ['--use-fake-device-for-media-stream=device-count=0'];
       const browser = await chromium.launch(
         chromiumOptions([...camera, '--deny-permission-prompts']),
