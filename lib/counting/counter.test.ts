@@ -128,6 +128,33 @@ test.each([
   expect(countSet('pushup', frames).events).toEqual([]);
 });
 
+test('push-ups with the elbows flared towards the camera count by how far the body sinks', () => {
+  const frames = set('pushup', { bottomDeg: 60 }).map((frame) =>
+    alterLandmarks(frame, ({ x, y }, joint) => {
+      if (!joint.endsWith('Elbow')) return { world: undefined };
+      const { rightShoulder: from, rightWrist: to } = frame.landmarks;
+      const towardsMiddle = (value, a, b) => 0.3 * value + (0.7 * (a + b)) / 2;
+      return {
+        x: towardsMiddle(x, from.x, to.x),
+        y: towardsMiddle(y, from.y, to.y),
+        world: undefined,
+      };
+    }),
+  );
+  expect(countSet('pushup', frames).reps).toBe(5);
+});
+
+test('legs that are far too short for the torso, as behind a head-on push-up, are not squatting', () => {
+  const frames = set('squat').map((frame) => {
+    const floorY = frame.landmarks.rightAnkle.y;
+    const lift = 0.7 * (floorY - frame.landmarks.rightHip.y);
+    return alterLandmarks(frame, ({ y }, joint) => ({
+      y: /Hip|Knee|Ankle/.test(joint) ? floorY + 0.3 * (y - floorY) : y + lift,
+    }));
+  });
+  expect(countSet('squat', frames).events).toEqual([]);
+});
+
 test('bench dips, with the legs out in front, are no push-ups', () => {
   const frames = set('pushup').map((frame) => {
     const { rightShoulder, rightWrist } = frame.landmarks;

@@ -17,6 +17,8 @@ export interface Exercise {
   limb: readonly [root: LimbJoint, hinge: LimbJoint, tip: LimbJoint];
   downBelowDeg: number;
   upAboveDeg: number;
+  /** The model's 3D angle understates this joint's bend, so reach alone says how bent it is. */
+  timidIn3D: boolean;
   /** At the top, these joints are between these heights above the limb's tip, in limb lengths. */
   startPosture: readonly { joint: LimbJoint; minHeight: number; maxHeight?: number }[];
   /** A planted tip may seem to lift by this share of the body's descent. Wrists are the vaguer. */
@@ -41,6 +43,7 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     limb: ['Shoulder', 'Elbow', 'Wrist'],
     downBelowDeg: 90,
     upAboveDeg: 155,
+    timidIn3D: true,
     // Standing or dipping, the hips are level with the hands; hanging, the knees are far "above".
     startPosture: [
       { joint: 'Hip', minHeight: 0.2 },
@@ -58,9 +61,10 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     limb: ['Hip', 'Knee', 'Ankle'],
     downBelowDeg: 100,
     upAboveDeg: 160,
-    // The torso continues the line of the legs, and the hands are off the floor.
+    timidIn3D: false,
+    // The torso continues the line of legs at full length, and the hands are off the floor.
     startPosture: [
-      { joint: 'Shoulder', minHeight: 1.2 },
+      { joint: 'Shoulder', minHeight: 1.2, maxHeight: 2.3 },
       { joint: 'Wrist', minHeight: 0.4 },
     ],
     maxTipLift: 0.3,

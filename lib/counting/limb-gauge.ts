@@ -9,7 +9,7 @@ import { angleAt, angleAt3, angleOfSides, clamp, distance, mix } from './geometr
 import type { SideShare } from './profile';
 
 /** A limb that looks this straight both ways shows its full length. */
-const STRAIGHT_DEG = 140;
+const STRAIGHT_DEG = 130;
 /** Reading a limb as longer is rarely a mistake; reading it as shorter may be a bend. */
 const GROW_MS = 150;
 const SHRINK_MS = 1000;
@@ -53,7 +53,8 @@ export function createLimbGauge(exercise: Exercise) {
     const reachDeg = angleOfSides(0.5, 0.5, extension);
     const agreedDeg = median(flatDeg, worldDeg, reachDeg);
     // The more a limb is bent, the more exactly its reach tells the angle.
-    const bend = Math.cos((agreedDeg * Math.PI) / 360) ** 2;
+    const bendDeg = exercise.timidIn3D ? reachDeg : agreedDeg;
+    const bend = Math.cos((bendDeg * Math.PI) / 360) ** 2;
     return mix(agreedDeg, reachDeg, bend);
   };
 }

@@ -2,10 +2,10 @@ import type { Exercise } from './exercises';
 import { clamp } from './geometry';
 
 /** What a locked limb really measures. */
-const LOCKED_DEG = 175;
+const LOCKED_DEG = 180;
 const MAX_CORRECTION_DEG = 6;
 /** A person's top is the straightest that they showed lately, so that one glitch is forgotten. */
-const FORGET_DEG_PER_MS = 2 / 1000;
+const FORGET_DEG_PER_MS = 0.5 / 1000;
 
 /**
  * The model reads some people's locked limbs as bent. This stretches the range between the two

@@ -50,8 +50,8 @@ export function isLowered(
   );
 }
 
-export function isSamePlace(start: Profile, end: Profile, exercise: Exercise): boolean {
+export function isBackAtStart(start: Profile, end: Profile, exercise: Exercise): boolean {
   const [root, , tip] = exercise.limb;
   const drift = Math.max(distance(start[root], end[root]), distance(start[tip], end[tip]));
-  return drift < MAX_DRIFT * lengthOf(upOf(start, exercise));
+  return drift < MAX_DRIFT * lengthOf(upOf(start, exercise)) && isStartPosture(end, exercise);
 }

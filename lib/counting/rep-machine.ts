@@ -1,5 +1,5 @@
 import type { Exercise } from './exercises';
-import { isLowered, isSamePlace, isStartPosture } from './movement';
+import { isLowered, isBackAtStart, isStartPosture } from './movement';
 import type { Moment } from './profile';
 import type { CounterEvent, Phase } from './reading';
 import { createSwingFinder, type Swing } from './swings';
@@ -24,7 +24,7 @@ export function createRepMachine(exercise: Exercise) {
   let previousDeg = 0;
 
   const cameBack = ({ start, bottom: low, end }: Swing) =>
-    isLowered(end, low, exercise) && isSamePlace(start.pose, end.pose, exercise);
+    isLowered(end, low, exercise) && isBackAtStart(start.pose, end.pose, exercise);
 
   function count({ start, bottom: low, end }: Swing): CounterEvent {
     if (end.timeMs - countedAtMs < MIN_REP_GAP_MS) return { type: 'partial', reason: 'tooFast' };
