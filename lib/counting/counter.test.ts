@@ -194,6 +194,15 @@ test('sinking from a plank onto the knees is no squat', () => {
   expect(countSet('squat', frames).reps).toBe(5);
 });
 
+test('with the phone on its side, hands that meet the sinking chest do not spoil a squat', () => {
+  const frames = set('squat', { facing: 'camera' });
+  const { x, y } = frames[0].landmarks.rightHip;
+  const clasped = frames.map((frame) =>
+    alterLandmarks(frame, (_, joint) => (joint.endsWith('Wrist') ? { x, y } : {})),
+  );
+  expect(countSet('squat', turned(clasped, 90)).reps).toBe(5);
+});
+
 test('memory stays flat over 60 minutes', () => {
   setFlagsFromString('--expose-gc');
   const collect = runInNewContext('gc');

@@ -9,6 +9,7 @@ const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export const minus = (a: Vector, b: Vector): Vector => ({ x: a.x - b.x, y: a.y - b.y });
 export const dot = (a: Vector, b: Vector): number => a.x * b.x + a.y * b.y;
+export const cross = (a: Vector, b: Vector): number => a.x * b.y - a.y * b.x;
 export const lengthOf = ({ x, y }: Vector): number => Math.hypot(x, y);
 export const distance = (a: Vector, b: Vector): number => Math.hypot(a.x - b.x, a.y - b.y);
 const distance3 = (a: Point3, b: Point3) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);

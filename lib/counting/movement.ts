@@ -2,7 +2,7 @@
 // the limb and in limb lengths, so it holds at any distance and whichever way up the phone is.
 import type { LimbJoint } from '@/lib/pose/frame';
 import type { Exercise } from './exercises';
-import { distance, dot, lengthOf, minus } from './geometry';
+import { cross, distance, dot, lengthOf, minus } from './geometry';
 import type { Moment, Profile } from './profile';
 
 /** Shares of the body's descent by which a planted hand or foot may seem to sink, and to slip. */
@@ -10,6 +10,8 @@ const PLANTED_SHARE = 0.7;
 const SLIP_SHARE = 1.2;
 /** A carried joint sinks at least this share of the way that the limb's root does. */
 const CARRIED_SHARE = 0.4;
+/** Limb lengths from the body's line, beyond which a hand is not merely hanging beside it. */
+const PROP_REACH = 0.3;
 /** Limb lengths between where a rep starts and where it ends. */
 const MAX_DRIFT = 0.7;
 
@@ -39,14 +41,16 @@ export function isLowered(
     sink(joint) < PLANTED_SHARE * sank &&
     -sink(joint) < maxTipLift * sank &&
     distance(top[joint], low[joint]) < SLIP_SHARE * sank;
-  // Sinking back from a plank onto the knees is a squat on its side, but for the hands.
+  // Sinking back from a plank onto the knees is a squat on its side, but for the propping hands.
   const liesAcrossFrame = Math.abs(up.x) > Math.abs(up.y);
+  const isProp = (joint: LimbJoint) =>
+    isPlanted(joint) && Math.abs(cross(minus(top[joint], top[tip]), up)) > PROP_REACH * dot(up, up);
 
   return (
     isPlanted(tip) &&
     splayDeg <= maxSplayDeg &&
     !(carriedJoint && sink(carriedJoint) < CARRIED_SHARE * sank) &&
-    !(freeJoint && liesAcrossFrame && isPlanted(freeJoint))
+    !(freeJoint && liesAcrossFrame && isProp(freeJoint))
   );
 }
 
