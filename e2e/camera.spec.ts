@@ -3,15 +3,15 @@ import type { AddressInfo } from 'node:net';
 import { expect, type Page } from '@playwright/test';
 import type { Choreography } from '../scripts/figure/figure';
 import { serveSite } from '../scripts/site-server';
+import { expectAccessible } from './support/access';
 import { test } from './support/camera';
 import { seedStore } from './support/seed';
+import { button } from './support/session';
 
 const FOOTAGE = '../shared/footage';
 /** Time for the models to load and Start to be tapped, on a busy machine too. */
 const LEAD_IN_SEC = 8;
 const STANDING: Choreography = { exercise: 'squat', moves: [{ holdSec: 1 }] };
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function openSetup(page: Page, exerciseName = 'Squats', site = '/') {
   await seedStore(page, { settings: { countdownSec: 0 } });
@@ -72,6 +72,7 @@ test('no camera is explained, with Start disabled', async ({ openWithCamera }) =
   await openSetup(page);
   await expect(page.getByText('No camera found')).toBeVisible();
   await expect(button(page, 'Start')).toBeDisabled();
+  await expectAccessible(page);
 });
 
 for (const [part, files] of [
