@@ -1,6 +1,7 @@
 import { EXERCISES } from '@/lib/counting/exercises';
 import { trackImage } from '@/lib/pose/litert-runner';
 import { createTracker } from '@/lib/pose/tracker/tracker';
+import { figureImages } from '@/scripts/count/figure-images';
 import { loadNodeRunner } from '@/scripts/models/node-runner';
 import { createFigure } from './figure';
 
@@ -21,13 +22,9 @@ test.each([
   const runner = await loadNodeRunner();
   const tracker = createTracker();
   const figure = createFigure({ exercise, facing, topDeg: 175, bottomDeg, moves: [{ reps: 1 }] });
-  for (const timeSec of figure.frameTimes(8)) {
-    const { landmarks } = await trackImage(tracker, runner, {
-      ...figure.pictureAt(timeSec),
-      bytesPerRow: 4 * figure.width,
-      order: 'rgba',
-      timestampMs: timeSec * 1000,
-    });
+  for (const image of figureImages(figure, 8)) {
+    const timeSec = image.timestampMs / 1000;
+    const { landmarks } = await trackImage(tracker, runner, image);
     // A figure that faces right shows its right side.
     const measuredDeg = angleDeg(
       EXERCISES[exercise].limb.map((joint) => landmarks[facing + joint]),
