@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
-import { generateHistory } from '@/bench/history-generator';
+import { generateHistory } from '@/testing/history-generator';
 import { accessFaults, expectAccessible } from './support/access';
-import { seedStore } from './support/seed';
+import { seedStore } from '@/testing/browser/seed';
 
 const TODAY = '2027-01-21';
 const workouts = generateHistory({ sessions: 150, lastDay: TODAY });
@@ -43,7 +43,7 @@ test('the tabs are accessible with a history', async ({ page }) => {
 
 test('Session Detail, Settings and their dialogs are accessible', async ({ page }) => {
   await seedStore(page, { workouts });
-  await checkAt(page, `/workout/${workouts[0].session.id}`);
+  await checkAt(page, `/session/${workouts[0].session.id}`);
   for (const dialog of ['Correct rep count', 'Edit note', 'Delete workout']) {
     await checkAfter(page, 'button', dialog);
     await page.getByRole('button', { name: 'Cancel' }).click();

@@ -5,7 +5,7 @@ import type { Choreography } from '../scripts/figure/figure';
 import { serveSite } from '../scripts/site-server';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
-import { seedStore } from './support/seed';
+import { seedStore } from '@/testing/browser/seed';
 import { button } from './support/session';
 
 const FOOTAGE = '../shared/footage';

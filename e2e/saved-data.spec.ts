@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { generateHistory, makeWorkout } from '@/bench/history-generator';
+import { generateHistory, makeSet } from '@/testing/history-generator';
 import { dayOf } from '@/lib/calendar/days';
 import { test } from './support/camera';
-import { seedStore } from './support/seed';
+import { seedStore } from '@/testing/browser/seed';
 
 const today = dayOf(new Date());
 const tap = (page: Page, name: string | RegExp) =>
@@ -14,7 +14,7 @@ const pushupChallenge = (page: Page) => page.getByTestId('challenge-pushup-reps'
 test('acceptance 9: deleting a session lowers totals, best set and challenge progress', async ({
   page,
 }) => {
-  await seedStore(page, { workouts: [12, 20].map((reps) => makeWorkout({ day: today, reps })) });
+  await seedStore(page, { workouts: [12, 20].map((reps) => makeSet({ day: today, reps })) });
 
   async function expectFigures(total: number, best: number) {
     await openTab(page, 'Stats');
@@ -45,7 +45,7 @@ test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async 
     moves: [{ holdSec: 8 }, { reps: 10 }, { holdSec: 8 }],
   });
   await seedStore(page, {
-    workouts: [makeWorkout({ day: today, reps: 45 })],
+    workouts: [makeSet({ day: today, reps: 45 })],
     settings: { countdownSec: 0 },
   });
   await page.goto('/challenges');
@@ -65,7 +65,7 @@ test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async 
 });
 
 test('two tabs that save in turn keep both sessions', async ({ page, context }) => {
-  const drafts = [7, 9].map((reps) => makeWorkout({ id: `draft-${reps}`, day: today, reps }));
+  const drafts = [7, 9].map((reps) => makeSet({ id: `draft-${reps}`, day: today, reps }));
   await seedStore(page, { more: (store) => Promise.all(drafts.map(store.saveDraft)) });
   const other = await context.newPage();
   for (const tab of [page, other]) {
@@ -97,7 +97,7 @@ test('History draws only the rows in view, and reaches the oldest', async ({ pag
 });
 
 test('the browser’s Back button does not lose a typed note', async ({ page }) => {
-  await seedStore(page, { workouts: [makeWorkout({ day: today, reps: 20 })] });
+  await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
   await page.goto('/history');
   await tap(page, /^Push-ups, 20 reps/);
   await tap(page, 'Edit note');
@@ -114,7 +114,7 @@ test('the browser’s Back button does not lose a typed note', async ({ page }) 
 });
 
 test('a screen that crashes every time still has a way back', async ({ page }) => {
-  await seedStore(page, { workouts: [makeWorkout({ day: today, reps: 20 })] });
+  await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
   // History's rows show the time of day, and Home does not.
   await page.addInitScript('Date.prototype.toLocaleTimeString = undefined');
   await page.goto('/history');

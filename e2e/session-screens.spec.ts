@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { createFigure, type Choreography } from '@/scripts/figure/figure';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
-import { seedStore } from './support/seed';
+import { seedStore } from '@/testing/browser/seed';
 import { openSetup, STILL, tap } from './support/session';
 
 /** How far the nearest dot of the skeleton is from each joint, at worst, in the frame's pixels. */

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import { TIP_NOTES } from '@/lib/tips/notes';
 import { test } from './support/camera';
-import { seedStore } from './support/seed';
+import { seedStore } from '@/testing/browser/seed';
 import {
   button,
   drawnSet,

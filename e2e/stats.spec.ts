@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { makeWorkout } from '@/bench/history-generator';
-import { seedStore } from './support/seed';
+import { makeSet } from '@/testing/history-generator';
+import { seedStore } from '@/testing/browser/seed';
 
 const TODAY = '2027-01-21';
 
@@ -38,7 +38,7 @@ test('acceptance 2: a fresh install has an empty History, and Stats of 0', async
 });
 
 test('acceptance 8: sets of 12 and 20 push-ups total 32, best 20, on 1 day', async ({ page }) => {
-  await seedStore(page, { workouts: [12, 20].map((reps) => makeWorkout({ day: TODAY, reps })) });
+  await seedStore(page, { workouts: [12, 20].map((reps) => makeSet({ day: TODAY, reps })) });
   await openHistory(page);
   await page.getByRole('tab', { name: 'Stats' }).click();
   await expectFigures(page, {
@@ -55,8 +55,8 @@ test.describe('in German', () => {
 
   test('a tap on a bar shows its week and value in the locale', async ({ page }) => {
     const workouts = [
-      makeWorkout({ day: '2026-12-08', reps: 20, manualAdjust: 1200 }),
-      makeWorkout({ day: TODAY, reps: 30 }),
+      makeSet({ day: '2026-12-08', reps: 20, manualAdjust: 1200 }),
+      makeSet({ day: TODAY, reps: 30 }),
     ];
     await seedStore(page, { workouts });
     await page.goto('/history/stats');
@@ -71,7 +71,7 @@ test.describe('in German', () => {
 test('Home needs no scrolling on a small phone, a large one or one on its side', async ({
   page,
 }) => {
-  await seedStore(page, { workouts: [makeWorkout({ day: TODAY, reps: 120 })] });
+  await seedStore(page, { workouts: [makeSet({ day: TODAY, reps: 120 })] });
   await page.goto('/');
   for (const [width, height] of [
     [360, 640],

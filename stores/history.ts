@@ -3,14 +3,9 @@ import { dayOf } from '@/lib/calendar/days';
 import { sessionsBetween, withSession } from '@/lib/calendar/session-order';
 import { rescoreWeek } from '@/lib/challenges/progress';
 import { rollOver } from '@/lib/challenges/weeks';
-import {
-  countOf,
-  type Challenge,
-  type Day,
-  type RepEvent,
-  type Session,
-  type Workout,
-} from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { Day } from '@/lib/model/day';
+import { countOf, type RepEvent, type Session, type SessionWithReps } from '@/lib/model/session';
 import type { SessionEdit, SessionRef } from '@/lib/storage/session-store';
 import { createTurns } from '@/lib/storage/turns';
 import { useSettings } from './settings';
@@ -23,21 +18,21 @@ interface HistoryState {
   challenges: Challenge[];
   today: Day;
   /** Sessions that an earlier run of the app left neither saved nor discarded. */
-  drafts: Workout[];
+  drafts: SessionWithReps[];
 
   /** Reads the settings and the history. Never rejects. */
   load(): Promise<void>;
   /** Moves `today` on and starts a new week if one is due. Never rejects. */
   refreshDay(): Promise<void>;
   /** Rejects on failure, like `edit`, `remove` and `deleteAll`. Clears the session's draft. */
-  save(workout: Workout): Promise<void>;
+  save(workout: SessionWithReps): Promise<void>;
   edit(session: SessionRef, edit: SessionEdit): Promise<void>;
   remove(session: SessionRef): Promise<void>;
   deleteAll(): Promise<void>;
   /** Empty when the session has none, or they cannot be read. */
   readReps(sessionId: string): Promise<RepEvent[]>;
   /** Keeps a running session, to be offered at the next launch. Never rejects. */
-  checkpoint(workout: Workout): Promise<void>;
+  checkpoint(workout: SessionWithReps): Promise<void>;
   /** Forgets a discarded session's checkpoint. Never rejects. */
   clearDraft(sessionId: string): Promise<void>;
 }
@@ -45,7 +40,7 @@ interface HistoryState {
 const ignoreFailure = () => {};
 
 /** A draft outlives its session's save when the app is killed between the two writes. */
-function isWorthOffering({ session: draft }: Workout, sessions: Session[]): boolean {
+function isWorthOffering({ session: draft }: SessionWithReps, sessions: Session[]): boolean {
   const saved = sessionsBetween(sessions, draft.day, draft.day).find(({ id }) => id === draft.id);
   return countOf(draft) > 0 && (!saved || saved.activeSeconds < draft.activeSeconds);
 }
@@ -79,7 +74,7 @@ export const useHistory = create<HistoryState>((set, get) => {
   async function load() {
     await useSettings.getState().load();
     const sessions = await sessionStore.listSessions();
-    const drafts: Workout[] = [];
+    const drafts: SessionWithReps[] = [];
     for (const draft of await sessionStore.listDrafts()) {
       if (isWorthOffering(draft, sessions)) drafts.push(draft);
       else await clearDraft(draft.session.id);

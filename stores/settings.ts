@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { defaultSettings, type Settings } from '@/lib/storage/records';
+import { defaultSettings, type Settings } from '@/lib/model/settings';
 import { sessionStore } from './storage';
 
 interface SettingsState {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderRouter } from 'expo-router/testing-library';
-import type { Settings, Workout } from '@/lib/storage/records';
+import type { SessionWithReps } from '@/lib/model/session';
+import type { Settings } from '@/lib/model/settings';
 import { sessionStore, useStorageProblems } from '@/stores/storage';
 
 /** Lets pending storage calls finish, and the renders that follow them. */
@@ -16,7 +17,7 @@ export async function relaunchApp(url = '/') {
 
 interface Options {
   url?: string;
-  workouts?: Workout[];
+  workouts?: SessionWithReps[];
   settings?: Partial<Settings>;
 }
 

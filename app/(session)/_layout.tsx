@@ -1,10 +1,10 @@
 import { Slot } from 'expo-router';
-import { SessionFrame } from '@/components/session/SessionFrame';
+import { StageFrame } from '@/components/stage/StageFrame';
 
 export default function SessionLayout() {
   return (
-    <SessionFrame>
+    <StageFrame>
       <Slot />
-    </SessionFrame>
+    </StageFrame>
   );
 }

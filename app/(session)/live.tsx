@@ -1,11 +1,11 @@
-import { Panel } from '@/components/session/Panel';
-import { RepCount } from '@/components/session/RepCount';
-import { TimerRow } from '@/components/session/TimerRow';
-import { useStageRoute } from '@/components/session/use-stage-route';
-import { useSession } from '@/stores/session';
+import { Panel } from '@/components/stage/Panel';
+import { RepCount } from '@/components/live/RepCount';
+import { TimerRow } from '@/components/live/TimerRow';
+import { useStageRoute } from '@/components/stage/useStageRoute';
+import { useLive } from '@/stores/live';
 
 export default function LiveRoute() {
-  const live = useSession((state) => state.stage === 'live');
+  const live = useLive((state) => state.stage === 'live');
   useStageRoute('/live');
   if (!live) return null;
   return (

@@ -1,18 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
-import { CountdownPanel } from '@/components/session/CountdownPanel';
-import { SetupPanel } from '@/components/session/SetupPanel';
-import { useStageRoute } from '@/components/session/use-stage-route';
-import { EXERCISE_IDS } from '@/lib/counting/exercises';
-import { session, useSession } from '@/stores/session';
+import { CountdownPanel } from '@/components/setup/CountdownPanel';
+import { SetupPanel } from '@/components/setup/SetupPanel';
+import { useStageRoute } from '@/components/stage/useStageRoute';
+import { EXERCISE_IDS } from '@/lib/model/exercise-id';
+import { live, useLive } from '@/stores/live';
 
 export default function SetupRoute() {
   const params = useLocalSearchParams();
   const asked = EXERCISE_IDS.find((id) => id === String(params.exercise).trim().toLowerCase());
-  const exercise = useSession((state) => state.exercise);
-  const started = useSession((state) => state.stage !== 'setup');
+  const exercise = useLive((state) => state.exercise);
+  const started = useLive((state) => state.stage !== 'setup');
 
-  useLayoutEffect(() => asked && session.open(asked), [asked]);
+  useLayoutEffect(() => asked && live.open(asked), [asked]);
   useStageRoute('/setup');
 
   return started ? <CountdownPanel /> : <SetupPanel key={exercise} exercise={exercise} />;

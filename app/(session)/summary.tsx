@@ -1,9 +1,9 @@
-import { Summary } from '@/components/session/Summary';
-import { useStageRoute } from '@/components/session/use-stage-route';
-import { useSession } from '@/stores/session';
+import { Summary } from '@/components/summary/Summary';
+import { useStageRoute } from '@/components/stage/useStageRoute';
+import { useLive } from '@/stores/live';
 
 export default function SummaryRoute() {
-  const finished = useSession((state) => state.finished);
+  const finished = useLive((state) => state.finished);
   useStageRoute('/summary');
   return finished && <Summary {...finished} />;
 }

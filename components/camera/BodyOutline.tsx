@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, G, Mask, Path, Rect } from 'react-native-svg';
-import type { ExerciseId } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { colors } from '@/lib/theme/colors';
 import { fitPicture, headSide, type Size } from './skeleton-paths';

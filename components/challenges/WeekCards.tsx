@@ -7,7 +7,8 @@ import { challengeTitle } from '@/lib/challenges/templates';
 import { daysRemaining, type PastWeek } from '@/lib/challenges/weeks';
 import { formatDayRange } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
-import type { Challenge, Day } from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { Day } from '@/lib/model/day';
 
 function ChallengeLine({ challenge }: { challenge: Challenge }) {
   const { progress, target, status } = challenge;

@@ -1,7 +1,8 @@
 import { line } from 'd3-shape';
 import { Path } from 'react-native-svg';
-import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
 import type { SetRecord } from '@/lib/stats/records';
 import { holds } from '@/lib/stats/spans';

@@ -1,5 +1,6 @@
-import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
 import { reachFor, ticksAround } from './axes';
 import { BarBreak } from './BarBreak';

@@ -1,6 +1,7 @@
-import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatDay, formatDayRange, type DayStyle } from '@/lib/locale/dates';
 import { formatNumber } from '@/lib/locale/numbers';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
 import type { Span, Unit } from '@/lib/stats/spans';
 import type { PerExercise } from '@/lib/stats/tally';

@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import type { ExerciseId } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import { colors } from '@/lib/theme/colors';
 import { circlePath, squarePath } from './shapes';
 

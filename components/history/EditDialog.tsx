@@ -5,8 +5,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { useAttempt } from '@/components/ui/useAttempt';
+import type { Session } from '@/lib/model/session';
 import type { CheckedEdit } from '@/lib/storage/edits';
-import type { Session } from '@/lib/storage/records';
 import { useHistory } from '@/stores/history';
 
 interface Props {

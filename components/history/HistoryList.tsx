@@ -5,9 +5,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { shiftDay } from '@/lib/calendar/days';
-import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatDay } from '@/lib/locale/dates';
-import type { Day, Session } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import type { Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 import { SessionCard } from './SessionCard';
 

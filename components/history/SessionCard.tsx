@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/counting/exercises';
 import { formatTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
-import { countOf, type Session } from '@/lib/storage/records';
+import { countOf, type Session } from '@/lib/model/session';
 import { colors } from '@/lib/theme/colors';
 
 // Memoised, so that a recycled row changes its text and does not draw its icons again.
@@ -35,7 +35,7 @@ export function SessionCard({ session }: { session: Session }) {
     <Pressable
       role="button"
       aria-label={`${name}, ${reps}, ${time}`}
-      onPress={() => router.navigate({ pathname: '/workout/[id]', params: { id: session.id } })}
+      onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: session.id } })}
       className="flex-row items-center gap-2 rounded-lg border border-border bg-card px-4 py-3 active:bg-track"
     >
       <View className="flex-1 gap-1">

@@ -2,13 +2,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { RepChart } from '@/components/charts/RepChart';
-import { SetFigures } from '@/components/session/SetFigures';
+import { SetFigures } from '@/components/summary/SetFigures';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatTime } from '@/lib/locale/dates';
-import type { RepEvent, Session } from '@/lib/storage/records';
+import type { RepEvent, Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 import { CountDialog, DeleteDialog, NoteDialog } from './SessionDialogs';
 

@@ -3,8 +3,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { useAttempt } from '@/components/ui/useAttempt';
 import { plural } from '@/lib/locale/numbers';
+import { countOf, type Session } from '@/lib/model/session';
 import { checkCount, checkNote, MAX_NOTE_CHARACTERS, noteLength } from '@/lib/storage/edits';
-import { countOf, type Session } from '@/lib/storage/records';
 import { useHistory } from '@/stores/history';
 import { EditDialog } from './EditDialog';
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useLowScreen } from '@/components/ui/useLowScreen';
 import { challengesOn } from '@/lib/challenges/progress';
-import { EXERCISE_IDS } from '@/lib/counting/exercises';
+import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import { challengeFraction, todayOf } from '@/lib/stats/today';
 import { useHistory } from '@/stores/history';
 import { useNow } from '@/stores/now';

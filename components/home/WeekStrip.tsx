@@ -3,8 +3,8 @@ import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
+import type { Day } from '@/lib/model/day';
 import type { Bucket } from '@/lib/stats/buckets';
-import type { Day } from '@/lib/storage/records';
 
 /** This week's days: filled when trained, ringed today. */
 export function WeekStrip({ week, today }: { week: Bucket[]; today: Day }) {

@@ -6,11 +6,11 @@ import { useAttempt } from '@/components/ui/useAttempt';
 import { EXERCISES } from '@/lib/counting/exercises';
 import { formatDay, formatTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
-import { countOf, type Workout } from '@/lib/storage/records';
+import { countOf, type SessionWithReps } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 
 interface Props {
-  draft: Workout;
+  draft: SessionWithReps;
   /** The draft stays stored, and is offered again at the next launch. */
   onPutOff: () => void;
 }

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Pills } from '@/components/ui/Pills';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { COUNTDOWNS_SEC } from '@/lib/storage/records';
+import { COUNTDOWNS_SEC } from '@/lib/model/settings';
 import { useSettings } from '@/stores/settings';
 
 const COUNTDOWNS = COUNTDOWNS_SEC.map((value) => ({ value, label: `${value} s` }));
@@ -50,7 +50,7 @@ export function SettingsCards() {
           onChange={(spokenCountOn) => update({ spokenCountOn })}
         />
       </Card>
-      <Card title="Workout">
+      <Card title="SessionWithReps">
         <Choice
           label="Countdown"
           options={COUNTDOWNS}

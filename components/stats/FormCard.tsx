@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISE_IDS, EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatNumber, formatPercent, plural } from '@/lib/locale/numbers';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import type { Session } from '@/lib/model/session';
 import type { Form } from '@/lib/stats/form';
-import type { Session } from '@/lib/storage/records';
 import { useForm } from './useForm';
 
 /** Less is within what the camera's frame rate can tell apart. */

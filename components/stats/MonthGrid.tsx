@@ -4,10 +4,10 @@ import { Text } from '@/components/ui/Text';
 import { daysBetween, shiftDay, weekStartOf } from '@/lib/calendar/days';
 import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { Day } from '@/lib/model/day';
 import type { Bucket } from '@/lib/stats/buckets';
 import { shadesOf } from '@/lib/stats/shades';
 import type { Now } from '@/lib/stats/spans';
-import type { Day } from '@/lib/storage/records';
 
 /** By shade: the first is a day of rest. White text keeps its contrast on all of them. */
 export const SHADE_CLASSES = ['', 'bg-action/30', 'bg-action/60', 'bg-action'];

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/counting/exercises';
 import { plural } from '@/lib/locale/numbers';
-import { countOf, type Session } from '@/lib/storage/records';
+import { countOf, type Session } from '@/lib/model/session';
 import { colors } from '@/lib/theme/colors';
 
 interface Props {
@@ -22,7 +22,7 @@ export function SessionLink({ session, detail, icon: Icon }: Props) {
     <Pressable
       role="button"
       aria-label={`${title}, ${detail}`}
-      onPress={() => router.navigate({ pathname: '/workout/[id]', params: { id: session.id } })}
+      onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: session.id } })}
       className="min-h-14 flex-row items-center gap-3 border-t-hairline border-border py-2 active:opacity-70"
     >
       {Icon && <Icon size={20} color={colors.amber} />}

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { RepBars } from '@/components/charts/RepBars';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
-import { EXERCISE_IDS } from '@/lib/counting/exercises';
+import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import { overviewOf, RECENT_WEEKS } from '@/lib/stats/overview';
 import { useHistory } from '@/stores/history';
 import { useNow } from '@/stores/now';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
+import type { MeasuredRep, Session } from '@/lib/model/session';
 import { formOf } from '@/lib/stats/form';
-import type { MeasuredRep, Session } from '@/lib/storage/records';
 import { useHistory } from '@/stores/history';
 
 /** Reads the sets' rep events. Until that is done it keeps the last answer, so nothing jumps. */

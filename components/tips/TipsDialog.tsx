@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import type { ExerciseId } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import { TIP_NOTES, type TipNote } from '@/lib/tips/notes';
 import { TipBody } from './TipBody';
 import { TipList } from './TipList';

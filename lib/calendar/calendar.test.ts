@@ -1,4 +1,4 @@
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { dayOf, daysBetween, shiftDay, weekStartOf } from './days';
 import { newestFirst, sessionsBetween, withSession } from './session-order';
 
@@ -23,7 +23,7 @@ test('a Sunday ends one kind of week and starts the other', () => {
 
 describe('session order', () => {
   const on = (day, startedAt = `${day}T12:00:00.000Z`) =>
-    makeWorkout({ day, startedAt, reps: 1 }).session;
+    makeSet({ day, startedAt, reps: 1 }).session;
   const sessions = ['2027-01-09', '2027-01-06', '2027-01-04', '2027-01-01'].map((day) => on(day));
 
   test('follows the stored day when a flight east to west puts a later set on an earlier day', () => {

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import type { Day, Settings } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import type { Settings } from '@/lib/model/settings';
 
 const padded = (value: number, digits: number) => String(value).padStart(digits, '0');
 

@@ -1,4 +1,5 @@
-import type { Day, Session } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
 
 const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { daysBetween, shiftDay } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
 import { achieved, challengeGains, challengesOn, rescoreWeek } from './progress';
@@ -9,7 +9,7 @@ const [SUNDAY, MONDAY] = [0, 1];
 // 4 January 2027 is a Monday.
 const jan = (date) => shiftDay('2026-12-31', date);
 const set = (date, reps, exercise = 'pushup') =>
-  makeWorkout({ day: jan(date), reps, exercise }).session;
+  makeSet({ day: jan(date), reps, exercise }).session;
 const history = (...sessions) => sessions.sort(newestFirst);
 
 /** The challenges after opening the app on each of these dates. */

@@ -1,6 +1,8 @@
 // Every `sessions` here is newest first.
 import { sessionsBetween } from '@/lib/calendar/session-order';
-import { countOf, type Challenge, type Day, type Session } from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { Day } from '@/lib/model/day';
+import { countOf, type Session } from '@/lib/model/session';
 
 const METRICS: Record<Challenge['metric'], (sessions: Session[]) => number> = {
   reps: (sessions) => sessions.reduce((sum, session) => sum + countOf(session), 0),

@@ -1,4 +1,4 @@
-import type { Challenge } from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
 
 interface ChallengeTemplate extends Pick<Challenge, 'exercise' | 'metric'> {
   id: string;

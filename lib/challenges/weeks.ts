@@ -1,6 +1,9 @@
 import { daysBetween, shiftDay, weekStartOf } from '@/lib/calendar/days';
 import { sessionsBetween } from '@/lib/calendar/session-order';
-import type { Challenge, Day, Session, Settings } from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
+import type { Settings } from '@/lib/model/settings';
 import { achieved, challengesOn, scored } from './progress';
 import { CHALLENGE_TEMPLATES } from './templates';
 

@@ -46,6 +46,8 @@ function createPipeline(exercise: Exercise) {
     return {
       usable: now !== null,
       atTop: descentDeg < 0,
+      inPosition: exercising !== null,
+      stalled: false,
       phase: machine.phase(),
       angleDeg: now && now.angleDeg,
       depth: Math.max(0, descentDeg) / (upAboveDeg - downBelowDeg),

@@ -1,7 +1,5 @@
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { LimbJoint } from '@/lib/pose/frame';
-
-export const EXERCISE_IDS = ['pushup', 'squat'] as const;
-export type ExerciseId = (typeof EXERCISE_IDS)[number];
 
 export interface Exercise {
   id: ExerciseId;

@@ -1,13 +1,15 @@
+import type { PartialReason } from '@/lib/model/session';
 import type { PoseFrame } from '@/lib/pose/frame';
 
-export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast'] as const;
-export type PartialReason = (typeof PARTIAL_REASONS)[number];
+/** What kept a rep out of view. `picture`: the phone itself moved. */
+export type Hidden = 'feet' | 'hands' | 'body' | 'picture';
 
+/** A movement gets one `rep` or `partial` event at most. */
 export type CounterEvent =
   /** The top position was seen, so counting has begun. */
   | { type: 'ready' }
   | { type: 'rep'; minAngle: number; durationSec: number }
-  | { type: 'partial'; reason: PartialReason };
+  | { type: 'partial'; reason: PartialReason; minAngle: number; hidden?: Hidden };
 
 export type Phase = 'up' | 'down';
 
@@ -17,6 +19,10 @@ export interface Reading {
   usable: boolean;
   /** The body is in the exercise's start position. */
   atTop: boolean;
+  /** The body is in the exercise's posture, at the top or part of the way through a rep. */
+  inPosition: boolean;
+  /** A deep rep has stopped short of the top. Straightening now still counts it. */
+  stalled: boolean;
   phase: Phase;
   /** The smoothed angle that the thresholds apply to, or null when the frame is not usable. */
   angleDeg: number | null;

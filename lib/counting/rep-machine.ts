@@ -27,7 +27,8 @@ export function createRepMachine(exercise: Exercise) {
     isLowered(end, low, exercise) && isBackAtStart(start.pose, end.pose, exercise);
 
   function count({ start, bottom: low, end }: Swing): CounterEvent {
-    if (end.timeMs - countedAtMs < MIN_REP_GAP_MS) return { type: 'partial', reason: 'tooFast' };
+    if (end.timeMs - countedAtMs < MIN_REP_GAP_MS)
+      return { type: 'partial', reason: 'tooFast', minAngle: low.angleDeg };
     countedAtMs = end.timeMs;
     return { type: 'rep', minAngle: low.angleDeg, durationSec: (end.timeMs - start.timeMs) / 1000 };
   }
@@ -64,7 +65,11 @@ export function createRepMachine(exercise: Exercise) {
       isLowered(start, low, exercise) &&
       cameBack(swing);
     if (!attempted || (deep && end.angleDeg > upAboveDeg)) return null;
-    return { type: 'partial', reason: deep ? 'notStraightened' : 'tooShallow' };
+    return {
+      type: 'partial',
+      reason: deep ? 'notStraightened' : 'tooShallow',
+      minAngle: low.angleDeg,
+    };
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { Exercise } from '@/lib/counting/exercises';
-import type { Signal } from '@/lib/session/signals';
-import { cueText } from '@/lib/session/wording';
-import type { Settings } from '@/lib/storage/records';
+import type { Settings } from '@/lib/model/settings';
+import type { Signal } from '@/lib/live/signals';
+import { cueText } from '@/lib/live/wording';
 
 export type SoundName = 'rep' | 'target' | 'attention';
 

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import type { Exercise } from '@/lib/counting/exercises';
-import type { Emit } from '@/lib/session/signals';
+import type { Emit } from '@/lib/live/signals';
 import { announcementFor, type FeedbackSettings } from './announcement';
 import { loadSounds } from './sounds';
 import { createVoice } from './voice';

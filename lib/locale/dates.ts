@@ -1,4 +1,4 @@
-import type { Day } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
 
 const DAY_STYLES = {
   /** "Wednesday, 6 January 2027" */

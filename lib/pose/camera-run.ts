@@ -1,6 +1,7 @@
+import type { CameraFacing } from '@/lib/model/camera-facing';
 import type { PoseFrame } from './frame';
 import { createListeners } from './listeners';
-import type { CameraFacing, PoseSource, SourceFault, SourceStatus } from './source';
+import type { PoseSource, SourceFault, SourceStatus } from './source';
 
 /** One use of the camera, until a stop, a fault or a start with the other camera ends it. */
 export interface CameraRun {

@@ -29,6 +29,12 @@ export interface PoseFrame {
   height: number;
   /** Null while nobody is tracked. */
   landmarks: Landmarks | null;
+  /** Whose landmarks these are. The counter keeps each person's movement apart. */
+  personId?: number;
+  /** Two people are in view, and it is unclear which is the trainee. */
+  crowded?: boolean;
+  /** The whole picture has shifted since the last frame, as when the phone slips. */
+  shaken?: boolean;
   /** Mean light level of the picture, 0 to 1. */
   brightness?: number;
   /** The preview shows these pixels mirrored, so an overlay draws at `width - x`. */

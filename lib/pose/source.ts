@@ -1,7 +1,5 @@
+import type { CameraFacing } from '@/lib/model/camera-facing';
 import type { PoseFrame } from './frame';
-
-export const CAMERA_FACINGS = ['front', 'back'] as const;
-export type CameraFacing = (typeof CAMERA_FACINGS)[number];
 
 /** Why a source cannot deliver frames. `start` tries again after any of them. */
 export type SourceFault = 'denied' | 'no-camera' | 'model-failed' | 'camera-error' | 'interrupted';

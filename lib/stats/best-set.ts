@@ -1,5 +1,5 @@
-import type { ExerciseId } from '@/lib/counting/exercises';
-import { countOf, type Session } from '@/lib/storage/records';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import { countOf, type Session } from '@/lib/model/session';
 
 /**
  * The most reps of `exercise` in one session, or 0 without any. With `before`, an ISO instant,

@@ -1,4 +1,4 @@
-import type { Session } from '@/lib/storage/records';
+import type { Session } from '@/lib/model/session';
 import { sessionsIn, splitSpan, type Now, type Span, type Unit } from './spans';
 import { tally, type Tally } from './tally';
 

@@ -1,5 +1,5 @@
-import type { ExerciseId } from '@/lib/counting/exercises';
-import type { MeasuredRep } from '@/lib/storage/records';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import type { MeasuredRep } from '@/lib/model/session';
 import { mean, median } from './averages';
 import { perExercise, type PerExercise } from './tally';
 

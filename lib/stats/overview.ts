@@ -1,4 +1,4 @@
-import type { Session } from '@/lib/storage/records';
+import type { Session } from '@/lib/model/session';
 import { bucketsOf } from './buckets';
 import { sessionsIn, shiftBy, spanAround, type Now } from './spans';
 import { perExercise, tally } from './tally';

@@ -1,4 +1,4 @@
-import { countOf, type Session } from '@/lib/storage/records';
+import { countOf, type Session } from '@/lib/model/session';
 import { perExercise } from './tally';
 
 /** A set with more reps than any before it. */

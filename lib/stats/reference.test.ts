@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { dayOf } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
 import * as naive from '@/testing/naive-stats';
@@ -63,8 +63,7 @@ const trainee = (dates) =>
 function sessionAt(nowMs, { hoursAgo, zone, ...fields }) {
   const start = new Date(nowMs - hoursAgo * HOUR_MS - 60_000);
   const day = inTimeZone(zone, () => dayOf(start));
-  return makeWorkout({ ...fields, day, startedAt: start.toISOString(), activeSeconds: 300 })
-    .session;
+  return makeSet({ ...fields, day, startedAt: start.toISOString(), activeSeconds: 300 }).session;
 }
 
 function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {

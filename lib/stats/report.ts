@@ -1,4 +1,4 @@
-import type { Session } from '@/lib/storage/records';
+import type { Session } from '@/lib/model/session';
 import { bucketsOf } from './buckets';
 import { FORM_SETS } from './form';
 import type { Period } from './periods';

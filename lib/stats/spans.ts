@@ -4,7 +4,9 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { addYears } from 'date-fns/addYears';
 import { dateOf, dayOf, monthOf, shiftDay, weekStartOf } from '@/lib/calendar/days';
 import { sessionsBetween } from '@/lib/calendar/session-order';
-import type { Day, Session, Settings } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
+import type { Settings } from '@/lib/model/settings';
 
 export type Unit = 'day' | 'week' | 'month' | 'year';
 

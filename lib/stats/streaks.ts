@@ -1,4 +1,5 @@
-import type { Day, Session } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
 
 // A bare date parses as UTC, where no day is longer than another. Ten years of date-fns calls
 // would hold up a phone.

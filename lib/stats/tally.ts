@@ -1,6 +1,7 @@
 // Every list of sessions in this folder is newest first, as the store keeps it.
-import { EXERCISE_IDS, type ExerciseId } from '@/lib/counting/exercises';
-import { countOf, type Day, type Session } from '@/lib/storage/records';
+import type { Day } from '@/lib/model/day';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import { countOf, type Session } from '@/lib/model/session';
 
 export type PerExercise<Value> = Record<ExerciseId, Value>;
 

@@ -1,4 +1,5 @@
-import type { Challenge, Session } from '@/lib/storage/records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { Session } from '@/lib/model/session';
 import { mean } from './averages';
 import { bucketsOf } from './buckets';
 import { sessionsIn, spanAround, type Now } from './spans';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { shiftDay } from '@/lib/calendar/days';
 import { trendOf, trendSentence } from './trend';
 
@@ -9,7 +9,7 @@ const MARCH = { first: '2027-03-01', last: '2027-03-31' };
 const daily = (first, days, exercise = 'pushup') =>
   days
     .flatMap((sets, index) =>
-      [sets].flat().map((reps) => makeWorkout({ day: shiftDay(first, index), reps, exercise })),
+      [sets].flat().map((reps) => makeSet({ day: shiftDay(first, index), reps, exercise })),
     )
     .map(({ session }) => session)
     .reverse();

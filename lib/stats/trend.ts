@@ -1,7 +1,8 @@
 import { shiftDay } from '@/lib/calendar/days';
-import { EXERCISE_IDS, EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
-import { countOf, type Session } from '@/lib/storage/records';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import { countOf, type Session } from '@/lib/model/session';
 import { median } from './averages';
 import { sessionsIn, type Span } from './spans';
 import type { PerExercise } from './tally';

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { challengesOver, makeWorkout } from '@/bench/history-generator';
-import { readWorkouts } from '@/testing/read-workouts';
+import { challengesOver, makeSet } from '@/testing/history-generator';
+import { defaultSettings } from '@/lib/model/settings';
+import { readSets } from '@/testing/read-sessions';
 import { sparingIosManifest } from './ios-manifest';
 import { createSessionStore } from './key-value-store';
 import { memoryStorage } from './memory-storage';
-import { defaultSettings } from './records';
 
-const december = makeWorkout({ day: '2026-12-31', reps: 12 });
-const monday = makeWorkout({ day: '2027-01-04', reps: 20, exercise: 'squat', targetReps: 25 });
-const tuesday = makeWorkout({ day: '2027-01-05', reps: 8, note: 'a "b",\n],[ \\ <i>💪🏽</i>' });
+const december = makeSet({ day: '2026-12-31', reps: 12 });
+const monday = makeSet({ day: '2027-01-04', reps: 20, exercise: 'squat', targetReps: 25 });
+const tuesday = makeSet({ day: '2027-01-05', reps: 8, note: 'a "b",\n],[ \\ <i>💪🏽</i>' });
 
 describe.each([
   ['AsyncStorage', () => AsyncStorage],
@@ -42,7 +42,7 @@ describe.each([
 
   test('gives back what was saved, newest first, also after a restart', async () => {
     for (const workout of [monday, december, tuesday]) await store.saveSession(workout);
-    expect(await readWorkouts(createSessionStore(storage))).toEqual([tuesday, monday, december]);
+    expect(await readSets(createSessionStore(storage))).toEqual([tuesday, monday, december]);
   });
 
   test('rounds rep events, numbers them, and drops one that is not a number', async () => {
@@ -58,13 +58,13 @@ describe.each([
   });
 
   test('stores the same id once, as last saved', async () => {
-    const longer = makeWorkout({ ...monday.session, reps: 22 });
+    const longer = makeSet({ ...monday.session, reps: 22 });
     await Promise.all([monday, monday, longer].map(store.saveSession));
-    expect(await readWorkouts(store)).toEqual([longer]);
+    expect(await readSets(store)).toEqual([longer]);
   });
 
   test('loses none of many calls made at once', async () => {
-    const many = Array.from({ length: 20 }, () => makeWorkout({ day: '2027-01-04', reps: 1 }));
+    const many = Array.from({ length: 20 }, () => makeSet({ day: '2027-01-04', reps: 1 }));
     await Promise.all([...many.map(store.saveSession), store.deleteSession(many[0].session)]);
     expect(await store.listSessions()).toHaveLength(19);
   });
@@ -74,7 +74,7 @@ describe.each([
     await store.updateSession(monday.session, { note: 'Easy' });
     const session = await store.updateSession(monday.session, { manualAdjust: -3 });
     expect(session).toEqual({ ...monday.session, note: 'Easy', manualAdjust: -3 });
-    expect(await readWorkouts(store)).toEqual([{ session, reps: monday.reps }]);
+    expect(await readSets(store)).toEqual([{ session, reps: monday.reps }]);
   });
 
   test('deletes a session with its rep events, and no edit brings it back', async () => {
@@ -84,7 +84,7 @@ describe.each([
     await store.deleteSession(monday.session);
     await expect(store.updateSession(monday.session, { note: 'x' })).rejects.toThrow('not stored');
     expect(await store.getRepEvents(monday.session.id)).toEqual([]);
-    expect(await readWorkouts(store)).toEqual([tuesday]);
+    expect(await readSets(store)).toEqual([tuesday]);
   });
 
   test.each([{ reps: -1 }, { reps: NaN }, { day: '2027-02-30' }, { note: 'x'.repeat(2e6) }])(
@@ -115,7 +115,7 @@ describe.each([
   });
 
   test('keeps the latest draft of each session, apart from the history', async () => {
-    await store.saveDraft(makeWorkout({ ...monday.session, reps: 3 }));
+    await store.saveDraft(makeSet({ ...monday.session, reps: 3 }));
     await store.saveDraft(monday);
     await store.saveDraft(tuesday);
     await store.deleteDraft(tuesday.session.id);
@@ -146,7 +146,7 @@ describe.each([
     await store.updateSession(monday.session, { note: '' });
     await otherTab.setSettings({ soundOn: false });
     await store.setSettings({ hapticsOn: false });
-    expect(await readWorkouts(store)).toEqual([tuesday, monday]);
+    expect(await readSets(store)).toEqual([tuesday, monday]);
     expect(await store.getSettings()).toMatchObject({ soundOn: false, hapticsOn: false });
   });
 });

@@ -2,17 +2,17 @@ import * as fc from 'fast-check';
 import {
   challengesOver,
   generateHistory,
-  makeWorkout,
+  makeSet,
   storedEntries,
-} from '@/bench/history-generator';
+} from '@/testing/history-generator';
+import { defaultSettings } from '@/lib/model/settings';
 import { androidStorage } from '@/testing/android-storage';
 import { createSessionStore } from './key-value-store';
-import { defaultSettings } from './records';
 
 const MONTH = 'repcounter:sessions:2027-01';
 const workouts = generateHistory({ sessions: 6, lastDay: '2027-01-20' });
 const sessions = workouts.map(({ session }) => session);
-const added = makeWorkout({ day: '2027-01-21', reps: 5 });
+const added = makeSet({ day: '2027-01-21', reps: 5 });
 
 async function openStore(changes: Record<string, (text: string) => string> = {}) {
   const entries = new Map(

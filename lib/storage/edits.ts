@@ -1,7 +1,7 @@
 // What people type into a saved session, checked before it is stored.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { plainDigits } from '@/lib/locale/typed-digits';
-import type { Session } from './records';
+import type { Session } from '@/lib/model/session';
 import { MAX_STORED_NOTE_LENGTH } from './rows';
 import type { SessionEdit } from './session-store';
 

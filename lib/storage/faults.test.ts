@@ -1,12 +1,12 @@
-import { generateHistory, makeWorkout, storedEntries } from '@/bench/history-generator';
+import { generateHistory, makeSet, storedEntries } from '@/testing/history-generator';
 import { androidStorage } from '@/testing/android-storage';
-import { readWorkouts } from '@/testing/read-workouts';
+import { readSets } from '@/testing/read-sessions';
 import { createSessionStore } from './key-value-store';
 
 const earlier = generateHistory({ sessions: 30, lastDay: '2027-01-04' });
 const [latest, ...older] = earlier;
-const added = makeWorkout({ day: '2027-01-05', reps: 15 });
-const inNewMonth = makeWorkout({ day: '2027-02-01', reps: 15 });
+const added = makeSet({ day: '2027-01-05', reps: 15 });
+const inNewMonth = makeSet({ day: '2027-02-01', reps: 15 });
 const edit = { note: 'Changed', manualAdjust: -2 };
 
 const OPERATIONS = {
@@ -45,8 +45,7 @@ test.each(cases)('%s on %s, when each storage call in turn %s', async (name, sta
   const entries = new Map(await storedEntries(earlier));
   const month = 'repcounter:sessions:2027-01';
   entries.set(month, STARTS[start](entries.get(month)));
-  const afterRestart = (storage) =>
-    readWorkouts(createSessionStore(androidStorage(storage.entries)));
+  const afterRestart = (storage) => readSets(createSessionStore(androidStorage(storage.entries)));
 
   const rehearsal = androidStorage(entries);
   await run(createSessionStore(rehearsal));
@@ -78,11 +77,11 @@ test('a full disk refuses a save and harms nothing, and deleting makes room', as
   const store = createSessionStore(androidStorage(entries, usedBytes / 2 ** 20));
 
   await expect(store.saveSession(added)).rejects.toThrow('disk is full');
-  expect(await readWorkouts(store)).toEqual(earlier);
+  expect(await readSets(store)).toEqual(earlier);
 
   await store.deleteSession(latest.session);
   await store.saveSession(added);
-  expect(await readWorkouts(store)).toEqual([added, ...older]);
+  expect(await readSets(store)).toEqual([added, ...older]);
 });
 
 test('a save repeated while its month is unreadable is listed once and deleted for good', async () => {
@@ -92,7 +91,7 @@ test('a save repeated while its month is unreadable is listed once and deleted f
   await store.saveSession(added);
   storage.fault = () => undefined;
 
-  expect(await readWorkouts(store)).toEqual([added, ...earlier]);
+  expect(await readSets(store)).toEqual([added, ...earlier]);
   await store.deleteSession(added.session);
-  expect(await readWorkouts(store)).toEqual(earlier);
+  expect(await readSets(store)).toEqual(earlier);
 });

@@ -1,3 +1,4 @@
+import { defaultSettings, type Settings } from '@/lib/model/settings';
 import { asStored, printDocument } from './document';
 import {
   APP_PREFIX,
@@ -9,7 +10,6 @@ import {
   SETTINGS_KEY,
 } from './keys';
 import { dropSession, openMonthOf, putSession, readAllSessions } from './months';
-import { defaultSettings, type Settings } from './records';
 import { challengeRows, draftRows, repRows, sessionRows, settingRows, storableReps } from './rows';
 import type { KeyValueStorage, SessionStore, StorageProblem } from './session-store';
 import { createShelf } from './shelf';

@@ -1,7 +1,7 @@
 import { monthOf } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
+import type { Session } from '@/lib/model/session';
 import { monthKey, MONTH_PREFIX } from './keys';
-import type { Session } from './records';
 import { sessionRows } from './rows';
 import type { SessionRef } from './session-store';
 import type { Shelf, Slot } from './shelf';

@@ -1,17 +1,10 @@
 // Format 1: each record as a JSON array. docs/data.md lists the columns.
 import * as z from 'zod';
-import { EXERCISE_IDS } from '@/lib/counting/exercises';
-import { CAMERA_FACINGS } from '@/lib/pose/source';
-import {
-  CHALLENGE_METRICS,
-  CHALLENGE_STATUSES,
-  COUNTDOWNS_SEC,
-  type Challenge,
-  type MeasuredRep,
-  type Session,
-  type Settings,
-  type Workout,
-} from './records';
+import { CAMERA_FACINGS } from '@/lib/model/camera-facing';
+import { CHALLENGE_METRICS, CHALLENGE_STATUSES, type Challenge } from '@/lib/model/challenge';
+import { EXERCISE_IDS } from '@/lib/model/exercise-id';
+import type { MeasuredRep, Session, SessionWithReps } from '@/lib/model/session';
+import { COUNTDOWNS_SEC, type Settings } from '@/lib/model/settings';
 
 export interface RowCodec<Item> {
   encode(item: Item): unknown;
@@ -122,7 +115,7 @@ export const storableReps = (reps: MeasuredRep[]): MeasuredRep[] =>
 
 const draftRow = z.tuple([sessionRow, z.array(repRow)]);
 
-export const draftRows = codec<z.infer<typeof draftRow>, Workout>(
+export const draftRows = codec<z.infer<typeof draftRow>, SessionWithReps>(
   draftRow,
   ([session, reps]) => ({ session: toSession(session), reps: reps.map(toRep) }),
   ({ session, reps }) => [toSessionRow(session), storableReps(reps).map(toRepRow)],

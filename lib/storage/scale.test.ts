@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { challengesOver, generateHistory, makeWorkout } from '@/bench/history-generator';
+import { challengesOver, generateHistory, makeSet } from '@/testing/history-generator';
 import { androidStorage } from '@/testing/android-storage';
-import { readWorkouts } from '@/testing/read-workouts';
+import { readSets } from '@/testing/read-sessions';
 import { createSessionStore } from './key-value-store';
 import { MAX_STORED_NOTE_LENGTH } from './rows';
 
@@ -18,7 +18,7 @@ describe('ten years of history', () => {
   });
 
   test('is read back unchanged, and no value passes 1 MB', async () => {
-    const read = await readWorkouts(createSessionStore(storage));
+    const read = await readSets(createSessionStore(storage));
     expect(read).toHaveLength(11_000);
     expect(read.reduce((sum, { reps }) => sum + reps.length, 0)).toBe(330_000);
     expect(
@@ -37,7 +37,7 @@ describe('ten years of history', () => {
   test('adds nothing to the cost of a save but the sessions of its own month', async () => {
     async function callsToSave(day, entries) {
       const fresh = androidStorage(entries);
-      await createSessionStore(fresh).saveSession(makeWorkout({ id: 'new', day, reps: 0 }));
+      await createSessionStore(fresh).saveSession(makeSet({ id: 'new', day, reps: 0 }));
       return fresh.calls;
     }
     const onEmpty = await callsToSave('2027-01-01', []);
@@ -54,7 +54,7 @@ test('no value passes 1 MB in a month of many sessions, edited to the longest no
   const store = createSessionStore(storage);
   const huge = Number.MAX_SAFE_INTEGER;
   const workouts = Array.from({ length: 200 }, (_, index) => {
-    const { session } = makeWorkout({ day: '2027-01-04', reps: 0 });
+    const { session } = makeSet({ day: '2027-01-04', reps: 0 });
     const id = String(index).padEnd(64, '\u0001');
     return { session: { ...session, id, reps: huge, activeSeconds: huge }, reps: [] };
   });
@@ -70,8 +70,8 @@ test('no value passes 1 MB in a month of many sessions, edited to the longest no
 test('the fastest possible hour fits, and more rep events than fit are refused', async () => {
   const storage = androidStorage();
   const store = createSessionStore(storage);
-  await store.saveSession(makeWorkout({ day: '2027-01-04', reps: 6000 }));
-  const impossible = makeWorkout({ day: '2027-01-04', reps: 60_000 });
+  await store.saveSession(makeSet({ day: '2027-01-04', reps: 6000 }));
+  const impossible = makeSet({ day: '2027-01-04', reps: 60_000 });
   await expect(store.saveSession(impossible)).rejects.toThrow('too large');
   await expect(store.saveDraft(impossible)).rejects.toThrow('too large');
   expect(await store.listSessions()).toHaveLength(1);

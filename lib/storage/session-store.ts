@@ -1,4 +1,6 @@
-import type { Challenge, RepEvent, Session, Settings, Workout } from './records';
+import type { Challenge } from '@/lib/model/challenge';
+import type { RepEvent, Session, SessionWithReps } from '@/lib/model/session';
+import type { Settings } from '@/lib/model/settings';
 
 /** The day says which month's key holds the session. */
 export type SessionRef = Pick<Session, 'id' | 'day'>;
@@ -12,7 +14,7 @@ export interface SessionStore {
   /** Newest first. Reads no rep events. */
   listSessions(): Promise<Session[]>;
   /** Replaces an earlier save of the same session. Resolves with the session as it is stored. */
-  saveSession(workout: Workout): Promise<Session>;
+  saveSession(workout: SessionWithReps): Promise<Session>;
   updateSession(session: SessionRef, edit: SessionEdit): Promise<Session>;
   deleteSession(session: SessionRef): Promise<void>;
   /** Clears every key of the app, drafts and set-aside copies too. */
@@ -25,8 +27,8 @@ export interface SessionStore {
   /** Changes the given settings and keeps the others. */
   setSettings(changes: Partial<Settings>): Promise<void>;
   /** Checkpoints of sessions that were neither saved nor discarded. */
-  listDrafts(): Promise<Workout[]>;
-  saveDraft(workout: Workout): Promise<void>;
+  listDrafts(): Promise<SessionWithReps[]>;
+  saveDraft(workout: SessionWithReps): Promise<void>;
   deleteDraft(sessionId: string): Promise<void>;
 }
 

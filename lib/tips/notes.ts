@@ -1,4 +1,5 @@
-import { EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 
 export interface TipNote {
   id: string;

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { EXERCISE_IDS, EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import type { ModelRunner } from '@/lib/pose/litert-runner';
 import { createFigure } from '../figure/figure';
 import { loadNodeRunner } from '../models/node-runner';

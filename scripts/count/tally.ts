@@ -1,5 +1,6 @@
 import { createRepCounter } from '@/lib/counting/counter';
-import { EXERCISE_IDS, EXERCISES, type ExerciseId } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 
 export type Tally = Record<ExerciseId, { reps: number; partial: number }>;

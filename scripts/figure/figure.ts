@@ -1,4 +1,4 @@
-import type { ExerciseId } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Landmark, Landmarks, Point3, PoseFrame } from '@/lib/pose/frame';
 import { bodyCapsules } from './body';
 import { drawCapsules, drawRoom, type Picture, type Rgb } from './canvas';

@@ -1,4 +1,4 @@
-import type { ExerciseId } from '@/lib/counting/exercises';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { LimbJoint, Point3, Side } from '@/lib/pose/frame';
 import { apex, between, headingDeg, span, step } from './vector';
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { useHistory } from '@/stores/history';
 import { renderApp } from '@/testing/render-app';
 
@@ -27,13 +27,13 @@ test('a fresh install shows zeros, and Home leads everywhere', async () => {
 });
 
 test('Home follows a save, an edit and a delete', async () => {
-  await renderApp({ workouts: [makeWorkout({ day: '2027-01-05', reps: 25 })] });
+  await renderApp({ workouts: [makeSet({ day: '2027-01-05', reps: 25 })] });
   const { save, edit, remove } = useHistory.getState();
   // Half of 50 push-ups, none of 75 squats, one of three days.
   expectHome('0', '1-day streak', '28%');
   expect(screen.getByText('Train today to keep it')).toBeVisible();
 
-  const workout = makeWorkout({ day: TODAY, reps: 30, exercise: 'squat' });
+  const workout = makeSet({ day: TODAY, reps: 30, exercise: 'squat' });
   await act(() => save(workout));
   expectHome('30', '2-day streak', '52%');
   expect(screen.getByText('30 today · best set 30')).toBeVisible();
@@ -49,7 +49,7 @@ test.each([
   ['keeps a streak that reached today', TODAY, '1-day streak'],
   ['ends a streak that stopped yesterday', '2027-01-05', '0-day streak'],
 ])('midnight %s', async (_, day, streakAfter) => {
-  await renderApp({ workouts: [makeWorkout({ day, reps: 25 })] });
+  await renderApp({ workouts: [makeSet({ day, reps: 25 })] });
   expectHome(day === TODAY ? '25' : '0', '1-day streak', '28%');
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expectHome('0', streakAfter, '28%');

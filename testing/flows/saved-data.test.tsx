@@ -2,13 +2,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import * as RepChartModule from '@/components/charts/RepChart';
 import { TIP_NOTES } from '@/lib/tips/notes';
 import { useHistory } from '@/stores/history';
 import { sessionStore } from '@/stores/storage';
 import { relaunchApp, renderApp, settle } from '@/testing/render-app';
-import { pass, setAppState, setOf, startSet } from '@/testing/session-app';
+import { pass, setAppState, setOf, startSet } from '@/testing/live-app';
 
 // FlashList draws no rows until it has a size, and nothing lays out under Jest.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -24,9 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // A Wednesday. The test locale's week runs from Sunday the 3rd to Saturday the 9th.
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 18) }));
 
-const pushups = makeWorkout({ day: '2027-01-06', reps: 20, activeSeconds: 48 });
-const squats = makeWorkout({ day: '2027-01-05', reps: 12, exercise: 'squat' });
-const detailUrl = `/workout/${pushups.session.id}`;
+const pushups = makeSet({ day: '2027-01-06', reps: 20, activeSeconds: 48 });
+const squats = makeSet({ day: '2027-01-05', reps: 12, exercise: 'squat' });
+const detailUrl = `/session/${pushups.session.id}`;
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const lacks = (text) => expect(screen.queryByText(text)).toBeNull();
@@ -121,7 +121,7 @@ describe('Challenges', () => {
     jest.setSystemTime(new Date(2027, 0, 9, 23, 59, 58));
     await renderApp({
       url: '/challenges',
-      workouts: [makeWorkout({ day: '2027-01-05', reps: 60 })],
+      workouts: [makeSet({ day: '2027-01-05', reps: 60 })],
     });
     shows('1 day remaining');
 
@@ -136,7 +136,7 @@ describe('Challenges', () => {
   });
 
   test('roll over on return to the foreground, and a past week follows a delete', async () => {
-    const done = makeWorkout({ day: '2027-01-05', reps: 60 });
+    const done = makeSet({ day: '2027-01-05', reps: 60 });
     await renderApp({ url: '/challenges', workouts: [done] });
 
     jest.setSystemTime(new Date(2027, 0, 12, 8));
@@ -263,7 +263,7 @@ describe('a launch', () => {
     lacks(/was damaged/);
   });
 
-  test.each(['/nowhere', '/workout/none', '/tip/none'])('at %s leads back Home', async (url) => {
+  test.each(['/nowhere', '/session/none', '/tip/none'])('at %s leads back Home', async (url) => {
     await renderApp({ url });
     await press('Back to Home');
     expect(screen.getByRole('button', { name: 'Settings' })).toBeVisible();

@@ -7,7 +7,7 @@ import * as numbers from '@/lib/locale/numbers';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { playedSounds } from '@/testing/fake-audio';
 import { relaunchApp, settle } from '@/testing/render-app';
-import { framesOf, pass, setAppState, setOf, startSet, tap } from '@/testing/session-app';
+import { framesOf, pass, setAppState, setOf, startSet, tap } from '@/testing/live-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

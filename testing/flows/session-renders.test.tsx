@@ -1,9 +1,9 @@
 import { Profiler } from 'react';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import SessionLayout from '@/app/(session)/_layout';
-import { useSession } from '@/stores/session';
+import { useLive } from '@/stores/live';
 import { settle } from '@/testing/render-app';
-import { framesOf, pass, replayAsCamera, tap } from '@/testing/session-app';
+import { framesOf, pass, replayAsCamera, tap } from '@/testing/live-app';
 
 test('during a set React renders only when the count, phase, cue or second changes', async () => {
   const onRender = jest.fn();
@@ -27,7 +27,7 @@ test('during a set React renders only when the count, phase, cue or second chang
   expect(screen.getByTestId('skeleton', { includeHiddenElements: true })).toBeOnTheScreen();
 
   const shown = () => {
-    const { count, phase, cue, elapsedSec } = useSession.getState();
+    const { count, phase, cue, elapsedSec } = useLive.getState();
     return [count, phase, cue, elapsedSec].join();
   };
   const steps = { changed: 0, quiet: 0 };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { createListeners } from '@/lib/pose/listeners';
 import { playedSounds } from '@/testing/fake-audio';
@@ -14,7 +14,7 @@ import {
   setAppState,
   setOf,
   tap,
-} from '@/testing/session-app';
+} from '@/testing/live-app';
 
 const target = () => screen.getByLabelText('Target reps');
 
@@ -103,9 +103,9 @@ test('the target is checked, survives tips and Cancel, and is kept for its exerc
 test("Setup shows the exercise's last and best set", async () => {
   replayAsCamera(setOf(0));
   const workouts = [
-    makeWorkout({ day: '2020-03-01', reps: 20, manualAdjust: 2 }),
-    makeWorkout({ day: '2020-03-02', reps: 12 }),
-    makeWorkout({ day: '2020-03-03', reps: 40, exercise: 'squat' }),
+    makeSet({ day: '2020-03-01', reps: 20, manualAdjust: 2 }),
+    makeSet({ day: '2020-03-02', reps: 12 }),
+    makeSet({ day: '2020-03-03', reps: 40, exercise: 'squat' }),
   ];
   await openSetup({ workouts });
   expect(screen.getByTestId('last-set')).toHaveTextContent('12');

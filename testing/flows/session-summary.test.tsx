@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { sessionStore } from '@/stores/storage';
 import { relaunchApp, settle } from '@/testing/render-app';
-import { button, finishSet, framesOf, pass, setOf, startSet, tap } from '@/testing/session-app';
+import { button, finishSet, framesOf, pass, setOf, startSet, tap } from '@/testing/live-app';
 
 const savedCounts = async () => (await sessionStore.listSessions()).map(({ reps }) => reps);
 
@@ -35,7 +35,7 @@ test.each([
   [2, true],
   [3, false],
 ])('after a best set of %i, three reps are a record: %s', async (reps, isRecord) => {
-  await finishSet(3, { workouts: [makeWorkout({ day: '2020-03-01', reps })] });
+  await finishSet(3, { workouts: [makeSet({ day: '2020-03-01', reps })] });
   expect(screen.queryByText(`Previous best: ${reps} reps`) !== null).toBe(isRecord);
   expect(screen.queryByText('New best set') !== null).toBe(isRecord);
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, testRouter } from 'expo-router/testing-library';
-import { makeWorkout } from '@/bench/history-generator';
+import { makeSet } from '@/testing/history-generator';
 import { repsKey } from '@/lib/storage/keys';
 import { useHistory } from '@/stores/history';
 import { useSettings } from '@/stores/settings';
@@ -11,7 +11,7 @@ const TODAY = '2027-01-31';
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 31, 23, 59) }));
 
 async function openStats(sets = []) {
-  const workouts = sets.map((fields) => makeWorkout(fields));
+  const workouts = sets.map((fields) => makeSet(fields));
   await renderApp({ url: '/history/stats', workouts, settings: { weekStartsOn: 1 } });
   await settle();
   return workouts.map(({ session }) => session);
@@ -70,7 +70,7 @@ test('every figure follows a save, an edit and a delete', async () => {
   };
   expectPushups(12, 12, 1);
 
-  const workout = makeWorkout({ day: TODAY, reps: 20 });
+  const workout = makeSet({ day: TODAY, reps: 20 });
   await act(() => save(workout));
   expectPushups(32, 20, 2);
 
@@ -125,12 +125,12 @@ test('a record and a day of the calendar each open their session', async () => {
     { day: '2027-01-12', reps: 18 },
   ]);
   await press('button', /18 reps.*previous 15/);
-  expect(screen).toHavePathname(`/workout/${second.id}`);
+  expect(screen).toHavePathname(`/session/${second.id}`);
   testRouter.back('/history/stats');
 
   await press('button', /^Sunday.*15 reps$/);
   await press('button', /15 reps.*lasted/);
-  expect(screen).toHavePathname(`/workout/${first.id}`);
+  expect(screen).toHavePathname(`/session/${first.id}`);
 });
 
 test('a tap on a bar shows its value', async () => {
@@ -146,7 +146,7 @@ test('a tap on a bar shows its value', async () => {
 
 test('launch reads no rep events, and Stats reads those of 30 sets, once', async () => {
   const workouts = Array.from({ length: 31 }, (_, index) =>
-    makeWorkout({ day: `2027-01-${String(index + 1).padStart(2, '0')}`, reps: 8 }),
+    makeSet({ day: `2027-01-${String(index + 1).padStart(2, '0')}`, reps: 8 }),
   );
   (await renderApp({ workouts })).unmount();
   const getItem = jest.mocked(AsyncStorage.getItem).mockClear();

@@ -1,0 +1,38 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { Button } from '@/components/ui/Button';
+import type { SourceFault } from '@/lib/pose/source';
+import { live } from '@/stores/live';
+import { CameraNotice } from './CameraNotice';
+import { OpenSettingsButton } from './OpenSettingsButton';
+
+const EXPLANATIONS: Record<SourceFault, { title: string; message: string }> = {
+  denied: {
+    title: 'Camera access is off',
+    message: 'Reps are counted through the camera. Its picture is never stored or sent anywhere.',
+  },
+  'no-camera': {
+    title: 'No camera found',
+    message: 'Reps are counted through a camera, and this device has none that the app can use.',
+  },
+  'model-failed': {
+    title: 'Pose detection did not load',
+    message: 'The model that finds your body could not start. Close other apps and try again.',
+  },
+  'camera-error': {
+    title: 'The camera stopped',
+    message: 'Close any other app that is using the camera, then try again.',
+  },
+  interrupted: {
+    title: 'The camera was interrupted',
+    message: 'A call or another app took the camera. Try again when it is free.',
+  },
+};
+
+export function FaultNotice({ fault }: { fault: SourceFault }) {
+  return (
+    <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]}>
+      {fault === 'denied' && <OpenSettingsButton />}
+      <Button label="Try again" look="outline" onPress={live.resume} />
+    </CameraNotice>
+  );
+}

@@ -1,0 +1,32 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { plural } from '@/lib/locale/numbers';
+import { countOf, type Session } from '@/lib/model/session';
+import { bestSetOf } from '@/lib/stats/best-set';
+import { colors } from '@/lib/theme/colors';
+import { useHistory } from '@/stores/history';
+
+/** Shown only when the set beats every earlier one of its exercise. */
+export function RecordCard({ session }: { session: Session }) {
+  const previous = useHistory(({ sessions }) =>
+    bestSetOf(sessions, session.exercise, session.startedAt),
+  );
+  if (countOf(session) <= previous) return null;
+  return (
+    <Card className="flex-row items-center gap-4 border-amber/60 bg-amber/10">
+      <Trophy size={28} color={colors.amber} />
+      <View className="flex-1">
+        <Text kind="title" className="text-amber">
+          New best set
+        </Text>
+        <Text kind="caption">
+          {previous > 0
+            ? `Previous best: ${plural(previous, 'rep')}`
+            : 'Your first: the one to beat'}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { EXERCISES } from '@/lib/counting/exercises';
+import { formatClock, formatNumber } from '@/lib/locale/numbers';
+import { countOf, type Session } from '@/lib/model/session';
+import { MAX_ACTIVE_SECONDS } from '@/lib/live/live-set';
+import { Figure } from '@/components/ui/Figure';
+
+export function SetFigures({ session }: { session: Session }) {
+  const { exercise, activeSeconds, reps, manualAdjust, targetReps } = session;
+  const count = countOf(session);
+  const pace = activeSeconds > 0 ? formatNumber((60 * count) / activeSeconds, 1) : '–';
+  return (
+    <Card title={EXERCISES[exercise].name}>
+      <View className="flex-row flex-wrap items-end justify-between gap-x-8 gap-y-4">
+        <View accessible className="min-w-48 flex-row flex-wrap items-baseline gap-x-2">
+          <Text testID="summary-reps" maxFontSizeMultiplier={1.3} className="text-7xl font-bold">
+            {formatNumber(count)}
+          </Text>
+          <Text className="text-xl text-subtle">{count === 1 ? 'rep' : 'reps'}</Text>
+        </View>
+        <View className="max-w-full flex-row flex-wrap gap-x-6 gap-y-3">
+          <Figure testID="summary-duration" label="Duration" value={formatClock(activeSeconds)} />
+          <Figure testID="summary-pace" label="Reps per minute" value={pace} />
+          {targetReps !== null && (
+            <Figure testID="summary-target" label="Target" value={formatNumber(targetReps)} />
+          )}
+        </View>
+      </View>
+      {manualAdjust !== 0 && (
+        <Text kind="caption">
+          {reps} counted, {Math.abs(manualAdjust)} {manualAdjust > 0 ? 'added' : 'taken off'} by you
+        </Text>
+      )}
+      {activeSeconds >= MAX_ACTIVE_SECONDS && (
+        <Text kind="caption">A session finishes by itself after 60 minutes.</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { CameraFacing } from './camera-facing';
+import type { Day } from './day';
+import type { ExerciseId } from './exercise-id';
+
+export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast'] as const;
+export type PartialReason = (typeof PARTIAL_REASONS)[number];
+
+export interface Session {
+  id: string;
+  exercise: ExerciseId;
+  /** The local date at the start, kept so that travel and clock changes never move it. */
+  day: Day;
+  startedAt: string;
+  endedAt: string;
+  activeSeconds: number;
+  reps: number;
+  manualAdjust: number;
+  partials: Record<PartialReason, number>;
+  targetReps: number | null;
+  note: string;
+  cameraFacing: CameraFacing;
+  createdAt: string;
+}
+
+export interface RepEvent {
+  id: string;
+  sessionId: string;
+  index: number;
+  /** Active time from the start of the session. */
+  tSeconds: number;
+  minAngle: number;
+  /** The rep's own length, without the rest before it. */
+  durationSec: number;
+}
+
+/** A rep as the live session measures it; the store derives the other fields. */
+export type MeasuredRep = Pick<RepEvent, 'tSeconds' | 'minAngle' | 'durationSec'>;
+
+/** A session with its reps, as it is saved or checkpointed. */
+export interface SessionWithReps {
+  session: Session;
+  reps: MeasuredRep[];
+}
+
+/** The count that is shown and totalled everywhere. */
+export const countOf = ({ reps, manualAdjust }: Pick<Session, 'reps' | 'manualAdjust'>): number =>
+  Math.max(0, reps + manualAdjust);

@@ -1,0 +1,63 @@
+import { AppState } from 'react-native';
+import { createRepCounter } from '@/lib/counting/counter';
+import type { Exercise } from '@/lib/counting/exercises';
+import { framingProblem } from '@/lib/counting/framing';
+import { createAnnouncer } from '@/lib/feedback/announcer';
+import { cameraSource } from '@/lib/pose/camera-source';
+import type { PoseFrame } from '@/lib/pose/frame';
+import { createLiveFlow, type LiveFlow } from '@/lib/live/flow';
+import { useSettings } from './settings';
+
+const TICK_MS = 100;
+
+interface Observer {
+  /** Anything at all may have happened. */
+  onStep(flow: LiveFlow): void;
+  onFrame(frame: PoseFrame, depth: number): void;
+}
+
+/** Joins a session flow to the camera, the clock, the speaker and the app's comings and goings. */
+export function runLive(exercise: Exercise, observer: Observer) {
+  const flow = createLiveFlow({
+    camera: {
+      start: () => cameraSource.start(useSettings.getState().settings.cameraFacing),
+      stop: () => cameraSource.stop(),
+    },
+    createCounter: () => createRepCounter(exercise),
+    framingProblem: (frame) => framingProblem(frame, exercise),
+    now: () => performance.now(),
+    emit: createAnnouncer(exercise, useSettings.getState().settings),
+  });
+
+  // The camera may report from inside an action, whose half-made state must not be shown.
+  let nesting = 0;
+  function step(action: (flow: LiveFlow) => void) {
+    nesting += 1;
+    try {
+      action(flow);
+    } finally {
+      nesting -= 1;
+    }
+    if (nesting === 0) observer.onStep(flow);
+  }
+
+  const timer = setInterval(() => step(flow.tick), TICK_MS);
+  const unsubscribe = cameraSource.subscribe({
+    onFrame: (frame) => step(() => observer.onFrame(frame, flow.read(frame))),
+    onStatus: (status) => step(() => flow.report(status)),
+  });
+  // On iOS an incoming call makes the app inactive without sending it to the background.
+  const appState = AppState.addEventListener('change', (state) =>
+    step(state === 'active' ? flow.returnToApp : flow.leaveApp),
+  );
+
+  return {
+    step,
+    end() {
+      clearInterval(timer);
+      unsubscribe();
+      appState.remove();
+      flow.close();
+    },
+  };
+}
