@@ -46,7 +46,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['lib/{pose/tracker,counting,live,model,stats,challenges}/**'],
+    files: ['lib/{pose/tracker,counting,exercises,live,model,stats,challenges}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { createRepCounter } from '@/lib/counting/counter';
-import type { Exercise } from '@/lib/counting/exercises';
+import type { Exercise } from '@/lib/exercises';
 import { framingProblem } from '@/lib/counting/framing';
 import { createAnnouncer } from '@/lib/feedback/announcer';
 import { cameraSource } from '@/lib/pose/camera-source';

@@ -1,6 +1,6 @@
 import { create, createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { PoseFrame } from '@/lib/pose/frame';

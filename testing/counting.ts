@@ -1,5 +1,5 @@
 import { createRepCounter } from '@/lib/counting/counter';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { mergeSides, profileOf } from '@/lib/counting/profile';
 import { createFigure } from '@/scripts/figure/figure';
 

@@ -2,7 +2,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { dateOf, shiftDay } from '@/lib/calendar/days';
 import { rollOver } from '@/lib/challenges/weeks';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';

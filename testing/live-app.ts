@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as Crypto from 'expo-crypto';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { cameraSource } from '@/lib/pose/camera-source';
 import type { PoseFrame } from '@/lib/pose/frame';

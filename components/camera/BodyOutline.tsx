@@ -1,47 +1,11 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, G, Mask, Path, Rect } from 'react-native-svg';
+import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { colors } from '@/lib/theme/colors';
 import { fitPicture, headSide, type Size } from './skeleton-paths';
-
-interface Silhouette extends Size {
-  /** Each part of the body is a line with round ends. */
-  parts: readonly (readonly [path: string, thickness: number])[];
-}
-
-/** The start positions, in centimetres, with a margin around them. */
-const SILHOUETTES: Record<ExerciseId, Silhouette> = {
-  pushup: {
-    width: 220,
-    height: 110,
-    parts: [
-      ['M185 27h.1', 23],
-      ['M165 35L180 29', 10],
-      ['M155 40L108 56', 25],
-      ['M106 57L67 70', 19],
-      ['M67 70L28 83', 13],
-      ['M26 84L29 97', 9],
-      ['M158 40V95', 11],
-      ['M158 97H171', 7],
-    ],
-  },
-  squat: {
-    width: 110,
-    height: 210,
-    parts: [
-      ['M55 27v3', 21],
-      ['M55 36V50', 10],
-      ['M40 53H70', 13],
-      ['M55 62V100', 31],
-      ['M38 54L30 83L27 112M72 54L80 83L83 112', 9],
-      ['M47 106L42 148M63 106L68 148', 16],
-      ['M42 148L40 188M68 148L70 188', 11],
-      ['M40 192H33M70 192H77', 7],
-    ],
-  },
-};
 
 const EDGE_CM = 2;
 
@@ -54,7 +18,7 @@ interface Props {
 
 /** Shows how large the body should be in the picture, and in which position. */
 export function BodyOutline({ exercise, picture, box, detected }: Props) {
-  const { parts, ...size } = SILHOUETTES[exercise];
+  const { parts, ...size } = EXERCISES[exercise].drawings.outline;
   const { left, top, width, height } = fitPicture(picture, box);
   const [side, setSide] = useState<1 | -1>(1);
 

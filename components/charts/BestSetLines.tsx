@@ -1,6 +1,6 @@
 import { line } from 'd3-shape';
 import { Path } from 'react-native-svg';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatDay, formatDayRange, type DayStyle } from '@/lib/locale/dates';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';

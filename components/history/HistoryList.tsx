@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { shiftDay } from '@/lib/calendar/days';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatDay } from '@/lib/locale/dates';
 import type { Day } from '@/lib/model/day';
 import type { ExerciseId } from '@/lib/model/exercise-id';

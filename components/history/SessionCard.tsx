@@ -6,7 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Today } from '@/lib/stats/today';

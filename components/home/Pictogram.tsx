@@ -1,18 +1,13 @@
 import Svg, { Circle, Path } from 'react-native-svg';
+import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { colors } from '@/lib/theme/colors';
 
 const WIDTH = 120;
 const HEIGHT = 84;
 
-/** Side views. */
-const POSES: Record<ExerciseId, { head: [number, number]; trunk: string; limbs: string }> = {
-  pushup: { head: [104, 29], trunk: 'M86 38L54 52', limbs: 'M54 52L10 71V73M86 38L88 73H94' },
-  squat: { head: [69, 10], trunk: 'M61 27L44 50', limbs: 'M44 51L72 52L60 74H69M61 27L94 29' },
-};
-
 export function Pictogram({ exercise, height }: { exercise: ExerciseId; height: number }) {
-  const { head, trunk, limbs } = POSES[exercise];
+  const { head, trunk, limbs } = EXERCISES[exercise].drawings.pictogram;
   return (
     <Svg
       width={(height * WIDTH) / HEIGHT}

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatDay, formatTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import { countOf, type SessionWithReps } from '@/lib/model/session';

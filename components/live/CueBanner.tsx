@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { cueText, FRAMING_TEXT } from '@/lib/live/wording';
 import { useLive } from '@/stores/live';
 import { Banner } from '@/components/stage/Banner';
@@ -7,7 +7,7 @@ export function CueBanner() {
   const exercise = useLive((state) => EXERCISES[state.exercise]);
   const cue = useLive((state) => state.cue);
   const detail = useLive(({ cue, framing }) => {
-    if (cue === 'getIntoPosition') return `${exercise.straightenCue} to begin`;
+    if (cue === 'getIntoPosition') return `${exercise.words.straightenCue} to begin`;
     return cue === 'moveIntoFrame' && framing !== 'detected' ? FRAMING_TEXT[framing] : undefined;
   });
   if (!cue) return null;

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { isCameraFault } from '@/lib/live/camera-control';
 import { parseTarget } from '@/lib/live/target';
@@ -60,7 +60,7 @@ export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
     <Panel footer={footer}>
       <View className="grow flex-row items-center gap-3">
         <Smartphone size={24} color={colors.accent} />
-        <Text className="flex-1">{EXERCISES[exercise].placementHint}</Text>
+        <Text className="flex-1">{EXERCISES[exercise].words.placementHint}</Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
         <EarlierSets exercise={exercise} />

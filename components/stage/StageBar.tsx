@@ -2,7 +2,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { live, useLive } from '@/stores/live';
 import { goHome } from './useStageRoute';
 

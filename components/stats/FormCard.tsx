@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber, formatPercent, plural } from '@/lib/locale/numbers';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';

@@ -6,7 +6,7 @@ import { RepBars } from '@/components/charts/RepBars';
 import { Card } from '@/components/ui/Card';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatDay } from '@/lib/locale/dates';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
 import { colors } from '@/lib/theme/colors';

@@ -2,7 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import { RECENT_WEEKS, type Overview } from '@/lib/stats/overview';

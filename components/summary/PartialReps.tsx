@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import { PARTIAL_REASONS, type Session } from '@/lib/model/session';
 import { cueText, PARTIAL_TEXT } from '@/lib/live/wording';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatClock, formatNumber } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
 import { MAX_ACTIVE_SECONDS } from '@/lib/live/live-set';

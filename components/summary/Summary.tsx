@@ -3,7 +3,7 @@ import { RepChart } from '@/components/charts/RepChart';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { countOf } from '@/lib/model/session';
 import { whyNothingCounted } from '@/lib/live/wording';
 import type { FinishedSet } from '@/stores/live';

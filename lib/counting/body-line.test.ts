@@ -1,7 +1,7 @@
 import { createFigure } from '@/scripts/figure/figure';
 import { countSet, profileAtAngle } from '@/testing/counting';
 import { createBodyLineWatch } from './body-line';
-import { EXERCISES } from './exercises';
+import { EXERCISES } from '@/lib/exercises';
 
 const plank = (hipSagDeg, options = {}) => ({
   angleDeg: 140,

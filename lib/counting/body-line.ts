@@ -1,4 +1,4 @@
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { angleAt, distance } from './geometry';
 import type { Moment, Profile } from './profile';
 

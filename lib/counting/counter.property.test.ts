@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createFigure } from '@/scripts/figure/figure';
 import { alterLandmarks, countSet } from '@/testing/counting';
-import { EXERCISES } from './exercises';
+import { EXERCISES } from '@/lib/exercises';
 
 const RUNS = { seed: 20_270_106, numRuns: 150 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });

@@ -3,7 +3,7 @@ import { runInNewContext } from 'node:vm';
 import { createFigure } from '@/scripts/figure/figure';
 import { alterLandmarks, countSet } from '@/testing/counting';
 import { createRepCounter } from './counter';
-import { EXERCISES } from './exercises';
+import { EXERCISES } from '@/lib/exercises';
 
 const HOLD = { holdSec: 1 };
 const set = (exercise, options = {}, fps = 15) =>

@@ -1,6 +1,6 @@
 import type { Landmarks } from '@/lib/pose/frame';
 import { createBodyLineWatch } from './body-line';
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { createLimbGauge } from './limb-gauge';
 import { createLockoutCorrection } from './lockout';
 import { mergeSides, profileOf, sideShares, splayOf, type Moment } from './profile';

@@ -1,5 +1,5 @@
 import { alterLandmarks, frameAtAngle } from '@/testing/counting';
-import { EXERCISES } from './exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { framingProblem } from './framing';
 
 function problemWith(exercise, joints, confidence, extra = {}) {

@@ -1,5 +1,5 @@
 import type { Landmark, Landmarks, LimbJoint, PoseFrame, Side } from '@/lib/pose/frame';
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 
 export type FramingProblem = 'tooDark' | 'nobody' | 'feetOut' | 'handsOut' | 'bodyOut';
 

@@ -4,7 +4,7 @@
 //   reach: how far the limb has shortened against its straight length, which gives the angle in
 //          the limb's own plane, but is vague near straight and needs that length.
 import type { Landmark, Landmarks } from '@/lib/pose/frame';
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { angleAt, angleAt3, angleOfSides, clamp, distance, mix } from './geometry';
 import type { SideShare } from './profile';
 

@@ -1,4 +1,4 @@
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { clamp } from './geometry';
 
 /** What a locked limb really measures. */

@@ -1,7 +1,7 @@
 // Tells the exercise from other movements that bend the same joint. Everything is measured along
 // the limb and in limb lengths, so it holds at any distance and whichever way up the phone is.
 import type { LimbJoint } from '@/lib/pose/frame';
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { cross, distance, dot, lengthOf, minus } from './geometry';
 import type { Moment, Profile } from './profile';
 

@@ -1,5 +1,5 @@
 import type { Landmarks, LimbJoint, Side } from '@/lib/pose/frame';
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { trackedSides } from './framing';
 import { angleAt3, type Vector } from './geometry';
 

@@ -1,5 +1,5 @@
 import { profileAtAngle } from '@/testing/counting';
-import { EXERCISES } from './exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { createRepMachine } from './rep-machine';
 
 function run(exercise, angles, stepMs = 1000) {

@@ -1,4 +1,4 @@
-import type { Exercise } from './exercises';
+import type { Exercise } from '@/lib/exercises';
 import { isLowered, isBackAtStart, isStartPosture } from './movement';
 import type { Moment } from './profile';
 import type { CounterEvent, Phase } from './reading';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { announcementFor } from './announcement';
 
 const ALL_ON = { soundOn: true, hapticsOn: true, spokenCountOn: true };

@@ -1,4 +1,4 @@
-import type { Exercise } from '@/lib/counting/exercises';
+import type { Exercise } from '@/lib/exercises';
 import type { Settings } from '@/lib/model/settings';
 import type { Signal } from '@/lib/live/signals';
 import { cueText } from '@/lib/live/wording';

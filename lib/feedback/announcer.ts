@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import type { Exercise } from '@/lib/counting/exercises';
+import type { Exercise } from '@/lib/exercises';
 import type { Emit } from '@/lib/live/signals';
 import { announcementFor, type FeedbackSettings } from './announcement';
 import { loadSounds } from './sounds';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { whyNothingCounted } from './wording';
 
 const NO_PARTIALS = { tooShallow: 0, notStraightened: 0, tooFast: 0 };

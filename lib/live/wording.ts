@@ -1,4 +1,4 @@
-import type { Exercise } from '@/lib/counting/exercises';
+import type { Exercise } from '@/lib/exercises';
 import type { PartialReason } from '@/lib/model/session';
 import type { Framing } from './framing-watch';
 import type { SetResult } from './live-set';
@@ -27,7 +27,7 @@ export const cueText = (cue: Cue, exercise: Exercise): string =>
     getIntoPosition: 'Get into position',
     hipsLevel: 'Keep hips level',
     tooShallow: 'Go lower',
-    notStraightened: exercise.straightenCue,
+    notStraightened: exercise.words.straightenCue,
     tooFast: 'Slow down',
   })[cue];
 
@@ -42,11 +42,11 @@ export function whyNothingCounted(result: SetResult, exercise: Exercise): string
     return `The reps were too shallow. Go lower, until your ${hinge}s bend past ${exercise.downBelowDeg}° and the gauge turns green.`;
   }
   if (partials.notStraightened > 0) {
-    return `The reps stopped short of the top. ${exercise.straightenCue} after each one.`;
+    return `The reps stopped short of the top. ${exercise.words.straightenCue} after each one.`;
   }
   return {
-    nothing: `The camera never saw your whole body. ${exercise.placementHint}`,
-    body: `The camera saw you, but not in the start position. ${exercise.straightenCue} and hold still for a moment before the first rep.`,
+    nothing: `The camera never saw your whole body. ${exercise.words.placementHint}`,
+    body: `The camera saw you, but not in the start position. ${exercise.words.straightenCue} and hold still for a moment before the first rep.`,
     startPosition: 'You were in position, but the set ended before a full rep, down and up again.',
   }[reached];
 }

@@ -1,5 +1,5 @@
 import { shiftDay } from '@/lib/calendar/days';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import { countOf, type Session } from '@/lib/model/session';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 
 export interface TipNote {
@@ -21,7 +21,7 @@ export const TIP_NOTES: readonly TipNote[] = [
 1. Lower until your elbows bend **past a right angle** (under ${pushup.downBelowDeg}°).
 2. Press up until your arms are **nearly straight** (over ${pushup.upAboveDeg}°).
 
-The rep counts as you reach the top. If it falls short, the screen says "Go lower" or "${pushup.straightenCue}".`,
+The rep counts as you reach the top. If it falls short, the screen says "Go lower" or "${pushup.words.straightenCue}".`,
   },
   {
     id: 'pushup-line',
@@ -59,7 +59,7 @@ Keep a straight line from shoulders to knees, and keep your feet in the picture.
 1. Sit down until your knees bend to **about a right angle** (under ${squat.downBelowDeg}°).
 2. Stand until your legs are **nearly straight** (over ${squat.upAboveDeg}°).
 
-The rep counts as you stand. If it falls short, the screen says "Go lower" or "${squat.straightenCue}".`,
+The rep counts as you stand. If it falls short, the screen says "Go lower" or "${squat.words.straightenCue}".`,
   },
   {
     id: 'squat-stance',

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import type { ModelRunner } from '@/lib/pose/litert-runner';
 import { createFigure } from '../figure/figure';

@@ -1,5 +1,5 @@
 import { createRepCounter } from '@/lib/counting/counter';
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 

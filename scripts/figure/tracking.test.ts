@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { trackImage } from '@/lib/pose/litert-runner';
 import { createTracker } from '@/lib/pose/tracker/tracker';
 import { figureImages } from '@/scripts/count/figure-images';

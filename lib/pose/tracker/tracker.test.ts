@@ -1,5 +1,5 @@
 // These run the real models on the drawn figure.
-import { EXERCISES } from '@/lib/counting/exercises';
+import { EXERCISES } from '@/lib/exercises';
 import { framingProblem } from '@/lib/counting/framing';
 import { figureImages } from '@/scripts/count/figure-images';
 import { createFigure } from '@/scripts/figure/figure';

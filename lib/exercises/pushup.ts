@@ -1,0 +1,25 @@
+import type { Exercise } from './exercise';
+import { pushupDrawings } from './pushup-drawings';
+
+export const pushup: Exercise = {
+  id: 'pushup',
+  name: 'Push-ups',
+  words: {
+    placementHint: 'Side view: put the phone low, about two metres away.',
+    straightenCue: 'Straighten your arms',
+    phases: { up: 'Up', down: 'Down' },
+  },
+  drawings: pushupDrawings,
+  neededJoints: ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Ankle'],
+  limb: ['Shoulder', 'Elbow', 'Wrist'],
+  downBelowDeg: 90,
+  upAboveDeg: 155,
+  timidIn3D: true,
+  // Standing or dipping, the hips are level with the hands; hanging, the knees are far "above".
+  startPosture: [
+    { joint: 'Hip', minHeight: 0.2 },
+    { joint: 'Knee', minHeight: -0.25, maxHeight: 2 },
+  ],
+  maxTipLift: 0.7,
+  bodyLineAboveDeg: 150,
+};
