@@ -22,6 +22,12 @@ const primitiveZones = [
   message: 'Primitives know nothing of workouts.',
 }));
 
+const toolingZones = [
+  { target: './bench', from: './e2e' },
+  { target: './e2e', from: './bench' },
+  { target: './testing', from: ['./bench', './e2e'] },
+].map((zone) => ({ ...zone, message: 'What bench/ and e2e/ share belongs in testing/.' }));
+
 const clockMessage = 'Time comes in as an argument here.';
 
 module.exports = defineConfig([
@@ -44,6 +50,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['bench/**', 'e2e/**', 'testing/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: toolingZones }] },
   },
   {
     files: ['lib/{pose/tracker,counting,exercises,live,model,stats,challenges}/**'],

@@ -6,9 +6,9 @@ import { serveSite } from '../scripts/site-server';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
 import { seedStore } from '@/testing/browser/seed';
+import { footageClip } from '@/testing/footage';
 import { button } from './support/session';
 
-const FOOTAGE = '../shared/footage';
 /** Time for the models to load and Start to be tapped, on a busy machine too. */
 const LEAD_IN_SEC = 8;
 const STANDING: Choreography = { exercise: 'squat', moves: [{ holdSec: 1 }] };
@@ -32,7 +32,7 @@ for (const [clip, exerciseName, reps] of [
   ['squat-027', 'Squats', 6],
 ] as const) {
   test(`a real person in ${clip} counts ${reps}`, async ({ openWithCamera }) => {
-    const file = `${FOOTAGE}/${clip}.mp4`;
+    const file = footageClip(clip);
     test.skip(!existsSync(file), `The footage is not part of the project: ${file} is missing.`);
     const page = await openWithCamera({ file, leadInSec: LEAD_IN_SEC, leadOutSec: 10 });
     await openSetup(page, exerciseName);

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { TIP_NOTES } from '@/lib/tips/notes';
 import { test } from './support/camera';
 import { seedStore } from '@/testing/browser/seed';
+import { footageClip } from '@/testing/footage';
 import {
   button,
   drawnSet,
@@ -17,7 +18,7 @@ import {
   watchFeedback,
 } from './support/session';
 
-const WALK_IN_CLIP = '../shared/footage/pushup-009.mp4';
+const WALK_IN_CLIP = footageClip('pushup-009');
 
 const skipCountdown = (page: Page) => seedStore(page, { settings: { countdownSec: 0 } });
 

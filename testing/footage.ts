@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+/** Labelled clips of real people. They are no part of the project, so the folder may be absent. */
+export const FOOTAGE_FOLDER = process.env.FOOTAGE ?? '../shared/footage';
+
+export const footageClip = (id: string) => path.join(FOOTAGE_FOLDER, `${id}.mp4`);
