@@ -14,6 +14,8 @@ import { sessionStore } from './storage';
 interface HistoryState {
   /** Newest first. */
   sessions: Session[];
+  /** False while some sets could not be read, so that nothing can be called a best. */
+  whole: boolean;
   /** Of every week, oldest first. `challengesOn(challenges, today)` gives this week's. */
   challenges: Challenge[];
   today: Day;
@@ -92,6 +94,7 @@ export const useHistory = create<HistoryState>((set, get) => {
 
   return {
     sessions: [],
+    whole: true,
     challenges: [],
     today: dayOf(new Date()),
     drafts: [],

@@ -1,12 +1,17 @@
 // A believable training history for tests and benchmarks. The same options give the same history.
 import { addSeconds } from 'date-fns/addSeconds';
-import { dateOf, shiftDay } from '@/lib/calendar/days';
+import { dateOf, shiftDay, utcOffsetMinOf } from '@/lib/calendar/days';
 import { rollOver } from '@/lib/challenges/weeks';
 import { EXERCISES } from '@/lib/exercises';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
-import type { MeasuredRep, Session, SessionWithReps } from '@/lib/model/session';
+import {
+  noPartials,
+  type MeasuredRep,
+  type Session,
+  type SessionWithReps,
+} from '@/lib/model/session';
 import { createSessionStore } from '@/lib/storage/key-value-store';
 import { memoryStorage } from '@/lib/storage/memory-storage';
 import type { SessionStore } from '@/lib/storage/session-store';
@@ -55,11 +60,12 @@ export function makeSet(
     id: randomUuid(random),
     exercise,
     startedAt,
+    utcOffsetMin: utcOffsetMinOf(new Date(startedAt)),
     endedAt: addSeconds(startedAt, activeSeconds).toISOString(),
     createdAt: addSeconds(startedAt, activeSeconds + 5).toISOString(),
     activeSeconds,
     manualAdjust: 0,
-    partials: { tooShallow: 0, notStraightened: 0, tooFast: 0 },
+    partials: noPartials(),
     targetReps: null,
     note: '',
     cameraFacing: 'front',
@@ -107,7 +113,7 @@ export function generateHistory(options: HistoryOptions): SessionWithReps[] {
           exercise: EXERCISE_IDS[wholeBelow(EXERCISE_IDS.length, random)],
           startedAt: addSeconds(dateOf(day), firstSetSec + set * 300).toISOString(),
           manualAdjust: random() < 0.05 ? 1 : 0,
-          partials: { tooShallow: wholeBelow(1.4, random), notStraightened: 0, tooFast: 0 },
+          partials: { ...noPartials(), tooShallow: wholeBelow(1.4, random) },
           targetReps: random() < 0.3 ? MEAN_REPS : null,
           note: random() < 0.05 ? NOTES[wholeBelow(NOTES.length, random)] : '',
         },

@@ -15,7 +15,7 @@ export default function SessionRoute() {
 
   return (
     <>
-      <TitleBar title="SessionWithReps" onBack={router.back} />
+      <TitleBar title="Set" onBack={router.back} />
       <SessionDetail session={session} onDeleted={router.back} />
     </>
   );

@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
-import { formatTime } from '@/lib/locale/dates';
+import { formatStartTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
 import { colors } from '@/lib/theme/colors';
@@ -30,7 +30,7 @@ function Fact({ icon, value }: { icon: LucideIcon; value: string }) {
 export function SessionCard({ session }: { session: Session }) {
   const { name } = EXERCISES[session.exercise];
   const reps = plural(countOf(session), 'rep');
-  const time = formatTime(session.startedAt);
+  const time = formatStartTime(session);
   return (
     <Pressable
       role="button"

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatTime } from '@/lib/locale/dates';
+import { formatDay, formatStartTime } from '@/lib/locale/dates';
 import type { RepEvent, Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 import { CountDialog, DeleteDialog, NoteDialog } from './SessionDialogs';
@@ -40,7 +40,7 @@ export function SessionDetail({ session, onDeleted }: { session: Session; onDele
   return (
     <Page>
       <Text className="font-semibold text-subtle">
-        {formatDay(session.day, 'full')} · {formatTime(session.startedAt)}
+        {formatDay(session.day, 'full')} · {formatStartTime(session)}
       </Text>
       <SetFigures session={session} />
       <Button label="Correct rep count" look="outline" onPress={() => setDialog('count')} />

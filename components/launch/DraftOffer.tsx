@@ -4,7 +4,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
 import { EXERCISES } from '@/lib/exercises';
-import { formatDay, formatTime } from '@/lib/locale/dates';
+import { formatDay, formatStartTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import { countOf, type SessionWithReps } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
@@ -29,7 +29,7 @@ export function DraftOffer({ draft, onPutOff }: Props) {
         {formatClock(session.activeSeconds)}
       </Text>
       <Text kind="caption" className="-mt-2 mb-1">
-        {formatDay(session.day)}, {formatTime(session.startedAt)}
+        {formatDay(session.day)}, {formatStartTime(session)}
       </Text>
       {discarding ? (
         <>

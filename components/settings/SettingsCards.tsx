@@ -45,12 +45,18 @@ export function SettingsCards() {
         />
         <SwitchRow
           label="Spoken count"
-          hint={settings.soundOn ? 'Says each number and cue' : 'Silent while rep sound is off'}
+          hint="Says each number and cue"
           on={settings.spokenCountOn}
           onChange={(spokenCountOn) => update({ spokenCountOn })}
         />
       </Card>
-      <Card title="SessionWithReps">
+      <Card title="Workout">
+        <SwitchRow
+          label="Lenient count"
+          hint="Also counts reps that were not straightened, too fast or out of view. Never shallow ones."
+          on={settings.lenientCount}
+          onChange={(lenientCount) => update({ lenientCount })}
+        />
         <Choice
           label="Countdown"
           options={COUNTDOWNS}

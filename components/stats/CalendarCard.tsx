@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatTime } from '@/lib/locale/dates';
+import { formatDay, formatStartTime } from '@/lib/locale/dates';
 import { formatClock, plural } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
 import type { Session } from '@/lib/model/session';
@@ -68,7 +68,7 @@ export function CalendarCard({ sessions, now, opensOn }: Props) {
             <SessionLink
               key={session.id}
               session={session}
-              detail={`${formatTime(session.startedAt)} · lasted ${formatClock(session.activeSeconds)}`}
+              detail={`${formatStartTime(session)} · lasted ${formatClock(session.activeSeconds)}`}
             />
           ))}
         </View>

@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { plural } from '@/lib/locale/numbers';
-import { countOf, type Session } from '@/lib/model/session';
-import { bestSetOf } from '@/lib/stats/best-set';
+import type { Session } from '@/lib/model/session';
+import { recordsAmong } from '@/lib/stats/records';
 import { colors } from '@/lib/theme/colors';
 import { useHistory } from '@/stores/history';
 
 /** Shown only when the set beats every earlier one of its exercise. */
 export function RecordCard({ session }: { session: Session }) {
-  const previous = useHistory(({ sessions }) =>
-    bestSetOf(sessions, session.exercise, session.startedAt),
-  );
-  if (countOf(session) <= previous) return null;
+  const { sessions, whole } = useHistory();
+  const [record] = recordsAmong([session], sessions);
+  if (!record || !whole) return null;
+  const { previous } = record;
   return (
     <Card className="flex-row items-center gap-4 border-amber/60 bg-amber/10">
       <Trophy size={28} color={colors.amber} />

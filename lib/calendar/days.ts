@@ -10,6 +10,9 @@ const padded = (value: number, digits: number) => String(value).padStart(digits,
 export const dayOf = (date: Date): Day =>
   `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1, 2)}-${padded(date.getDate(), 2)}`;
 
+/** Minutes that the local clock is ahead of UTC at a moment. */
+export const utcOffsetMinOf = (date: Date): number => 0 - date.getTimezoneOffset();
+
 /** Local noon of a day, which no daylight-saving change can move to another date. */
 export const dateOf = (day: Day): Date =>
   new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)), 12);

@@ -171,7 +171,12 @@ describe('cues', () => {
     expect(signals).toEqual([{ type: 'cue', cue: 'tooShallow' }]);
     watch(500, { hipsOutOfLine: true });
     expect(view().cue).toBe('hipsLevel');
-    expect(flow.result().partials).toEqual({ tooShallow: 1, notStraightened: 0, tooFast: 0 });
+    expect(flow.result().partials).toEqual({
+      tooShallow: 1,
+      notStraightened: 0,
+      tooFast: 0,
+      outOfView: 0,
+    });
   });
 
   test('"Go lower" goes as soon as the next rep is deep enough', () => {

@@ -42,7 +42,7 @@ export function createLiveSet({ counter, targetReps, now, emit }: Options) {
   const stopwatch = createStopwatch(now);
   const isStartHeld = createHold(now);
   const reps: MeasuredRep[] = [];
-  const partials = { tooShallow: 0, notStraightened: 0, tooFast: 0 };
+  const partials = { tooShallow: 0, notStraightened: 0, tooFast: 0, outOfView: 0 };
   let coach = createCoach(now, emit);
   let manualAdjust = 0;
   let reached: SetResult['reached'] = 'nothing';

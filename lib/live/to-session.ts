@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/calendar/days';
+import { dayOf, utcOffsetMinOf } from '@/lib/calendar/days';
 import type { Session, SessionWithReps } from '@/lib/model/session';
 import type { SetResult } from './live-set';
 
@@ -21,6 +21,7 @@ export function toSession(
       ...fixed,
       day: dayOf(at),
       startedAt: at.toISOString(),
+      utcOffsetMin: utcOffsetMinOf(at),
       endedAt,
       activeSeconds,
       reps: reps.length,

@@ -18,6 +18,7 @@ export const PARTIAL_TEXT: Record<PartialReason, string> = {
   tooShallow: 'Too shallow',
   notStraightened: 'Not straightened',
   tooFast: 'Too fast',
+  outOfView: 'Out of view',
 };
 
 /** The same words are shown and spoken. */
@@ -29,6 +30,7 @@ export const cueText = (cue: Cue, exercise: Exercise): string =>
     tooShallow: 'Go lower',
     notStraightened: exercise.words.straightenCue,
     tooFast: 'Slow down',
+    outOfView: 'Stay in view',
   })[cue];
 
 /** What went wrong in a set that ended at zero, and what to do about it next time. */

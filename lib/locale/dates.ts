@@ -1,4 +1,6 @@
+import { utcOffsetMinOf } from '@/lib/calendar/days';
 import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
 
 const DAY_STYLES = {
   /** "Wednesday, 6 January 2027" */
@@ -27,6 +29,7 @@ export type DayStyle = keyof typeof DAY_STYLES;
 
 // A formatter is slow to make, above all in Hermes.
 const formatters: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
+let clock: Intl.DateTimeFormat | undefined;
 
 /** A calendar date in the device's locale. It is read and written as UTC, so no zone moves it. */
 export function formatDay(day: Day, style: DayStyle = 'date'): string {
@@ -44,6 +47,17 @@ export function formatDayRange(first: Day, last: Day): string {
   return `${formatDay(first, sameYear ? 'dayMonth' : 'date')} – ${formatDay(last)}`;
 }
 
-/** The time of day of an ISO instant. A kept formatter would stay in the zone it was made in. */
-export const formatTime = (instant: string): string =>
-  new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+/** The time on the trainee's clock when a set began, wherever it is viewed. */
+export function formatStartTime({
+  startedAt,
+  utcOffsetMin,
+}: Pick<Session, 'startedAt' | 'utcOffsetMin'>): string {
+  const start = new Date(startedAt);
+  const offsetMin = utcOffsetMin ?? utcOffsetMinOf(start);
+  clock ??= new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+  return clock.format(start.getTime() + offsetMin * 60_000);
+}

@@ -2,8 +2,15 @@ import type { CameraFacing } from './camera-facing';
 import type { Day } from './day';
 import type { ExerciseId } from './exercise-id';
 
-export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast'] as const;
+export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast', 'outOfView'] as const;
 export type PartialReason = (typeof PARTIAL_REASONS)[number];
+
+export const noPartials = (): Session['partials'] => ({
+  tooShallow: 0,
+  notStraightened: 0,
+  tooFast: 0,
+  outOfView: 0,
+});
 
 export interface Session {
   id: string;
@@ -11,6 +18,8 @@ export interface Session {
   /** The local date at the start, kept so that travel and clock changes never move it. */
   day: Day;
   startedAt: string;
+  /** Minutes ahead of UTC at the start: 540 in Tokyo. Null for a set from release 1.0.0. */
+  utcOffsetMin: number | null;
   endedAt: string;
   activeSeconds: number;
   reps: number;

@@ -7,6 +7,9 @@ export interface Settings {
   hapticsOn: boolean;
   soundOn: boolean;
   spokenCountOn: boolean;
+  severalSets: boolean;
+  lenientCount: boolean;
+  lenientHintShown: boolean;
   countdownSec: (typeof COUNTDOWNS_SEC)[number];
   weekStartsOn: 0 | 1;
   cameraFacing: CameraFacing;
@@ -18,6 +21,9 @@ export const defaultSettings = (weekStartsOn: Settings['weekStartsOn']): Setting
   hapticsOn: true,
   soundOn: true,
   spokenCountOn: false,
+  severalSets: false,
+  lenientCount: false,
+  lenientHintShown: false,
   countdownSec: 5,
   weekStartsOn,
   cameraFacing: 'front',

@@ -1,7 +1,7 @@
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import { countOf, type Session } from '@/lib/model/session';
-import { perExercise } from './tally';
 
-/** A set with more reps than any before it. */
+/** A set with more reps than any of its exercise that began before it. */
 export interface SetRecord {
   session: Session;
   reps: number;
@@ -9,17 +9,30 @@ export interface SetRecord {
   previous: number;
 }
 
-/** Newest first. */
+// Instants are stored in UTC at one length, so their text sorts as they do.
+const earliestFirst = (a: Session, b: Session) =>
+  a.startedAt < b.startedAt ? -1 : a.startedAt > b.startedAt ? 1 : 0;
+
+/** Latest first. Sets are ordered by instant, since after a flight west the day can go back. */
 export function recordsOf(sessions: readonly Session[]): SetRecord[] {
-  const best = perExercise(() => 0);
+  const best: Partial<Record<ExerciseId, number>> = {};
   const records: SetRecord[] = [];
-  for (let index = sessions.length - 1; index >= 0; index--) {
-    const session = sessions[index];
+  for (const session of sessions.slice().reverse().sort(earliestFirst)) {
     const reps = countOf(session);
-    if (reps > best[session.exercise]) {
-      records.push({ session, reps, previous: best[session.exercise] });
+    const previous = best[session.exercise] ?? 0;
+    if (reps > previous) {
+      records.push({ session, reps, previous });
       best[session.exercise] = reps;
     }
   }
   return records.reverse();
+}
+
+/** The records among `sets`, latest first. The answer is the same before and after they are saved. */
+export function recordsAmong(sets: readonly Session[], history: readonly Session[]): SetRecord[] {
+  const ids = new Set(sets.map(({ id }) => id));
+  const others = history.filter(({ id }) => !ids.has(id));
+  return recordsOf([...sets.slice().reverse(), ...others]).filter(({ session }) =>
+    ids.has(session.id),
+  );
 }

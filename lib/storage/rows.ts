@@ -49,6 +49,8 @@ const sessionRow = z.tuple([
   count.nullable(),
   z.enum(CAMERA_FACINGS),
   z.string().max(MAX_STORED_NOTE_LENGTH),
+  count.optional(),
+  z.number().nullable().optional(),
 ]);
 type SessionRow = z.infer<typeof sessionRow>;
 
@@ -63,7 +65,13 @@ const toSession = (row: SessionRow): Session => ({
   activeSeconds: row[6],
   reps: row[7],
   manualAdjust: row[8],
-  partials: { tooShallow: row[9], notStraightened: row[10], tooFast: row[11] },
+  partials: {
+    tooShallow: row[9],
+    notStraightened: row[10],
+    tooFast: row[11],
+    outOfView: row[15] ?? 0,
+  },
+  utcOffsetMin: row[16] ?? null,
   targetReps: row[12],
   cameraFacing: row[13],
   note: row[14],
@@ -85,6 +93,8 @@ const toSessionRow = (session: Session): SessionRow => [
   session.targetReps,
   session.cameraFacing,
   session.note,
+  session.partials.outOfView,
+  session.utcOffsetMin,
 ];
 
 // Compiled, because a launch checks every session: this halves its time in Hermes.
@@ -162,6 +172,9 @@ const someSettings = z
     hapticsOn: z.boolean(),
     soundOn: z.boolean(),
     spokenCountOn: z.boolean(),
+    severalSets: z.boolean(),
+    lenientCount: z.boolean(),
+    lenientHintShown: z.boolean(),
     countdownSec: z.literal(COUNTDOWNS_SEC),
     weekStartsOn: z.literal([0, 1]),
     cameraFacing: z.enum(CAMERA_FACINGS),
