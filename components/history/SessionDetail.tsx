@@ -12,10 +12,8 @@ import type { RepEvent, Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 import { CountDialog, DeleteDialog, NoteDialog } from './SessionDialogs';
 
-function RepsCard({ session: { id, exercise, reps: counted } }: { session: Session }) {
-  const [reps, setReps] = useState<RepEvent[]>();
-  useEffect(() => void useHistory.getState().readReps(id).then(setReps), [id]);
-  if (!reps) return null;
+function RepsCard({ session, reps }: { session: Session; reps: RepEvent[] }) {
+  const { exercise, reps: counted } = session;
   return (
     <Card title="Rep by rep">
       {reps.length === 0 && counted > 0 ? (
@@ -30,7 +28,9 @@ function RepsCard({ session: { id, exercise, reps: counted } }: { session: Sessi
 export function SessionDetail({ session, onDeleted }: { session: Session; onDeleted: () => void }) {
   const [dialog, setDialog] = useState<'note' | 'count' | 'delete'>();
   const onClose = () => setDialog(undefined);
-  const { note } = session;
+  const { id, note } = session;
+  const [reps, setReps] = useState<RepEvent[]>();
+  useEffect(() => void useHistory.getState().readReps(id).then(setReps), [id]);
 
   function leave() {
     onClose();
@@ -42,9 +42,9 @@ export function SessionDetail({ session, onDeleted }: { session: Session; onDele
       <Text className="font-semibold text-subtle">
         {formatDay(session.day, 'full')} · {formatStartTime(session)}
       </Text>
-      <SetFigures session={session} />
+      <SetFigures session={session} reps={reps} />
       <Button label="Correct rep count" look="outline" onPress={() => setDialog('count')} />
-      <RepsCard session={session} />
+      {reps && <RepsCard session={session} reps={reps} />}
       <Card title="Note">
         {note === '' ? <Text kind="caption">No note yet.</Text> : <Text selectable>{note}</Text>}
         <Button label="Edit note" icon={Pencil} look="outline" onPress={() => setDialog('note')} />

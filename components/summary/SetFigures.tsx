@@ -3,14 +3,21 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import { formatClock, formatNumber } from '@/lib/locale/numbers';
-import { countOf, type Session } from '@/lib/model/session';
+import { countOf, type MeasuredRep, type Session } from '@/lib/model/session';
 import { MAX_ACTIVE_SECONDS } from '@/lib/live/live-set';
+import { paceOf } from '@/lib/live/pace';
 import { Figure } from '@/components/ui/Figure';
 
-export function SetFigures({ session }: { session: Session }) {
+interface Props {
+  session: Session;
+  /** Undefined while they are being read. */
+  reps: readonly MeasuredRep[] | undefined;
+}
+
+export function SetFigures({ session, reps: measured = [] }: Props) {
   const { exercise, activeSeconds, reps, manualAdjust, targetReps } = session;
   const count = countOf(session);
-  const pace = activeSeconds > 0 ? formatNumber((60 * count) / activeSeconds, 1) : '–';
+  const pace = paceOf(count, measured);
   return (
     <Card title={EXERCISES[exercise].name}>
       <View className="flex-row flex-wrap items-end justify-between gap-x-8 gap-y-4">
@@ -22,7 +29,11 @@ export function SetFigures({ session }: { session: Session }) {
         </View>
         <View className="max-w-full flex-row flex-wrap gap-x-6 gap-y-3">
           <Figure testID="summary-duration" label="Duration" value={formatClock(activeSeconds)} />
-          <Figure testID="summary-pace" label="Reps per minute" value={pace} />
+          <Figure
+            testID="summary-pace"
+            label="Reps per minute"
+            value={pace === null ? '–' : formatNumber(pace, 1)}
+          />
           {targetReps !== null && (
             <Figure testID="summary-target" label="Target" value={formatNumber(targetReps)} />
           )}

@@ -24,7 +24,7 @@ export function Summary({ workout: { session, reps }, result }: FinishedSet) {
             <Text>{whyNothingCounted(result, EXERCISES[session.exercise])}</Text>
           </Card>
         )}
-        <SetFigures session={session} />
+        <SetFigures session={session} reps={reps} />
         <RecordCard session={session} />
         <PartialReps session={session} />
         <ChallengeGains session={session} />
