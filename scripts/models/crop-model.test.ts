@@ -39,7 +39,12 @@ test('the crop model samples any rotated crop as a plain sampler does', async ()
       cases,
       async ({ size: [width, height, padding], order, black, gain, crop }) => {
         const image = { pixels, width, height, bytesPerRow: 4 * (width + padding), order };
-        const sampler = createSampler(pixels.buffer, LANDMARK_SIDE, black);
+        const sampler = createSampler(
+          (bytes) => new ArrayBuffer(bytes),
+          pixels.buffer,
+          LANDMARK_SIDE,
+          black,
+        );
         describeImage(sampler, image, gain);
         aimSampler(sampler, crop);
         const [output] = await execute({ model: 'landmarkCrop', inputs: sampler.inputs });

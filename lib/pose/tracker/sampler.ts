@@ -3,6 +3,9 @@ import type { Image } from './image';
 
 type Floats = Float32Array<ArrayBuffer>;
 
+/** Returns zero-filled memory. Every buffer that a model is given must come from it. */
+export type Allocate = (byteLength: number) => ArrayBuffer;
+
 /** One coordinate of the pixel sampled for (row, column) is `columns[column] + rows[row]`. */
 interface Axis {
   columns: Floats;
@@ -23,22 +26,32 @@ export interface Sampler {
   inputs: ArrayBuffer[];
 }
 
-function createAxis(side: number): Axis {
+function createFloats(allocate: Allocate, length: number): Floats {
+  'worklet';
+  return new Float32Array<ArrayBuffer>(allocate(4 * length));
+}
+
+function createAxis(allocate: Allocate, side: number): Axis {
   'worklet';
   return {
-    columns: new Float32Array(side),
-    rows: new Float32Array(side),
-    oneMinusExtent: new Float32Array(1),
+    columns: createFloats(allocate, side),
+    rows: createFloats(allocate, side),
+    oneMinusExtent: createFloats(allocate, 1),
   };
 }
 
-export function createSampler(pixels: ArrayBuffer, side: number, black: number): Sampler {
+export function createSampler(
+  allocate: Allocate,
+  pixels: ArrayBuffer,
+  side: number,
+  black: number,
+): Sampler {
   'worklet';
-  const x = createAxis(side);
-  const y = createAxis(side);
-  const stride = new Float32Array(1);
-  const colourMatrix = new Float32Array(3 * 4);
-  const bias = new Float32Array(3).fill(black);
+  const x = createAxis(allocate, side);
+  const y = createAxis(allocate, side);
+  const stride = createFloats(allocate, 1);
+  const colourMatrix = createFloats(allocate, 3 * 4);
+  const bias = createFloats(allocate, 3).fill(black);
   const inputs = [
     pixels,
     x.columns.buffer,

@@ -24,7 +24,7 @@ import {
   type ModelName,
   type ModelRun,
 } from './models';
-import { aimSampler, createSampler, describeImage, type Sampler } from './sampler';
+import { aimSampler, createSampler, describeImage, type Allocate, type Sampler } from './sampler';
 
 /** Darker frames are brightened towards this level, by at most `MAX_GAIN`. */
 const TARGET_BRIGHTNESS = 0.3;
@@ -45,14 +45,14 @@ export interface Tracker {
   candidates: Crop[] | null;
 }
 
-export function createTracker(): Tracker {
+export function createTracker(allocate: Allocate = (bytes) => new ArrayBuffer(bytes)): Tracker {
   'worklet';
-  const pixels = new Uint8Array(4 * PIXEL_CAPACITY);
+  const pixels = new Uint8Array(allocate(4 * PIXEL_CAPACITY));
   return {
     frame: { timestampMs: 0, width: 0, height: 0, landmarks: null },
     pixels,
-    detectorSampler: createSampler(pixels.buffer, DETECTOR_SIDE, -1),
-    landmarkSampler: createSampler(pixels.buffer, LANDMARK_SIDE, 0),
+    detectorSampler: createSampler(allocate, pixels.buffer, DETECTOR_SIDE, -1),
+    landmarkSampler: createSampler(allocate, pixels.buffer, LANDMARK_SIDE, 0),
     attention: createAttention(),
     body: null,
     running: 'detectorCrop',
