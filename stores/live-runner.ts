@@ -44,7 +44,7 @@ export function runLive(exercise: Exercise, observer: Observer) {
   const timer = setInterval(() => step(flow.tick), TICK_MS);
   const unsubscribe = cameraSource.subscribe({
     onFrame: (frame) => step(() => observer.onFrame(frame, flow.read(frame))),
-    onStatus: (status) => step(() => flow.report(status)),
+    onStatus: (status, cause) => step(() => flow.report(status, cause)),
   });
   // On iOS an incoming call makes the app inactive without sending it to the background.
   const appState = AppState.addEventListener('change', (state) =>

@@ -17,6 +17,7 @@ export interface CameraSwitch {
 /** Switches the camera, and remembers why it is off, which the source forgets when stopped. */
 export function createCameraControl(camera: CameraSwitch) {
   let state: CameraState = 'stopped';
+  let faultCause: string | null = null;
 
   function turnOff(why: CameraState = 'stopped') {
     const wasOn = isCameraOn(state);
@@ -26,14 +27,16 @@ export function createCameraControl(camera: CameraSwitch) {
 
   return {
     state: () => state,
+    faultCause: () => (isCameraFault(state) ? faultCause : null),
     turnOff,
     turnOn() {
       if (isCameraOn(state)) return;
       state = 'starting';
       camera.start();
     },
-    report(status: SourceStatus) {
+    report(status: SourceStatus, cause?: string) {
       if (!isCameraOn(state) || status === 'stopped') return;
+      faultCause = cause ?? null;
       if (isCameraFault(status)) turnOff(status);
       else state = status;
     },

@@ -155,8 +155,37 @@ describe('camera', () => {
     expect(camera.start).toHaveBeenCalledTimes(1);
 
     flow.resume();
-    watch(1000);
-    expect(view()).toMatchObject({ paused: null, elapsedSec: 5, camera: 'starting' });
+    flow.report('running');
+    watch(1100);
+    expect(view()).toMatchObject({ paused: null, elapsedSec: 5 });
+  });
+
+  test.each([
+    ['Resume', 4, (flow) => [flow.leaveApp(), flow.returnToApp(), flow.resume()]],
+    ['another set', 0, (flow) => [flow.finish(), flow.start(null, 0)]],
+  ])('after %s, the timer and the cues wait for the first frame', (_, before, reopen) => {
+    const { flow, watch, wait, view, signals } = createLiveRig();
+    watch(4000);
+    reopen(flow);
+    wait(70_000);
+    expect(view()).toMatchObject({ camera: 'starting', paused: null, elapsedSec: before });
+    expect(signals).toEqual([]);
+
+    flow.report('running');
+    watch(1100);
+    expect(view()).toMatchObject({ cue: null, elapsedSec: before + 1 });
+  });
+
+  test('a camera that never comes back adds no time, and its fault keeps its cause', () => {
+    const { flow, watch, wait, view } = createLiveRig();
+    watch(4000);
+    flow.report('interrupted');
+    flow.resume();
+    wait(10_000);
+    flow.report('camera-error', 'Device is gone');
+    expect(view()).toMatchObject({ paused: 'camera', elapsedSec: 4, faultCause: 'Device is gone' });
+    flow.resume();
+    expect(view().faultCause).toBeNull();
   });
 
   test('it rests after five minutes in Setup without a touch', () => {

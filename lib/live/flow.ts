@@ -22,6 +22,8 @@ export type Stage = 'setup' | 'countdown' | 'live' | 'summary';
 export interface LiveView extends SetView {
   stage: Stage;
   camera: CameraState;
+  /** The system's own words for the camera's fault. */
+  faultCause: string | null;
   framing: Framing;
   secondsLeft: number;
   targetReps: number | null;
@@ -30,6 +32,7 @@ export interface LiveView extends SetView {
 export const OPENING_VIEW: LiveView = {
   stage: 'setup',
   camera: 'starting',
+  faultCause: null,
   framing: 'nobody',
   secondsLeft: 0,
   targetReps: null,
@@ -66,9 +69,14 @@ export function createLiveFlow(options: Options) {
 
   const liveSet = () => (stage === 'live' ? set : null);
 
+  function waitForCamera() {
+    if (camera.state() === 'starting') liveSet()?.waitForFrame();
+  }
+
   function wake() {
     lastBusyMs = now();
     camera.turnOn();
+    waitForCamera();
   }
 
   function finish() {
@@ -88,6 +96,7 @@ export function createLiveFlow(options: Options) {
     if (left <= 0) {
       set = createLiveSet({ counter: options.createCounter(), targetReps, now, emit });
       stage = 'live';
+      waitForCamera();
     } else if (left !== secondsLeft) emit({ type: 'countdown', secondsLeft: left });
     secondsLeft = Math.max(0, left);
   }
@@ -155,8 +164,8 @@ export function createLiveFlow(options: Options) {
       return liveSet()?.read(frame) ?? 0;
     },
 
-    report(status: SourceStatus) {
-      camera.report(status);
+    report(status: SourceStatus, cause?: string) {
+      camera.report(status, cause);
       if (isCameraFault(camera.state())) interrupt('camera');
       else if (away && status === 'running') {
         restartOnReturn = true;
@@ -186,6 +195,7 @@ export function createLiveFlow(options: Options) {
       ...set?.view(),
       stage,
       camera: camera.state(),
+      faultCause: camera.faultCause(),
       framing: framing.current(),
       secondsLeft,
       targetReps,

@@ -48,6 +48,7 @@ export function createLiveSet({ counter, targetReps, now, emit }: Options) {
   let reached: SetResult['reached'] = 'nothing';
   let phase: Phase = 'up';
   let paused: PauseReason | null = null;
+  let isWaitingForFrame = false;
   let targetWasReached = false;
 
   const count = () => countOf({ reps: reps.length, manualAdjust });
@@ -71,6 +72,7 @@ export function createLiveSet({ counter, targetReps, now, emit }: Options) {
     stopwatch.run();
     coach = createCoach(now, emit);
     paused = null;
+    isWaitingForFrame = false;
   }
 
   function take(reading: Reading) {
@@ -99,11 +101,18 @@ export function createLiveSet({ counter, targetReps, now, emit }: Options) {
       run();
     },
 
+    /** Holds the timer and the cues while the camera opens. */
+    waitForFrame() {
+      stopwatch.stop();
+      isWaitingForFrame = true;
+    },
+
     /** Returns the depth to show for this frame. */
     read(frame: PoseFrame): number {
       if (paused !== null && paused !== 'outOfFrame') return 0;
       const reading = counter.read(frame);
       if (paused === null) {
+        if (isWaitingForFrame) run();
         take(reading);
         return reading.usable ? reading.depth : 0;
       }
@@ -117,7 +126,7 @@ export function createLiveSet({ counter, targetReps, now, emit }: Options) {
 
     /** Applies the rules that must fire even when no frame arrives. */
     tick() {
-      if (paused !== null) return;
+      if (paused !== null || isWaitingForFrame) return;
       const pauseDueMs = coach.lastUsableMs() + AUTO_PAUSE_AFTER_MS;
       if (now() < pauseDueMs) return coach.update();
       pause('outOfFrame', pauseDueMs);

@@ -10,7 +10,7 @@ export function createListeners() {
       return () => void listeners.delete(listener);
     },
     emitFrame: (frame: PoseFrame) => listeners.forEach((listener) => listener.onFrame?.(frame)),
-    emitStatus: (status: SourceStatus) =>
-      listeners.forEach((listener) => listener.onStatus?.(status)),
+    emitStatus: (status: SourceStatus, cause?: string) =>
+      listeners.forEach((listener) => listener.onStatus?.(status, cause)),
   };
 }

@@ -8,7 +8,8 @@ export type SourceStatus = 'stopped' | 'starting' | 'running' | SourceFault;
 
 export interface PoseListener {
   onFrame?(frame: PoseFrame): void;
-  onStatus?(status: SourceStatus): void;
+  /** A fault comes with the system's own words for it, where there are any. */
+  onStatus?(status: SourceStatus, cause?: string): void;
 }
 
 /** Turns a camera into landmarks. While the model is busy, frames are dropped, never queued. */
