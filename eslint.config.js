@@ -48,6 +48,11 @@ module.exports = defineConfig([
           message: 'Import lucide-react-native/icons/<name>.',
           allowTypeImports: true,
         },
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight'],
+          message: 'Use Tappable, on which a double tap acts once.',
+        },
       ],
     },
   },

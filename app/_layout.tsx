@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LaunchDialogs } from '@/components/launch/LaunchDialogs';
 import { useLaunch } from '@/components/launch/useLaunch';
+import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/lib/theme/colors';
 import { navigationTheme } from '@/lib/theme/navigation';
 
@@ -23,6 +24,7 @@ export default function RootLayout() {
           <LaunchDialogs />
         </ThemeProvider>
       )}
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -17,3 +17,14 @@ jest.mock('react-native-fast-tflite', () => jest.requireActual('./fake-phone-cam
 
 // Importing the real one throws under jest-expo.
 jest.mock('expo-audio', () => jest.requireActual('./fake-audio').expoAudio);
+
+// FlashList draws no rows until it has a size, and nothing lays out under Jest.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screenSize = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: screenSize,
+    measureFirstChildLayout: screenSize,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+  };
+});

@@ -60,7 +60,7 @@ export function EditDialog({ title, session, initial, field, hint, check, onClos
   }
 
   return (
-    <Dialog title={title} onDismiss={cancel}>
+    <Dialog title={title} busy={busy} onDismiss={cancel}>
       <Field
         autoFocus
         value={typed}
@@ -72,7 +72,7 @@ export function EditDialog({ title, session, initial, field, hint, check, onClos
         {...field}
       />
       {failed && <ErrorText>The change could not be saved. Free some storage and retry.</ErrorText>}
-      <Button label={failed ? 'Retry' : 'Save'} disabled={busy} onPress={save} />
+      <Button label={failed ? 'Retry' : 'Save'} onPress={save} />
       <Button label="Cancel" look="outline" onPress={cancel} />
     </Dialog>
   );

@@ -4,7 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import { formatStartTime } from '@/lib/locale/dates';
@@ -32,7 +33,7 @@ export function SessionCard({ session }: { session: Session }) {
   const reps = plural(countOf(session), 'rep');
   const time = formatStartTime(session);
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${name}, ${reps}, ${time}`}
       onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: session.id } })}
@@ -54,6 +55,6 @@ export function SessionCard({ session }: { session: Session }) {
         )}
       </View>
       <Glyph icon={ChevronRight} color={colors.subtle} />
-    </Pressable>
+    </Tappable>
   );
 }

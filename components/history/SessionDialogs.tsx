@@ -46,13 +46,13 @@ export function DeleteDialog({ session, onClose, onDeleted }: Props & { onDelete
     <Dialog
       title="Delete this workout?"
       message={`This takes ${plural(countOf(session), 'rep')} out of your stats and challenges, and cannot be undone.`}
+      busy={busy}
       onDismiss={onClose}
     >
       {failed && <ErrorText>The workout could not be deleted.</ErrorText>}
       <Button
         label={failed ? 'Retry' : 'Delete'}
         look="destructive"
-        disabled={busy}
         onPress={() => attempt(() => useHistory.getState().remove(session).then(onDeleted))}
       />
       <Button label="Cancel" look="outline" onPress={onClose} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { formatPercent } from '@/lib/locale/numbers';
 import { colors } from '@/lib/theme/colors';
@@ -16,7 +17,7 @@ export function ChallengeRing({ fraction, size }: { fraction: number; size: numb
   const percent = formatPercent(done ? 1 : Math.min(fraction, 0.99));
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`Weekly challenges, ${percent} done`}
       onPress={() => router.navigate('/challenges')}
@@ -42,6 +43,6 @@ export function ChallengeRing({ fraction, size }: { fraction: number; size: numb
           {'weekly\nchallenges'}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

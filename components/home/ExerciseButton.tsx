@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
@@ -26,7 +27,7 @@ export function ExerciseButton({ exercise, figures, roomy }: Props) {
   else if (best > 0) note = `Best set ${formatNumber(best)}`;
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={name}
       accessibilityHint={note}
@@ -40,6 +41,6 @@ export function ExerciseButton({ exercise, figures, roomy }: Props) {
         <Text className="text-sm">{note}</Text>
       </View>
       {fontScale < LARGE_TEXT && <Pictogram exercise={exercise} height={roomy ? 88 : 60} />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -16,6 +16,7 @@ export function RepCount() {
       <View className="grow flex-row items-center justify-between">
         <Button
           tight
+          repeatable
           label="−1"
           look="outline"
           className={CORRECTION}
@@ -29,6 +30,7 @@ export function RepCount() {
         />
         <Button
           tight
+          repeatable
           label="+1"
           look="outline"
           className={CORRECTION}

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { daysBetween, shiftDay, weekStartOf } from '@/lib/calendar/days';
 import { formatDay } from '@/lib/locale/dates';
@@ -61,7 +62,8 @@ export function MonthGrid({ days, now, chosen, onChoose }: Props) {
           </View>
         );
         return sets > 0 ? (
-          <Pressable
+          <Tappable
+            repeatable
             key={day}
             role="button"
             aria-label={`${formatDay(day, 'full')}, ${plural(reps, 'rep')}`}
@@ -70,7 +72,7 @@ export function MonthGrid({ days, now, chosen, onChoose }: Props) {
             className={classes(CELL, 'h-11 active:opacity-70')}
           >
             {circle}
-          </Pressable>
+          </Tappable>
         ) : (
           <View key={day} aria-hidden className={classes(CELL, 'h-11')}>
             {circle}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import { plural } from '@/lib/locale/numbers';
@@ -19,7 +20,7 @@ interface Props {
 export function SessionLink({ session, detail, icon: Icon }: Props) {
   const title = `${EXERCISES[session.exercise].name} · ${plural(countOf(session), 'rep')}`;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${title}, ${detail}`}
       onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: session.id } })}
@@ -31,6 +32,6 @@ export function SessionLink({ session, detail, icon: Icon }: Props) {
         <Text kind="caption">{detail}</Text>
       </View>
       <ChevronRight size={20} color={colors.subtle} />
-    </Pressable>
+    </Tappable>
   );
 }

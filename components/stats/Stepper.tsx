@@ -18,6 +18,7 @@ export function Stepper({ title, noun, hasEarlier, hasLater, onStep }: Props) {
   return (
     <View className="flex-row items-center">
       <IconButton
+        repeatable
         label={`Earlier ${noun}`}
         icon={ChevronLeft}
         disabled={!hasEarlier}
@@ -27,6 +28,7 @@ export function Stepper({ title, noun, hasEarlier, hasLater, onStep }: Props) {
         {title}
       </Text>
       <IconButton
+        repeatable
         label={`Later ${noun}`}
         icon={ChevronRight}
         disabled={!hasLater}

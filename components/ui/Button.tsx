@@ -1,8 +1,10 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, type PressableProps } from 'react-native';
+import { useContext } from 'react';
 import { colors } from '@/lib/theme/colors';
+import { BusyContext } from './busy';
 import { classes } from './classes';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 const surface = cva('flex-row items-center justify-center gap-2 rounded-lg active:opacity-70', {
@@ -18,7 +20,7 @@ const surface = cva('flex-row items-center justify-center gap-2 rounded-lg activ
   defaultVariants: { look: 'filled', size: 'regular' },
 });
 
-type Props = Omit<PressableProps, 'children'> &
+type Props = Omit<TappableProps, 'children'> &
   VariantProps<typeof surface> & {
     label: string;
     icon?: LucideIcon;
@@ -28,12 +30,14 @@ type Props = Omit<PressableProps, 'children'> &
 
 export function Button({ label, icon: Icon, look, size, tight, className, ...props }: Props) {
   const large = size === 'large';
+  const disabled = useContext(BusyContext) || props.disabled;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      className={classes(surface({ look, size }), props.disabled && 'opacity-50', className)}
+      className={classes(surface({ look, size }), disabled && 'opacity-50', className)}
       {...props}
+      disabled={disabled}
     >
       {Icon && <Icon size={large ? 28 : 20} color={colors.foreground} />}
       <Text
@@ -42,6 +46,6 @@ export function Button({ label, icon: Icon, look, size, tight, className, ...pro
       >
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

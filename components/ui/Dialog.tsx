@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BusyContext } from './busy';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -8,12 +10,14 @@ interface Props {
   message?: string;
   /** Android's back button, and Escape in a browser. */
   onDismiss: () => void;
+  /** An action is under way that cannot be stopped: the buttons are off, and the dialog stays. */
+  busy?: boolean;
   /** Fields and buttons, stacked. */
   children: ReactNode;
 }
 
 /** A panel on a scrim, shown for as long as it is mounted. */
-export function Dialog({ title, message, onDismiss, children }: Props) {
+export function Dialog({ title, message, onDismiss, busy = false, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
@@ -22,7 +26,7 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
+      onRequestClose={() => busy || onDismiss()}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background/80">
         <ScrollView
@@ -35,10 +39,11 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
               {title}
             </Text>
             {message !== undefined && <Text className="mb-1 text-subtle">{message}</Text>}
-            {children}
+            <BusyContext value={busy}>{children}</BusyContext>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, type PressableProps } from 'react-native';
 import { colors } from '@/lib/theme/colors';
 import { classes } from './classes';
+import { Tappable, type TappableProps } from './Tappable';
 
-type Props = Omit<PressableProps, 'children'> & { label: string; icon: LucideIcon };
+type Props = Omit<TappableProps, 'children'> & { label: string; icon: LucideIcon };
 
 export function IconButton({ label, icon: Icon, className, ...props }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       className={classes(
@@ -18,6 +18,6 @@ export function IconButton({ label, icon: Icon, className, ...props }: Props) {
       {...props}
     >
       <Icon size={24} color={colors.accent} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable } from 'react-native';
 import { colors } from '@/lib/theme/colors';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A line of a list that opens something. */
 export function LinkRow({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -14,6 +14,6 @@ export function LinkRow({ label, onPress }: { label: string; onPress: () => void
     >
       <Text className="flex-1">{label}</Text>
       <ChevronRight size={20} color={colors.subtle} />
-    </Pressable>
+    </Tappable>
   );
 }

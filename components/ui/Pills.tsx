@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from './classes';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -22,8 +23,9 @@ export function Pills<Value>({ label, options, value, onChange, joined }: Props<
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.label}
+            repeatable
             role="radio"
             aria-checked={chosen}
             aria-label={option.label}
@@ -37,7 +39,7 @@ export function Pills<Value>({ label, options, value, onChange, joined }: Props<
             <Text className={classes('text-sm font-semibold', !chosen && 'text-subtle')}>
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -10,17 +10,6 @@ import { sessionStore } from '@/stores/storage';
 import { relaunchApp, renderApp, settle } from '@/testing/render-app';
 import { pass, setAppState, setOf, startSet } from '@/testing/live-app';
 
-// FlashList draws no rows until it has a size, and nothing lays out under Jest.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screenSize = () => ({ x: 0, y: 0, width: 400, height: 900 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: screenSize,
-    measureFirstChildLayout: screenSize,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-  };
-});
-
 // A Wednesday. The test locale's week runs from Sunday the 3rd to Saturday the 9th.
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 18) }));
 
