@@ -21,13 +21,13 @@ const phone = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/testing/phone-setup.ts'],
   moduleNameMapper: {
-    '\\.(css|tflite|wav)$': '<rootDir>/testing/asset-stub.ts',
+    '\\.(css|tflite)$': '<rootDir>/testing/asset-stub.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ...alias,
   },
   // d3-shape ships as .mjs, which the preset leaves untransformed.
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': 'babel-jest', '\\.wav$': '<rootDir>/testing/asset-name.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|@shopify/flash-list|d3-|internmap))',
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,25 +1,34 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import attention from '@/assets/generated/attention.wav';
 import rep from '@/assets/generated/rep.wav';
 import target from '@/assets/generated/target.wav';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import type { SoundName } from './announcement';
 
-let players: Record<SoundName, AudioPlayer> | undefined;
+const ASSETS: Record<SoundName, number> = { rep, target, attention };
 
-// `downloadFirst` keeps the sound in memory in a browser, so that it plays with the network cut.
-const load = (asset: number) =>
-  createAudioPlayer(asset, { downloadFirst: true, keepAudioSessionActive: true });
+function load(asset: number) {
+  // An Android player opens a media session, which can take the earbuds' buttons away from the
+  // user's music. A playlist opens none.
+  if (Platform.OS === 'android') return createAudioPlaylist({ sources: [asset] });
+  // `downloadFirst` keeps the sound in memory in a browser, so that it plays with the network cut.
+  return createAudioPlayer(asset, { downloadFirst: true, keepAudioSessionActive: true });
+}
+
+function loadAll() {
+  // The user's music plays on, and the app's toggle, not the silent switch, mutes the count.
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch((error) =>
+    noteFault('audio-mode', error),
+  );
+  return Object.fromEntries(Object.entries(ASSETS).map(([name, asset]) => [name, load(asset)]));
+}
+
+let players: ReturnType<typeof loadAll> | undefined;
 
 /** Loads the sounds once a launch, and returns the function that plays one. */
 export function loadSounds() {
-  if (!players) {
-    // The user's music plays on, and the app's toggle, not the silent switch, mutes the count.
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
-      () => {},
-    );
-    players = { rep: load(rep), target: load(target), attention: load(attention) };
-  }
-  const loaded = players;
+  const loaded = (players ??= loadAll());
 
   return async function play(name: SoundName) {
     await loaded[name].seekTo(0);
