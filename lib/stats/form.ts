@@ -1,6 +1,6 @@
+import { mean, median } from 'simple-statistics';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { MeasuredRep } from '@/lib/model/session';
-import { mean, median } from './averages';
 import { perExercise, type PerExercise } from './tally';
 
 /** Form is judged on this many of a period's latest sets. */

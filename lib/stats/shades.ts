@@ -1,4 +1,4 @@
-import { median } from './averages';
+import { median } from 'simple-statistics';
 import type { Tally } from './tally';
 
 const LIGHT_BELOW = 0.75;

@@ -1,6 +1,6 @@
+import { mean } from 'simple-statistics';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Session } from '@/lib/model/session';
-import { mean } from './averages';
 import { bucketsOf } from './buckets';
 import { sessionsIn, spanAround, type Now } from './spans';
 import { currentStreak } from './streaks';

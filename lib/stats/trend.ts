@@ -1,9 +1,9 @@
+import { median } from 'simple-statistics';
 import { shiftDay } from '@/lib/calendar/days';
 import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import { countOf, type Session } from '@/lib/model/session';
-import { median } from './averages';
 import { sessionsIn, type Span } from './spans';
 import type { PerExercise } from './tally';
 
