@@ -4,20 +4,23 @@ import { Platform, View } from 'react-native';
 
 const freshPhone = () => ({
   permission: 'authorized',
-  answerPrompt: async () => true,
+  /** Resolves to 'allow', 'refuse' or, on Android, 'back'. */
+  answerPrompt: async () => 'allow',
+  /** The system shows no more prompts. */
+  isRefusedForGood: false,
+  isSceneActive: true,
   cameras: ['front', 'back'],
   orientation: 'up',
   onRotate: undefined,
-  sessions: [],
   configureError: undefined,
 });
 
 /** The state of the pretend phone, for tests to set and read. */
-export const phone = { ...freshPhone(), frameOutputs: [] };
+export const phone = { ...freshPhone(), frameOutputs: [], sessions: [], aborts: [] };
 export const resetPhone = () => Object.assign(phone, freshPhone());
 
 function createSession() {
-  const listeners = { error: new Set(), interruption: new Set() };
+  const listeners = { error: new Set(), interruption: new Set(), interruptionEnd: new Set() };
   const listen = (set) => (listener) => {
     set.add(listener);
     return { remove: () => set.delete(listener) };
@@ -37,14 +40,21 @@ function createSession() {
       if (outputsOf({ connections }).some((output) => taken.includes(output))) {
         throw new Error('The output belongs to another session.');
       }
+      for (const output of outputsOf({ connections })) {
+        // Even after `configure([])`, AVFoundation aborts once the earlier session is collected.
+        if (Platform.OS === 'ios' && (output.firstSession ??= session) !== session) {
+          phone.aborts.push('detachFromFigCaptureSession');
+        }
+      }
       Object.assign(session, { connections, config });
       return [];
     },
-    start: async () => void (session.isRunning = true),
+    start: async () => void (session.isRunning = !session.isDisposed),
     stop: async () => void (session.isRunning = false),
     dispose: () => void (session.isDisposed = true),
     addOnErrorListener: listen(listeners.error),
     addOnInterruptionStartedListener: listen(listeners.interruption),
+    addOnInterruptionEndedListener: listen(listeners.interruptionEnd),
     emit: (event, detail) => listeners[event].forEach((listener) => listener(detail)),
   };
   phone.sessions.push(session);
@@ -61,11 +71,13 @@ export const visionCamera = {
       return phone.permission;
     },
     async requestCameraPermission() {
-      const granted = await phone.answerPrompt();
-      // Android may ask a second time; iOS never does.
-      const refused = Platform.OS === 'android' ? 'not-determined' : 'denied';
-      phone.permission = granted ? 'authorized' : refused;
-      return granted;
+      if (phone.isRefusedForGood) return false;
+      const answer = await phone.answerPrompt();
+      // Android asks again after one refusal or after Back, which VisionCamera takes as final.
+      phone.isRefusedForGood = answer === 'refuse' && Platform.OS === 'ios';
+      const refused = phone.isRefusedForGood || answer === 'back' ? 'denied' : 'not-determined';
+      phone.permission = answer === 'allow' ? 'authorized' : refused;
+      return answer === 'allow';
     },
     createCameraSession: async () => createSession(),
     createPreviewOutput: () => ({}),
@@ -77,7 +89,7 @@ export const visionCamera = {
     createOrientationManager: () => ({
       startOrientationUpdates(onChanged) {
         phone.onRotate = onChanged;
-        onChanged(phone.orientation);
+        if (phone.isSceneActive) onChanged(phone.orientation);
       },
       stopOrientationUpdates: () => void (phone.onRotate = undefined),
     }),

@@ -13,6 +13,7 @@ jest.mock(
   'react-native-vision-camera-worklets',
   () => jest.requireActual('./fake-phone-camera').visionCameraWorklets,
 );
+jest.mock('react-native-nitro-modules', () => jest.requireActual('./fake-phone-nitro').nitro);
 jest.mock('react-native-fast-tflite', () => jest.requireActual('./fake-phone-camera').fastTflite);
 
 // Importing the real one throws under jest-expo.

@@ -8,12 +8,14 @@ interface Props {
   icon: LucideIcon;
   title: string;
   message: string;
+  /** For whoever is asked to help. It goes last, so that it never pushes the buttons away. */
+  smallPrint?: string | null;
   /** Buttons, side by side where they fit. */
   children?: ReactNode;
 }
 
 /** Says why nothing is being counted, in the camera's place. */
-export function CameraNotice({ icon: Icon, title, message, children }: Props) {
+export function CameraNotice({ icon: Icon, title, message, smallPrint, children }: Props) {
   return (
     <ScrollView
       tabIndex={0}
@@ -34,6 +36,11 @@ export function CameraNotice({ icon: Icon, title, message, children }: Props) {
         <Text className="text-center text-subtle">{message}</Text>
       </View>
       <View className="max-w-sm flex-row flex-wrap justify-center gap-3">{children}</View>
+      {smallPrint ? (
+        <Text selectable kind="caption" className="max-w-sm text-center text-xs">
+          {smallPrint}
+        </Text>
+      ) : null}
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { Button } from '@/components/ui/Button';
 import type { SourceFault } from '@/lib/pose/source';
-import { live } from '@/stores/live';
+import { live, useLive } from '@/stores/live';
 import { CameraNotice } from './CameraNotice';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
@@ -18,9 +18,17 @@ const EXPLANATIONS: Record<SourceFault, { title: string; message: string }> = {
     title: 'Pose detection did not load',
     message: 'The model that finds your body could not start. Close other apps and try again.',
   },
+  'tracking-failed': {
+    title: 'Pose detection stopped',
+    message: 'The model that finds your body failed on the camera’s picture. Try again.',
+  },
   'camera-error': {
     title: 'The camera stopped',
-    message: 'Close any other app that is using the camera, then try again.',
+    message: 'It reported a problem. If another app is using it, close that app and try again.',
+  },
+  'no-frames': {
+    title: 'No picture from the camera',
+    message: 'The camera has sent nothing for 10 seconds. Try again, or restart the app.',
   },
   interrupted: {
     title: 'The camera was interrupted',
@@ -29,8 +37,9 @@ const EXPLANATIONS: Record<SourceFault, { title: string; message: string }> = {
 };
 
 export function FaultNotice({ fault }: { fault: SourceFault }) {
+  const cause = useLive((state) => state.faultCause);
   return (
-    <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]}>
+    <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]} smallPrint={cause}>
       {fault === 'denied' && <OpenSettingsButton />}
       <Button label="Try again" look="outline" onPress={live.resume} />
     </CameraNotice>

@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { lastFault } from '@/lib/diagnostics/last-fault';
 import { fastTflite, phone, resetPhone } from '@/testing/fake-phone-camera';
 import { createPhoneFrame } from '@/testing/fake-phone-frame';
 import { cameraSource } from './camera-source';
@@ -7,8 +8,14 @@ jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///m.tflite' }) }) },
 }));
 
-const settle = () => new Promise((resolve) => setTimeout(resolve, 0));
-const openSessions = () => phone.sessions.filter((s) => s.isRunning || !s.isDisposed);
+jest.useFakeTimers();
+
+const isAndroid = Platform.OS === 'android';
+const onAndroid = isAndroid ? test : () => {};
+const settle = (ms = 1) => jest.advanceTimersByTimeAsync(ms);
+/** An Android session holds on to the activity until it is disposed of. */
+const openSessions = () =>
+  phone.sessions.filter((s) => s.isRunning || (isAndroid && !s.isDisposed));
 
 async function start(facing = 'front') {
   cameraSource.start(facing);
@@ -28,13 +35,16 @@ async function expectToRun() {
   expect(openSessions()).toMatchObject([{ isRunning: true }]);
 }
 
-let statuses, frames, unsubscribe;
+let statuses, cause, frames, unsubscribe;
 
 beforeEach(() => {
   resetPhone();
   [statuses, frames] = [[], []];
   unsubscribe = cameraSource.subscribe({
-    onStatus: (status) => statuses.push(status),
+    onStatus: (status, itsCause) => {
+      statuses.push(status);
+      cause = itsCause;
+    },
     onFrame: (frame) => frames.push(frame),
   });
 });
@@ -45,6 +55,7 @@ afterEach(async () => {
   await settle();
   expect(openSessions()).toEqual([]);
   expect(phone.onRotate).toBeUndefined();
+  expect(phone.aborts).toEqual([]);
 });
 
 // First, since the models then stay loaded.
@@ -52,6 +63,8 @@ test('models that failed are tried again, and then load no more', async () => {
   fastTflite.loadTensorflowModel.mockRejectedValueOnce(new Error('Failed to create TFLite model'));
   await start();
   expect(statuses).toEqual(['starting', 'model-failed']);
+  expect(cause).toBe('Error: Failed to create TFLite model');
+  expect(lastFault()).toBe('model-failed: Error: Failed to create TFLite model');
   await expectToRun();
   expect(fastTflite.loadTensorflowModel).toHaveBeenLastCalledWith({ url: 'file:///m.tflite' }, []);
 
@@ -87,6 +100,26 @@ test('frames turn with the interface', async () => {
   expect(phone.frameOutputs[0].outputOrientation).toBe('up');
 });
 
+test('frames find the orientation once the scene is active, as after the prompt', async () => {
+  await start();
+  cameraSource.stop();
+  Object.assign(phone, { orientation: 'right', isSceneActive: false });
+  await start();
+  expect(phone.frameOutputs[0].outputOrientation).toBe('up');
+  phone.isSceneActive = true;
+  const [, onAppState] = AppState.addEventListener.mock.lastCall;
+  onAppState('active');
+  expect(phone.frameOutputs[0].outputOrientation).toBe('right');
+});
+
+test('iOS keeps one session for good, and Android makes one for each run', async () => {
+  await expectToRun();
+  const [first] = openSessions();
+  cameraSource.stop();
+  await expectToRun();
+  expect(openSessions()[0] === first).toBe(!isAndroid);
+});
+
 test('switches camera, mirroring only the front one', async () => {
   for (const [position, mirrorMode] of [
     ['front', 'on'],
@@ -99,18 +132,25 @@ test('switches camera, mirroring only the front one', async () => {
 });
 
 test('a refusal is reported, and permission given later works', async () => {
-  Object.assign(phone, { permission: 'not-determined', answerPrompt: async () => false });
+  Object.assign(phone, { permission: 'not-determined', answerPrompt: async () => 'refuse' });
   await start();
   expect(statuses).toEqual(['starting', 'denied']);
   phone.permission = 'authorized';
   await expectToRun();
 });
 
-test.each(['denied', 'restricted'])('does not prompt once permission is %s', async (permission) => {
-  Object.assign(phone, { permission, answerPrompt: jest.fn() });
+test.each(['denied', 'restricted'])('permission that is %s for good', async (permission) => {
+  Object.assign(phone, { permission, isRefusedForGood: true });
   await start();
-  expect(statuses.at(-1)).toBe('denied');
-  expect(phone.answerPrompt).not.toHaveBeenCalled();
+  expect(statuses).toEqual(['starting', 'denied']);
+});
+
+onAndroid('a prompt dismissed with Back is shown again', async () => {
+  const answerPrompt = jest.fn().mockResolvedValueOnce('back').mockResolvedValueOnce('allow');
+  Object.assign(phone, { permission: 'not-determined', answerPrompt });
+  await start();
+  expect(statuses).toEqual(['starting', 'denied']);
+  await expectToRun();
 });
 
 test('a restart during the prompt waits for the same answer', async () => {
@@ -120,7 +160,9 @@ test('a restart during the prompt waits for the same answer', async () => {
   await start();
   cameraSource.stop();
   await start();
-  answer(true);
+  await settle(60_000);
+  expect(statuses.at(-1)).toBe('starting');
+  answer('allow');
   await expectToRun();
   expect(answerPrompt).toHaveBeenCalledTimes(1);
 });
@@ -132,6 +174,7 @@ test.each([
   Object.assign(phone, trouble);
   await start();
   expect(statuses).toEqual(['starting', fault]);
+  expect(cause).toBe(trouble.configureError?.toString());
   expect(openSessions()).toEqual([]);
   resetPhone();
   await expectToRun();
@@ -143,9 +186,39 @@ test.each([
 ])('lets go of a running camera on %s, and starts again', async (fault, event, detail) => {
   await expectToRun();
   openSessions()[0].emit(event, detail);
-  await settle();
+  await settle(isAndroid && event === 'interruption' ? 3000 : 1);
   expect(statuses.at(-1)).toBe(fault);
+  expect(cause).toBe(String(detail));
   expect(openSessions()).toEqual([]);
+  await expectToRun();
+});
+
+onAndroid('an error that CameraX gets over within 3 s does not end the run', async () => {
+  await expectToRun();
+  const [session] = openSessions();
+  for (const event of ['interruption', 'interruption', 'interruptionEnd']) {
+    await settle(1400);
+    session.emit(event, 'unknown');
+  }
+  await settle(4000);
+  expect(statuses).toEqual(['starting', 'running']);
+});
+
+test.each([
+  ['never sends a frame', start],
+  [
+    'falls silent',
+    () =>
+      start()
+        .then(() => settle(9000))
+        .then(expectToRun),
+  ],
+])('a camera that %s is a fault after 10 s', async (_, begin) => {
+  await begin();
+  await settle(9000);
+  expect(statuses).not.toContain('no-frames');
+  await settle(1000);
+  expect(statuses.at(-1)).toBe('no-frames');
   await expectToRun();
 });
 

@@ -8,11 +8,12 @@ import { hasCameraPermission } from './phone/permission';
 
 export const cameraSource = createCameraSource(async (run) => {
   // The models load while the user answers the permission prompt.
-  const loading = loadModels();
+  const loading = loadModels().catch((error) => run.fail('model-failed', error));
   if (!(await hasCameraPermission())) return run.fail('denied');
+  const runtime = await loading;
+  if (!runtime) return;
+  run.expectFrames();
   const device = await getDefaultCameraDevice(run.facing);
   if (!device) return run.fail('no-camera');
-  const models = await loading;
-  if (!models) return run.fail('model-failed');
-  capture(run, device, createFrameHandler(models, Platform.OS === 'android', run));
+  capture(run, device, createFrameHandler(runtime, Platform.OS === 'android', run));
 });

@@ -2,7 +2,14 @@ import type { CameraFacing } from '@/lib/model/camera-facing';
 import type { PoseFrame } from './frame';
 
 /** Why a source cannot deliver frames. `start` tries again after any of them. */
-export type SourceFault = 'denied' | 'no-camera' | 'model-failed' | 'camera-error' | 'interrupted';
+export type SourceFault =
+  | 'denied'
+  | 'no-camera'
+  | 'model-failed'
+  | 'tracking-failed'
+  | 'camera-error'
+  | 'no-frames'
+  | 'interrupted';
 
 export type SourceStatus = 'stopped' | 'starting' | 'running' | SourceFault;
 

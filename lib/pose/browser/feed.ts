@@ -19,7 +19,7 @@ function capture(video: HTMLVideoElement) {
 export function feedFrames(
   video: HTMLVideoElement,
   run: CameraRun,
-  track: (snapshot: Snapshot) => Promise<PoseFrame | void>,
+  track: (snapshot: Snapshot) => Promise<PoseFrame>,
 ) {
   let newest: Omit<Snapshot, 'isFirst'> | undefined;
   let isBusy = false;
@@ -31,8 +31,8 @@ export function feedFrames(
     newest = undefined;
     isFirst = false;
     isBusy = true;
-    const frame = await track(snapshot);
-    if (!frame) return run.fail('model-failed');
+    const frame = await track(snapshot).catch((error) => run.fail('tracking-failed', error));
+    if (!frame) return;
     isBusy = false;
     // First, so that the model works while the screen is redrawn.
     void sendNewest();
@@ -40,7 +40,7 @@ export function feedFrames(
   }
 
   async function onVideoFrame(nowMs: number, { captureTime }: VideoFrameCallbackMetadata) {
-    const bitmap = await capture(video).catch(() => run.fail('camera-error'));
+    const bitmap = await capture(video).catch((error) => run.fail('camera-error', error));
     if (!bitmap || run.hasEnded()) return bitmap?.close();
     newest?.bitmap.close();
     newest = { bitmap, timestampMs: captureTime ?? nowMs };

@@ -18,20 +18,20 @@ export const useShownStream = create(() => ({
 
 /** Opens and shows the run's camera until the run ends, or fails the run. */
 export async function openStream(run: CameraRun): Promise<MediaStream | void> {
-  // Pages that are neither HTTPS nor localhost have no camera API.
-  if (!navigator.mediaDevices) return run.fail('no-camera');
+  if (!navigator.mediaDevices)
+    return run.fail('no-camera', 'A browser offers its camera only over HTTPS or on localhost.');
   const facingMode = run.facing === 'front' ? 'user' : 'environment';
   // Without `resizeMode`, a browser may crop the picture to reach this size.
   const video = { facingMode, width: 640, height: 480, frameRate: 30, resizeMode: 'none' };
   const stream = await navigator.mediaDevices
     .getUserMedia({ video })
-    .catch((error: DOMException) => run.fail(FAULTS[error.name] ?? 'camera-error'));
+    .catch((error: DOMException) => run.fail(FAULTS[error.name] ?? 'camera-error', error));
   if (!stream) return;
 
   const [track] = stream.getVideoTracks();
   run.onEnd(() => track.stop());
   if (run.hasEnded()) return;
-  track.onended = () => run.fail('camera-error');
+  track.onended = () => run.fail('camera-error', 'The browser ended the video track.');
   track.onmute = () => setTimeout(() => track.muted && run.fail('interrupted'), LASTING_MUTE_MS);
   useShownStream.setState({ stream, isMirrored: run.facing === 'front' });
   run.onEnd(() => useShownStream.setState({ stream: null }));

@@ -13,7 +13,7 @@ export async function connectWorker(worker: Worker, modelUrls: ModelUrls): Promi
     worker.terminate();
     for (const answer of waiting.splice(0)) answer(failure);
   }
-  worker.onerror = () => end('The pose worker stopped.');
+  worker.onerror = ({ message }) => end(message ?? 'The pose worker did not load.');
   worker.onmessage = ({ data }: MessageEvent<WorkerReply>) =>
     data.error ? end(data.error) : waiting.shift()?.(data);
 

@@ -1,6 +1,9 @@
-import { VisionCamera, type CameraDevice, type Frame } from 'react-native-vision-camera';
+import type { CameraDevice, CameraSession, Frame } from 'react-native-vision-camera';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import type { CameraRun } from '../camera-run';
+import { followInterface } from './orientation';
 import { cameraOutputs } from './outputs';
+import { sessions } from './session';
 
 /** Otherwise iOS may silence the rep's haptic and the user's music. */
 const SHARED_AUDIO = {
@@ -8,19 +11,31 @@ const SHARED_AUDIO = {
   allowBackgroundAudioPlayback: true,
 };
 
+function watchForFaults(run: CameraRun, session: CameraSession) {
+  let givingUp: ReturnType<typeof setTimeout> | undefined;
+  const subscriptions = [
+    session.addOnErrorListener((error) => run.fail('camera-error', error)),
+    session.addOnInterruptionStartedListener((reason) => {
+      givingUp ??= setTimeout(() => run.fail('interrupted', reason), sessions.patienceMs);
+    }),
+    session.addOnInterruptionEndedListener(() => {
+      clearTimeout(givingUp);
+      givingUp = undefined;
+    }),
+  ];
+  run.onEnd(() => {
+    clearTimeout(givingUp);
+    for (const subscription of subscriptions) subscription.remove();
+  });
+}
+
 async function captureUntilEnd(run: CameraRun, device: CameraDevice, onFrame: (f: Frame) => void) {
   if (run.hasEnded()) return;
   const { frames, frameThread, preview } = cameraOutputs();
-  // Frames follow the interface as the preview does; a phone lying flat has no device orientation.
-  const rotation = VisionCamera.createOrientationManager('interface');
-  // A new session each time, since Android destroys one together with its activity.
-  const session = await VisionCamera.createCameraSession(false);
-  const subscriptions = [
-    session.addOnErrorListener(() => run.fail('camera-error')),
-    session.addOnInterruptionStartedListener(() => run.fail('interrupted')),
-  ];
+  const session = await sessions.take();
   try {
-    rotation.startOrientationUpdates((orientation) => (frames.outputOrientation = orientation));
+    watchForFaults(run, session);
+    followInterface(run, frames);
     frameThread.setOnFrameCallback(frames, onFrame);
     // With 'auto', a frame never says whether it differs from the mirrored preview.
     const mirrorMode = run.facing === 'front' ? 'on' : 'off';
@@ -37,11 +52,10 @@ async function captureUntilEnd(run: CameraRun, device: CameraDevice, onFrame: (f
     if (!run.hasEnded()) await session.start();
     await new Promise<void>((resolve) => run.onEnd(resolve));
   } finally {
-    for (const subscription of subscriptions) subscription.remove();
-    rotation.stopOrientationUpdates();
-    await session.stop();
-    // On iOS an output belongs to one session until it is taken out.
-    await session.configure([]).finally(() => session.dispose());
+    await session
+      .stop()
+      .finally(() => sessions.giveBack(session))
+      .catch((error) => noteFault('camera-release', error));
   }
 }
 
@@ -51,5 +65,5 @@ let previous = Promise.resolve();
 export function capture(run: CameraRun, device: CameraDevice, onFrame: (frame: Frame) => void) {
   previous = previous
     .then(() => captureUntilEnd(run, device, onFrame))
-    .catch(() => run.fail('camera-error'));
+    .catch((error) => run.fail('camera-error', error));
 }

@@ -4,14 +4,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createFigure } from '@/scripts/figure/figure';
 import { loadNodeRunner } from '@/scripts/models/node-runner';
 import { unpackWorklet } from '@/scripts/unpack-worklet';
+import { isNativeBuffer, nitro } from '@/testing/fake-phone-nitro';
 import { createPhoneFrame, mirror } from '@/testing/fake-phone-frame';
 import { trackImage } from '../litert-runner';
 import { MODEL_NAMES } from '../tracker/models';
 import { createTracker } from '../tracker/tracker';
 import { createFrameHandler } from './frame-handler';
+import { allocateNative } from './native-buffer';
 
+jest.mock(
+  'react-native-nitro-modules',
+  () => jest.requireActual('@/testing/fake-phone-nitro').nitro,
+);
 jest.mock('react-native-worklets', () => ({
-  scheduleOnRN: (callback, value) => callback(structuredClone(value)),
+  scheduleOnRN: (callback, ...args) => callback(...structuredClone(args)),
 }));
 
 const UPRIGHT = { width: 480, height: 640 };
@@ -76,11 +82,12 @@ function replayingModels(script, seen) {
         const run = script.shift();
         const sizes = [...inputs].map((input) => input.byteLength);
         if (run.model !== model || String(sizes) !== String(run.sizes)) throw new Error('Bad run');
+        if (![...inputs].every(isNativeBuffer)) throw new Error('Nitro would never forget these.');
         seen.push({
           model,
           inputs: [...inputs].map((input) => new Uint8Array(input).slice().buffer),
         });
-        reused ??= run.outputs.map((output) => new ArrayBuffer(output.byteLength));
+        reused ??= run.outputs.map((output) => allocateNative(output.byteLength));
         run.outputs.forEach((output, i) => new Uint8Array(reused[i]).set(new Uint8Array(output)));
         return [...reused];
       },
@@ -93,8 +100,9 @@ function onFrameThread(models, platform) {
   const run = { deliver: jest.fn(), fail: jest.fn() };
   const context = createContext();
   const [unpacked, reached] = [new Set(), new Set()];
-  const handler = unpackWorklet(createFrameHandler(models, platform === 'android', run), {
-    shared: [scheduleOnRN, run.deliver, run.fail, ...Object.values(models)],
+  const runtime = { models, allocate: allocateNative };
+  const handler = unpackWorklet(createFrameHandler(runtime, platform === 'android', run), {
+    shared: [scheduleOnRN, nitro.NitroModules, run.deliver, run.fail, ...Object.values(models)],
     evaluate(source) {
       const worklet = runInContext(source, context);
       unpacked.add(worklet.name);
@@ -169,17 +177,17 @@ describe.each([
 });
 
 test.each([
-  ['a model throws', UPRIGHT, 1],
-  ['the frame is too large', { width: 1920, height: 1080 }, 0],
-])('when %s, the frame is given back and the fault reported', (_, size, modelRuns) => {
-  const runSync = jest.fn(() => {
+  ['tracking-failed', 'Failed to run TFLite Model', UPRIGHT, {}],
+  ['tracking-failed', '1920×1080 frame is too large', { width: 1920, height: 1080 }, {}],
+  ['camera-error', 'getPixelBuffer', UPRIGHT, { getPlanes: () => [] }],
+])('%s keeps its cause "%s", and the frame is given back', (fault, cause, size, damage) => {
+  const runSync = () => {
     throw new Error('TFLite: Failed to run TFLite Model!');
-  });
+  };
   const { handler, run } = onFrameThread({ detectorCrop: { runSync } }, 'android');
   const picture = { ...size, pixels: new Uint8Array(4 * size.width * size.height) };
-  const frame = createPhoneFrame('android', picture, 0, false);
+  const frame = { ...createPhoneFrame('android', picture, 0, false), ...damage };
   handler(frame);
-  expect(runSync).toHaveBeenCalledTimes(modelRuns);
-  expect(run.fail).toHaveBeenCalledWith('camera-error');
+  expect(run.fail).toHaveBeenCalledWith(fault, expect.stringContaining(cause));
   expect(frame.dispose).toHaveBeenCalledTimes(1);
 });

@@ -2,11 +2,17 @@ import type { TfliteModel } from 'react-native-fast-tflite';
 import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CameraRun } from '../camera-run';
+import type { SourceFault } from '../source';
 import type { Image } from '../tracker/image';
 import type { ModelName } from '../tracker/models';
+import type { Allocate } from '../tracker/sampler';
 import { beginFrame, continueFrame, createTracker, type Tracker } from '../tracker/tracker';
 
-export type PhoneModels = Record<ModelName, TfliteModel>;
+export interface PhoneRuntime {
+  models: Record<ModelName, TfliteModel>;
+  /** A worklet. */
+  allocate: Allocate;
+}
 
 /** A worklet gets copies of what it captures, so lasting state is a global of the frame thread. */
 interface FrameThread {
@@ -28,28 +34,36 @@ function readImage(frame: Frame, isAndroid: boolean): Image {
   };
 }
 
+export function trackImageSync(tracker: Tracker, models: PhoneRuntime['models'], image: Image) {
+  'worklet';
+  let run = beginFrame(tracker, image);
+  while (run) run = continueFrame(tracker, models[run.model].runSync(run.inputs));
+  return tracker.frame;
+}
+
 let handlerCount = 0;
 
 /** The worklet that tracks each camera frame. The camera drops frames for as long as it runs. */
 export function createFrameHandler(
-  models: PhoneModels,
+  { models, allocate }: PhoneRuntime,
   isAndroid: boolean,
   { deliver, fail }: Pick<CameraRun, 'deliver' | 'fail'>,
 ) {
   const handlerId = ++handlerCount;
   return (frame: Frame) => {
     'worklet';
+    let fault: SourceFault = 'camera-error';
     try {
+      const image = readImage(frame, isAndroid);
+      fault = 'tracking-failed';
       const thread = globalThis as FrameThread;
       if (thread.tracking?.handlerId !== handlerId) {
-        thread.tracking = { handlerId, tracker: createTracker() };
+        thread.tracking = { handlerId, tracker: createTracker(allocate) };
       }
       const { tracker } = thread.tracking;
-      let run = beginFrame(tracker, readImage(frame, isAndroid));
-      while (run) run = continueFrame(tracker, models[run.model].runSync(run.inputs));
-      scheduleOnRN(deliver, { ...tracker.frame, flipX: frame.isMirrored });
-    } catch {
-      scheduleOnRN(fail, 'camera-error');
+      scheduleOnRN(deliver, { ...trackImageSync(tracker, models, image), flipX: frame.isMirrored });
+    } catch (error) {
+      scheduleOnRN(fail, fault, String(error));
     } finally {
       // A frame that is not given back stalls the camera.
       frame.dispose();

@@ -2,22 +2,30 @@ import { Asset } from 'expo-asset';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 import { MODEL_ASSETS } from '../model-assets';
 import { MODEL_NAMES, type ModelName } from '../tracker/models';
-import type { PhoneModels } from './frame-handler';
+import type { PhoneRuntime } from './frame-handler';
+import { allocateNative } from './native-buffer';
 
-let loading: Promise<PhoneModels | null> | undefined;
+let loading: Promise<PhoneRuntime> | undefined;
 
-async function loadModel(name: ModelName) {
-  // fast-tflite cannot open an Android release build's assets; this copies them to a file first.
-  const { localUri } = await Asset.fromModule(MODEL_ASSETS[name]).downloadAsync();
-  // No delegate: a GPU one that fails has no fallback, and the CPU runs every operator.
-  return [name, await loadTensorflowModel({ url: localUri! }, [])];
+/** An Android release build's assets cannot be opened in place, so this copies one to a file. */
+export async function fileOf(asset: number): Promise<string> {
+  const { localUri } = await Asset.fromModule(asset).downloadAsync();
+  return localUri!;
 }
 
-/** Loads the models once a launch. Null on failure, after which the next call tries again. */
-export function loadModels(): Promise<PhoneModels | null> {
-  loading ??= Promise.all(MODEL_NAMES.map(loadModel)).then(Object.fromEntries, () => {
-    loading = undefined;
-    return null;
-  });
+async function loadModel(name: ModelName) {
+  // With no delegate named, the patched library uses XNNPACK. A GPU one has no fallback.
+  return [name, await loadTensorflowModel({ url: await fileOf(MODEL_ASSETS[name]) }, [])];
+}
+
+/** Loads the models once a launch. After a failure, the next call tries again. */
+export function loadModels(): Promise<PhoneRuntime> {
+  loading ??= Promise.all(MODEL_NAMES.map(loadModel)).then(
+    (models) => ({ models: Object.fromEntries(models), allocate: allocateNative }),
+    (error) => {
+      loading = undefined;
+      throw error;
+    },
+  );
   return loading;
 }

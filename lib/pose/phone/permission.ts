@@ -2,12 +2,14 @@ import { VisionCamera } from 'react-native-vision-camera';
 
 let prompt: Promise<boolean> | undefined;
 
-/** Asks if the system still allows asking. */
+/**
+ * Asks whenever the camera is not allowed: a system that will not prompt again refuses at once.
+ * On Android, VisionCamera also says `denied` of a prompt that was only dismissed with Back.
+ */
 export async function hasCameraPermission(): Promise<boolean> {
   // Android's prompt sends the app to the background and back, which starts the camera anew.
   if (prompt) return prompt;
-  const status = VisionCamera.cameraPermissionStatus;
-  if (status !== 'not-determined') return status === 'authorized';
+  if (VisionCamera.cameraPermissionStatus === 'authorized') return true;
   prompt = VisionCamera.requestCameraPermission().finally(() => (prompt = undefined));
   return prompt;
 }
