@@ -1,13 +1,16 @@
 import { create } from 'zustand';
 import { dayOf } from '@/lib/calendar/days';
-import { sessionsBetween, withSession } from '@/lib/calendar/session-order';
-import { rescoreWeek } from '@/lib/challenges/progress';
-import { rollOver } from '@/lib/challenges/weeks';
+import { withSession } from '@/lib/calendar/session-order';
+import { rescoreWeek, type Gaps } from '@/lib/challenges/progress';
+import { reopenTargets, rollOver, weekStartIn, withThisWeek } from '@/lib/challenges/weeks';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
-import { countOf, type RepEvent, type Session, type SessionWithReps } from '@/lib/model/session';
+import type { RepEvent, Session, SessionWithReps } from '@/lib/model/session';
+import { isUnread, type Place } from '@/lib/storage/problems';
 import type { SessionEdit, SessionRef } from '@/lib/storage/session-store';
 import { createTurns } from '@/lib/storage/turns';
+import { drafts, useDrafts } from './drafts';
 import { useSettings } from './settings';
 import { sessionStore } from './storage';
 
@@ -19,77 +22,81 @@ interface HistoryState {
   /** Of every week, oldest first. `challengesOn(challenges, today)` gives this week's. */
   challenges: Challenge[];
   today: Day;
-  /** Sessions that an earlier run of the app left neither saved nor discarded. */
-  drafts: SessionWithReps[];
 
-  /** Reads the settings and the history. Never rejects. */
+  /** Reads the settings, the history and the drafts. Never rejects. */
   load(): Promise<void>;
   /** Moves `today` on and starts a new week if one is due. Never rejects. */
   refreshDay(): Promise<void>;
-  /** Rejects on failure, like `edit`, `remove` and `deleteAll`. Clears the session's draft. */
-  save(workout: SessionWithReps): Promise<void>;
+  /** Stores none twice, and clears their drafts. Rejects on failure, as the next three do. */
+  save(...sets: SessionWithReps[]): Promise<void>;
   edit(session: SessionRef, edit: SessionEdit): Promise<void>;
   remove(session: SessionRef): Promise<void>;
   deleteAll(): Promise<void>;
   /** Empty when the session has none, or they cannot be read. */
   readReps(sessionId: string): Promise<RepEvent[]>;
-  /** Keeps a running session, to be offered at the next launch. Never rejects. */
-  checkpoint(workout: SessionWithReps): Promise<void>;
-  /** Forgets a discarded session's checkpoint. Never rejects. */
-  clearDraft(sessionId: string): Promise<void>;
 }
 
-const ignoreFailure = () => {};
-
-/** A draft outlives its session's save when the app is killed between the two writes. */
-function isWorthOffering({ session: draft }: SessionWithReps, sessions: Session[]): boolean {
-  const saved = sessionsBetween(sessions, draft.day, draft.day).find(({ id }) => id === draft.id);
-  return countOf(draft) > 0 && (!saved || saved.activeSeconds < draft.activeSeconds);
-}
+const differ = (challenges: Challenge[], others: Challenge[]) =>
+  challenges.some((challenge, index) => challenge !== others[index]);
 
 export const useHistory = create<HistoryState>((set, get) => {
   const inTurn = createTurns();
+  /** What the last load could not read. */
+  let unread: Place[] = [];
   let challengesUnsaved = false;
+
+  function gaps(): Gaps {
+    const { offered, running } = useDrafts.getState();
+    return {
+      unread: unread.filter(({ part }) => part === 'sessions').map(({ month }) => month ?? ''),
+      unsaved: [...offered, ...running].map(({ session }) => session.day),
+    };
+  }
+
+  function weekStartsOn(challenges: Challenge[]) {
+    const inferred = unread.some(({ part }) => part === 'settings')
+      ? weekStartIn(challenges)
+      : null;
+    return inferred ?? useSettings.getState().settings.weekStartsOn;
+  }
 
   /** Nothing waits for this. If it fails, the next save or launch tries again. */
   function storeChallenges() {
     if (!challengesUnsaved) return;
     challengesUnsaved = false;
-    sessionStore.saveChallenges(get().challenges).catch(() => (challengesUnsaved = true));
+    sessionStore.saveChallenges(get().challenges).catch((error) => {
+      noteFault('Challenges', error);
+      challengesUnsaved = true;
+    });
   }
 
   // Stored progress is a snapshot that `startDay` recounts, so a save never rewrites every week.
   function show(sessions: Session[], changedDay: Day) {
     const { challenges, today } = get();
-    set({ sessions, challenges: rescoreWeek(challenges, sessions, changedDay, today) });
+    set({ sessions, challenges: rescoreWeek(challenges, sessions, changedDay, today, gaps()) });
   }
 
-  async function startDay(sessions: Session[]) {
-    const stored = await sessionStore.getChallenges();
+  function retarget(arrived: Session[]) {
+    const { sessions, today } = get();
+    const reopened = reopenTargets(get().challenges, arrived, today);
+    const challenges = withThisWeek(reopened, sessions, today, weekStartsOn(reopened), gaps());
+    challengesUnsaved ||= differ(challenges, get().challenges);
+    set({ challenges });
+  }
+
+  function startDay(sessions: Session[], stored: Challenge[]) {
     const today = dayOf(new Date());
-    const { weekStartsOn } = useSettings.getState().settings;
-    const challenges = rollOver(stored, sessions, today, weekStartsOn);
-    set({ sessions, challenges, today });
-    challengesUnsaved = challenges.some((challenge, index) => challenge !== stored[index]);
+    const challenges = rollOver(stored, sessions, today, weekStartsOn(stored), gaps());
+    set({ sessions, challenges, today, whole: gaps().unread.length === 0 });
+    challengesUnsaved = differ(challenges, stored);
   }
 
   async function load() {
-    await useSettings.getState().load();
-    const sessions = await sessionStore.listSessions();
-    const drafts: SessionWithReps[] = [];
-    for (const draft of await sessionStore.listDrafts()) {
-      if (isWorthOffering(draft, sessions)) drafts.push(draft);
-      else await clearDraft(draft.session.id);
-    }
-    await startDay(sessions);
-    set({ drafts });
-  }
-
-  async function clearDraft(sessionId: string) {
-    const { drafts } = get();
-    const others = drafts.filter(({ session }) => session.id !== sessionId);
-    if (others.length < drafts.length) set({ drafts: others });
-    await sessionStore.deleteDraft(sessionId).catch(ignoreFailure);
+    const stored = await sessionStore.load();
+    unread = stored.problems.filter(isUnread);
+    useSettings.setState({ settings: stored.settings, unsaved: null });
+    drafts.offerStored(stored.drafts, stored.sessions);
+    startDay(stored.sessions, stored.challenges);
   }
 
   return {
@@ -97,18 +104,20 @@ export const useHistory = create<HistoryState>((set, get) => {
     whole: true,
     challenges: [],
     today: dayOf(new Date()),
-    drafts: [],
 
     load: inTurn(() => load().then(storeChallenges)),
 
     refreshDay: inTurn(async () => {
-      if (dayOf(new Date()) !== get().today) await startDay(get().sessions).then(storeChallenges);
+      if (dayOf(new Date()) === get().today) return;
+      startDay(get().sessions, await sessionStore.getChallenges());
+      storeChallenges();
     }),
 
-    save: inTurn(async (workout) => {
-      const session = await sessionStore.saveSession(workout);
-      show(withSession(get().sessions, session), session.day);
-      await clearDraft(session.id);
+    save: inTurn(async (...sets) => {
+      const saved = await sessionStore.saveSessions(sets);
+      for (const session of saved) show(withSession(get().sessions, session), session.day);
+      await drafts.release(sets);
+      retarget(saved);
       storeChallenges();
     }),
 
@@ -124,13 +133,12 @@ export const useHistory = create<HistoryState>((set, get) => {
     }),
 
     deleteAll: inTurn(async () => {
+      drafts.forget();
       // Read again even after a failure, which may have removed some of it. The new week is
       // stored with its first save, so that no key is left now.
       await sessionStore.deleteAll().finally(load);
     }),
 
     readReps: sessionStore.getRepEvents,
-    checkpoint: inTurn((workout) => sessionStore.saveDraft(workout).catch(ignoreFailure)),
-    clearDraft: inTurn(clearDraft),
   };
 });

@@ -3,7 +3,7 @@ import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { LiveView } from '@/lib/live/flow';
 import type { SetResult } from '@/lib/live/live-set';
 import { toSession, type SetStart } from '@/lib/live/to-session';
-import { useHistory } from './history';
+import { drafts } from './drafts';
 import { useSettings } from './settings';
 
 /** Between reps only the duration changes, so a kill costs at most this much of it. */
@@ -13,24 +13,16 @@ export type Draft = ReturnType<typeof beginDraft>;
 
 /** Gives a new set its identity, and keeps a copy of it that survives the app being killed. */
 export function beginDraft(exercise: ExerciseId, targetReps: number | null) {
-  const { checkpoint, clearDraft } = useHistory.getState();
   const { cameraFacing } = useSettings.getState().settings;
   const start: SetStart = { id: randomUUID(), exercise, targetReps, cameraFacing, at: new Date() };
   const workoutOf = (result: SetResult) => toSession(start, result, new Date());
   let storedAs: string | null = null;
 
-  function clear() {
-    if (storedAs !== null) void clearDraft(start.id);
-    storedAs = null;
-  }
-
   return {
     workoutOf,
-    clear,
     follow({ count, paused, stage, elapsedSec }: LiveView, result: SetResult) {
-      if (count === 0) return clear();
       const state = [count, paused, stage, Math.floor(elapsedSec / CHECKPOINT_EVERY_SEC)].join();
-      if (state !== storedAs) void checkpoint(workoutOf(result));
+      if (state !== storedAs) drafts.keep([workoutOf(result)]);
       storedAs = state;
     },
   };

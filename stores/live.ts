@@ -6,6 +6,7 @@ import type { SessionWithReps } from '@/lib/model/session';
 import type { PoseFrame } from '@/lib/pose/frame';
 import { OPENING_VIEW, type LiveFlow, type LiveView } from '@/lib/live/flow';
 import type { SetResult } from '@/lib/live/live-set';
+import { drafts } from './drafts';
 import { useHistory } from './history';
 import { beginDraft, type Draft } from './live-draft';
 import { runLive } from './live-runner';
@@ -97,8 +98,8 @@ export const live = {
   /** The screens are gone. */
   close() {
     step((flow) => flow.pause());
-    // A crash or a browser's back button took them unasked. Loading offers the checkpoint.
-    if (hasUnsavedReps(useLive.getState())) void useHistory.getState().load();
+    // A crash or a browser's back button took them unasked.
+    drafts.offerBack();
     end();
     useLive.setState(useLive.getInitialState());
   },
@@ -135,7 +136,7 @@ export const live = {
   },
 
   discard() {
-    draft?.clear();
+    void drafts.discard();
     end();
   },
 };

@@ -6,7 +6,6 @@ interface SettingsState {
   settings: Settings;
   /** Changes that are in effect but could not be stored. The next `update` tries them again. */
   unsaved: Partial<Settings> | null;
-  load(): Promise<void>;
   /** Takes effect at once, and never rejects. */
   update(changes: Partial<Settings>): Promise<void>;
 }
@@ -14,10 +13,6 @@ interface SettingsState {
 export const useSettings = create<SettingsState>((set, get) => ({
   settings: defaultSettings(1),
   unsaved: null,
-
-  async load() {
-    set({ settings: await sessionStore.getSettings(), unsaved: null });
-  },
 
   async update(changes) {
     const toStore = { ...get().unsaved, ...changes };

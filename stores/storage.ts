@@ -2,25 +2,32 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { localeStartsOnSunday } from '@/lib/calendar/locale-week';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import { sparingIosManifest } from '@/lib/storage/ios-manifest';
 import { createSessionStore } from '@/lib/storage/key-value-store';
-import type { StorageProblem } from '@/lib/storage/session-store';
+import type { StorageProblem } from '@/lib/storage/problems';
+import { givingUpOnSilence } from '@/lib/storage/silence';
 
 interface StorageProblems {
-  /** Found since launch. */
+  /** Found since launch, once each. */
   found: StorageProblem[];
-  /** Shown to the user and dismissed. */
-  told: StorageProblem[];
+  /** How many of them the user has been shown. */
+  told: number;
 }
 
-export const useStorageProblems = create<StorageProblems>(() => ({ found: [], told: [] }));
+export const useStorageProblems = create<StorageProblems>(() => ({ found: [], told: 0 }));
+
+function onProblem(problem: StorageProblem) {
+  if (problem.fault === 'unreadable') noteFault('Storage', problem.cause);
+  const { found } = useStorageProblems.getState();
+  const isSame = ({ fault, part, month }: StorageProblem) =>
+    fault === problem.fault && part === problem.part && month === problem.month;
+  if (!found.some(isSame)) useStorageProblems.setState({ found: [...found, problem] });
+}
 
 const storage = Platform.OS === 'ios' ? sparingIosManifest(AsyncStorage) : AsyncStorage;
 
-export const sessionStore = createSessionStore(storage, {
+export const sessionStore = createSessionStore(givingUpOnSilence(storage), {
   weekStartsOn: localeStartsOnSunday() ? 0 : 1,
-  onProblem(problem) {
-    const { found } = useStorageProblems.getState();
-    if (!found.includes(problem)) useStorageProblems.setState({ found: [...found, problem] });
-  },
+  onProblem,
 });

@@ -37,6 +37,11 @@ export function androidStorage(initial: Iterable<[string, string]> = [], totalMb
         usedBytes = after;
         return memory.setItem(key, value);
       }),
+    // One call an entry, so that a fault can stop it halfway, as in a browser or on iOS.
+    async multiSet(pairs: [string, string][]) {
+      if (pairs.length === 0) throw new Error('Expected array of key-value pairs');
+      for (const [key, value] of pairs) await fake.setItem(key, value);
+    },
     getAllKeys: () => run({ method: 'getAllKeys', bytes: 0 }, memory.getAllKeys),
     multiRemove: (keys: readonly string[]) =>
       run({ method: 'multiRemove', bytes: 0 }, () => {

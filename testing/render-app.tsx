@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
+import { drafts } from '@/stores/drafts';
 import { sessionStore, useStorageProblems } from '@/stores/storage';
 
 /** Lets pending storage calls finish, and the renders that follow them. */
@@ -10,6 +11,7 @@ export const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 /** Launches the real routes on whatever is stored. It turns Jest's fake timers on. */
 export async function relaunchApp(url = '/') {
   useStorageProblems.setState(useStorageProblems.getInitialState());
+  drafts.forget();
   const app = renderRouter('./app', { initialUrl: url });
   await settle();
   return app;

@@ -33,7 +33,7 @@ export function ChallengeList() {
       }
       ListEmptyComponent={
         <Text className="text-subtle">
-          Results appear here when this week ends. Every workout you save counts towards it.
+          Results appear here when this week ends. Every set you save counts towards it.
         </Text>
       }
     />

@@ -10,10 +10,11 @@ import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 
-function ChallengeLine({ challenge }: { challenge: Challenge }) {
+function ChallengeLine({ challenge, over }: { challenge: Challenge; over?: boolean }) {
   const { progress, target, status } = challenge;
   const outcome = {
-    active: `${formatNumber(target - progress)} to go`,
+    // A past week stays undecided while some of its sets cannot be read.
+    active: over ? 'Not known' : `${formatNumber(target - progress)} to go`,
     completed: 'Completed',
     missed: 'Missed',
   }[status];
@@ -64,7 +65,7 @@ export function PastWeekCard({ week }: { week: PastWeek }) {
         {formatDayRange(week.weekStart, week.weekEnd)}
       </Text>
       {week.challenges.map((challenge) => (
-        <ChallengeLine key={challenge.templateId} challenge={challenge} />
+        <ChallengeLine key={challenge.templateId} challenge={challenge} over />
       ))}
     </Card>
   );

@@ -15,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     <>
       <TitleBar title="Something went wrong" />
       <Page>
-        <Notice message="This screen stopped working. Your workouts are safe, and one that was under way can be saved from Home.">
+        <Notice message="This screen stopped working. Your saved sets are safe, and a workout that was under way can be saved from Home.">
           <Button label="Back to Home" onPress={goHome} />
         </Notice>
       </Page>

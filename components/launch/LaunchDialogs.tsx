@@ -1,48 +1,50 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import type { StorageProblem } from '@/lib/storage/session-store';
-import { useHistory } from '@/stores/history';
+import { useAttempt } from '@/components/ui/useAttempt';
+import { describeProblems } from '@/lib/storage/wording';
+import { useDrafts } from '@/stores/drafts';
 import { useStorageProblems } from '@/stores/storage';
 import { DraftOffer } from './DraftOffer';
 
-const PROBLEM_TEXTS: Record<StorageProblem, string> = {
-  damaged:
-    'Some stored data was damaged. Everything that could be read has been kept, and a copy of the rest is set aside.',
-  unreadable:
-    'Some stored data could not be read, so workouts may be missing for now. Nothing has been erased. Restart the app to try again.',
-  newer:
-    'Some data comes from a newer version of this app and has been left as it is. Update the app to see it.',
-};
+const notice = (title: string, message: string, dismiss: () => void) => (
+  <Dialog title={title} message={message} onDismiss={dismiss}>
+    <Button label="OK" onPress={dismiss} />
+  </Dialog>
+);
 
 /** What the stored data calls for, in one dialog whose content changes: iOS cannot show two. */
 export function LaunchDialogs() {
   const { found, told } = useStorageProblems();
-  const drafts = useHistory((state) => state.drafts);
+  const offered = useDrafts((state) => state.offered);
+  const discardFailed = useDrafts((state) => state.discardFailed);
   const [putOff, setPutOff] = useState<string[]>([]);
+  const saving = useAttempt();
 
-  const untold = found.filter((problem) => !told.includes(problem));
-  if (untold.length > 0) {
-    const dismiss = () => useStorageProblems.setState({ told: found });
-    const message = untold.map((problem) => PROBLEM_TEXTS[problem]).join('\n\n');
-    return (
-      <Dialog title="A problem with your data" message={message} onDismiss={dismiss}>
-        <Button label="OK" onPress={dismiss} />
-      </Dialog>
+  if (found.length > told) {
+    return notice('A problem with your data', describeProblems(found.slice(told)), () =>
+      useStorageProblems.setState({ told: found.length }),
+    );
+  }
+  if (discardFailed) {
+    return notice(
+      'Not fully discarded',
+      'What you discarded could not be removed from storage. The app keeps trying. If it is offered again at the next launch, discard it there.',
+      () => useDrafts.setState({ discardFailed: false }),
     );
   }
 
-  const draft = drafts.find(({ session }) => !putOff.includes(session.id));
-  if (!draft) return null;
-  const { id } = draft.session;
-  const notNow = () => setPutOff([...putOff, id]);
+  const sets = offered.filter(({ session }) => !putOff.includes(session.id));
+  if (sets.length === 0) return null;
+  const notNow = () => setPutOff(offered.map(({ session }) => session.id));
   return (
     <Dialog
       title="Save your unfinished workout?"
       message="It was interrupted before it was saved."
+      busy={saving.busy}
       onDismiss={notNow}
     >
-      <DraftOffer key={id} draft={draft} onPutOff={notNow} />
+      <DraftOffer sets={sets} saving={saving} onPutOff={notNow} />
     </Dialog>
   );
 }

@@ -19,7 +19,8 @@ function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDelete
   return (
     <Dialog
       title="Delete all data?"
-      message="Every workout, challenge and setting is removed from this device. This cannot be undone."
+      message="Every set, challenge and setting is removed from this device. This cannot be undone."
+      busy={busy}
       onDismiss={onClose}
     >
       <Field
@@ -34,7 +35,7 @@ function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDelete
       <Button
         label={failed ? 'Retry' : 'Delete everything'}
         look="destructive"
-        disabled={!confirmed || busy}
+        disabled={!confirmed}
         onPress={() => attempt(() => useHistory.getState().deleteAll().then(onDeleted))}
       />
       <Button label="Cancel" look="outline" onPress={onClose} />

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 /** Runs one action at a time, and remembers whether the last one failed. */
 export function useAttempt() {
   const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [error, setError] = useState<unknown>();
   // A second tap can come before the render that disables the button.
   const running = useRef(false);
 
@@ -13,11 +14,12 @@ export function useAttempt() {
     try {
       await action();
       setState('idle');
-    } catch {
+    } catch (cause) {
+      setError(cause);
       setState('failed');
     }
     running.current = false;
   }
 
-  return { attempt, busy: state === 'busy', failed: state === 'failed' };
+  return { attempt, busy: state === 'busy', failed: state === 'failed', error };
 }

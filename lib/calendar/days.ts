@@ -11,7 +11,7 @@ export const dayOf = (date: Date): Day =>
   `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1, 2)}-${padded(date.getDate(), 2)}`;
 
 /** Minutes that the local clock is ahead of UTC at a moment. */
-export const utcOffsetMinOf = (date: Date): number => 0 - date.getTimezoneOffset();
+export const utcOffsetMinOf = (date: Date): number => 0 - Math.round(date.getTimezoneOffset());
 
 /** Local noon of a day, which no daylight-saving change can move to another date. */
 export const dateOf = (day: Day): Date =>

@@ -19,6 +19,20 @@ export function achieved(
   );
 }
 
+/** A day, a month (`yyyy-MM`), or with the empty text, all time. */
+type Period = string;
+
+/** Where the sessions at hand are known to be incomplete. */
+export interface Gaps {
+  unread: readonly Period[];
+  unsaved: readonly Day[];
+}
+
+export const NO_GAPS: Gaps = { unread: [], unsaved: [] };
+
+export const touches = (periods: readonly Period[], first: Day, last: Day): boolean =>
+  periods.some((period) => first.slice(0, period.length) <= period && period <= last);
+
 const covers = ({ weekStart, weekEnd }: Challenge, day: Day) => weekStart <= day && day <= weekEnd;
 
 /** The challenges of the week that holds `day`. */
@@ -26,10 +40,19 @@ export const challengesOn = (challenges: readonly Challenge[], day: Day): Challe
   challenges.filter((challenge) => covers(challenge, day));
 
 /** The challenge with its progress and status up to date; the same object if they were. */
-export function scored(challenge: Challenge, sessions: readonly Session[], today: Day): Challenge {
+export function scored(
+  challenge: Challenge,
+  sessions: readonly Session[],
+  today: Day,
+  { unread }: Gaps,
+): Challenge {
   const { weekStart, weekEnd, target } = challenge;
-  const progress = achieved(challenge, sessionsBetween(sessions, weekStart, weekEnd));
-  const status = progress >= target ? 'completed' : today > weekEnd ? 'missed' : 'active';
+  const counted = achieved(challenge, sessionsBetween(sessions, weekStart, weekEnd));
+  // Part of a week can show that a target was reached, but never that it was missed.
+  const partly = touches(unread, weekStart, weekEnd);
+  const progress = partly ? Math.max(counted, challenge.progress) : counted;
+  const over = today > weekEnd && (!partly || challenge.status === 'missed');
+  const status = progress >= target ? 'completed' : over ? 'missed' : 'active';
   const unchanged = progress === challenge.progress && status === challenge.status;
   return unchanged ? challenge : { ...challenge, progress, status };
 }
@@ -40,9 +63,10 @@ export const rescoreWeek = (
   sessions: readonly Session[],
   changedDay: Day,
   today: Day,
+  gaps = NO_GAPS,
 ): Challenge[] =>
   challenges.map((challenge) =>
-    covers(challenge, changedDay) ? scored(challenge, sessions, today) : challenge,
+    covers(challenge, changedDay) ? scored(challenge, sessions, today, gaps) : challenge,
   );
 
 interface ChallengeGain {

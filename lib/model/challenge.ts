@@ -1,19 +1,21 @@
-import type { Day } from './day';
-import type { ExerciseId } from './exercise-id';
+// Fields are stored by position. A change here takes an upgrade in lib/storage/kinds.ts.
+import * as z from 'zod';
+import { daySchema } from './day';
+import { EXERCISE_IDS } from './exercise-id';
 
-export const CHALLENGE_METRICS = ['reps', 'activeDays', 'bestSet'] as const;
-export const CHALLENGE_STATUSES = ['active', 'completed', 'missed'] as const;
-
-export interface Challenge {
-  id: string;
-  weekStart: Day;
+export const challengeSchema = z.object({
+  id: z.string(),
+  weekStart: daySchema,
   /** The last day, inclusive. The week after a change of the week start has six or eight days. */
-  weekEnd: Day;
-  templateId: string;
-  exercise: ExerciseId | 'any';
-  metric: (typeof CHALLENGE_METRICS)[number];
-  target: number;
+  weekEnd: daySchema,
+  templateId: z.string(),
+  exercise: z.enum([...EXERCISE_IDS, 'any']),
+  metric: z.enum(['reps', 'activeDays', 'bestSet']),
+  target: z.int().min(1),
   /** The true figure, which may pass the target. */
-  progress: number;
-  status: (typeof CHALLENGE_STATUSES)[number];
-}
+  progress: z.int().min(0),
+  status: z.enum(['active', 'completed', 'missed']),
+  /** The target was set while some of last week's sets were unread or unsaved, and may rise. */
+  provisional: z.boolean(),
+});
+export type Challenge = z.infer<typeof challengeSchema>;

@@ -1,55 +1,69 @@
-import type { CameraFacing } from './camera-facing';
-import type { Day } from './day';
-import type { ExerciseId } from './exercise-id';
+// Fields are stored by position. A change here takes an upgrade in lib/storage/kinds.ts.
+import * as z from 'zod';
+import { CAMERA_FACINGS } from './camera-facing';
+import { daySchema } from './day';
+import { EXERCISE_IDS } from './exercise-id';
 
-export const PARTIAL_REASONS = ['tooShallow', 'notStraightened', 'tooFast', 'outOfView'] as const;
-export type PartialReason = (typeof PARTIAL_REASONS)[number];
+/** In UTF-16 units. With the longest id, it bounds a stored session to about 5.5 KB. */
+export const MAX_STORED_NOTE_LENGTH = 800;
+/** The fastest possible hour has 6,000. */
+const MAX_MEASURED_REPS = 10_000;
+const MINUTES_PER_DAY = 24 * 60;
 
-export const noPartials = (): Session['partials'] => ({
-  tooShallow: 0,
-  notStraightened: 0,
-  tooFast: 0,
-  outOfView: 0,
+const count = z.int().min(0);
+const instant = z.iso.datetime({ offset: true }).max(35);
+
+const partialsSchema = z.object({
+  tooShallow: count,
+  notStraightened: count,
+  tooFast: count,
+  outOfView: count,
 });
 
-export interface Session {
-  id: string;
-  exercise: ExerciseId;
+export const PARTIAL_REASONS = partialsSchema.keyof().options;
+export type PartialReason = (typeof PARTIAL_REASONS)[number];
+
+export const noPartials = () =>
+  Object.fromEntries(PARTIAL_REASONS.map((reason) => [reason, 0])) as Session['partials'];
+
+export const sessionSchema = z.object({
+  id: z.string().min(1).max(64),
+  exercise: z.enum(EXERCISE_IDS),
   /** The local date at the start, kept so that travel and clock changes never move it. */
-  day: Day;
-  startedAt: string;
+  day: daySchema,
+  startedAt: instant,
+  endedAt: instant,
+  createdAt: instant,
+  activeSeconds: count,
+  reps: count,
+  manualAdjust: z.int(),
+  partials: partialsSchema,
+  targetReps: count.nullable(),
+  cameraFacing: z.enum(CAMERA_FACINGS),
+  note: z.string().max(MAX_STORED_NOTE_LENGTH),
   /** Minutes ahead of UTC at the start: 540 in Tokyo. Null for a set from release 1.0.0. */
-  utcOffsetMin: number | null;
-  endedAt: string;
-  activeSeconds: number;
-  reps: number;
-  manualAdjust: number;
-  partials: Record<PartialReason, number>;
-  targetReps: number | null;
-  note: string;
-  cameraFacing: CameraFacing;
-  createdAt: string;
-}
+  utcOffsetMin: z.int().min(-MINUTES_PER_DAY).max(MINUTES_PER_DAY).nullable(),
+});
+export type Session = z.infer<typeof sessionSchema>;
 
-export interface RepEvent {
-  id: string;
-  sessionId: string;
-  index: number;
+export const measuredRepSchema = z.object({
   /** Active time from the start of the session. */
-  tSeconds: number;
-  minAngle: number;
+  tSeconds: z.number(),
+  minAngle: z.number(),
   /** The rep's own length, without the rest before it. */
-  durationSec: number;
-}
+  durationSec: z.number(),
+});
+export type MeasuredRep = z.infer<typeof measuredRepSchema>;
 
-/** A rep as the live session measures it; the store derives the other fields. */
-export type MeasuredRep = Pick<RepEvent, 'tSeconds' | 'minAngle' | 'durationSec'>;
+/** A stored rep, with the fields that follow from where it is stored. */
+export type RepEvent = MeasuredRep & { id: string; sessionId: string; index: number };
 
-/** A session with its reps, as it is saved or checkpointed. */
-export interface SessionWithReps {
-  session: Session;
-  reps: MeasuredRep[];
-}
+export const sessionWithRepsSchema = z.object({
+  session: sessionSchema,
+  reps: z.array(measuredRepSchema).max(MAX_MEASURED_REPS),
+});
+/** A set as it is saved, checkpointed or backed up. */
+export type SessionWithReps = z.infer<typeof sessionWithRepsSchema>;
 
 /** The count that is shown and totalled everywhere. */
 export const countOf = ({ reps, manualAdjust }: Pick<Session, 'reps' | 'manualAdjust'>): number =>

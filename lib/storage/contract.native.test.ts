@@ -32,6 +32,9 @@ describe.each([
       hapticsOn: true,
       soundOn: true,
       spokenCountOn: false,
+      severalSets: false,
+      lenientCount: false,
+      lenientHintShown: false,
       countdownSec: 5,
       weekStartsOn: 0,
       cameraFacing: 'front',
@@ -126,7 +129,7 @@ describe.each([
   test('deleteAll clears every key of the app, and no other', async () => {
     await storage.setItem('someone-else', 'kept');
     await storage.setItem('repcounter:sessions:2020-01', 'corrupt');
-    await storage.setItem('repcounter:sessions:2020-02', '{"format":2}');
+    await storage.setItem('repcounter:sessions:2020-02', '{"format":99}');
     await store.listSessions();
     await store.saveSession(monday);
     await store.saveDraft(tuesday);

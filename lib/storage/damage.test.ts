@@ -24,7 +24,9 @@ async function openStore(changes: Record<string, (text: string) => string> = {})
   for (const [key, change] of Object.entries(changes)) entries.set(key, change(entries.get(key)));
   const storage = androidStorage(entries);
   const problems = [];
-  const store = createSessionStore(storage, { onProblem: (problem) => problems.push(problem) });
+  const store = createSessionStore(storage, {
+    onProblem: (problem) => problems.push(problem.fault),
+  });
   const setAside = () => [...storage.entries].filter(([key]) => key.includes(':aside:'));
   return { store, storage, problems, setAside, before: entries };
 }
@@ -57,7 +59,7 @@ describe('corrupt text', () => {
       const { store, before } = await openStore({ [MONTH]: (text) => breakText(text, at) });
       const lines = before.get(MONTH).split('\n');
       const whole = sessions.filter(({ id }) =>
-        lines.some((line) => line.startsWith(`["${id}`) && /^[^\0]*"\],?$/.test(line)),
+        lines.some((line) => line.startsWith(`["${id}`) && /^[^\0]*",-?\d+\],?$/.test(line)),
       );
       expect(await store.listSessions()).toEqual(whole);
     });
@@ -97,8 +99,8 @@ describe('corrupt text', () => {
 
 describe.each([
   ['unreadable', (text) => text + ' '.repeat(2.2e6)],
-  ['newer', (text) => text.replace('"format":1', '"format":2')],
-  ['newer', () => '{"format":2,"rows":[cut off'],
+  ['newer', (text) => text.replace(/"format":\d+/, '"format":99')],
+  ['newer', () => '{"format":99,"rows":[cut off'],
 ])('a key that is %s (%#)', (problem, change) => {
   test('reads as empty and is never written over, yet a new workout is saved', async () => {
     const keys = [MONTH, 'repcounter:settings', 'repcounter:challenges'];

@@ -1,17 +1,15 @@
-// Every stored value is `{"format":1,"rows":[…]}` with one row a line, so that the rows before
-// and after a break in the text can still be read.
+// A document is `{"format":2,"rows":[…]}` with one row a line, so that the rows before and after
+// a break in the text can still be read.
 import * as z from 'zod';
-import type { RowCodec } from './rows';
+import type { Kind } from './kind';
 
-const FORMAT = 1;
-const MAX_VALUE_BYTES = 1_000_000;
+const versioned = z.object({ format: z.int().min(1) });
+const withRows = z.object({ rows: z.custom<unknown[]>(Array.isArray) });
 
-const versioned = z.object({ format: z.number() });
-const current = z.object({ format: z.literal(FORMAT), rows: z.array(z.unknown()) });
+type Document<Item> = { state: 'whole' | 'damaged' | 'newer'; items: Item[] };
 
-type ParsedDocument<Item> = { state: 'whole' | 'damaged'; items: Item[] } | { state: 'newer' };
-
-function parseJson(text: string): unknown {
+/** Undefined for text that is not JSON. */
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -19,36 +17,36 @@ function parseJson(text: string): unknown {
   }
 }
 
-function formatOf(json: unknown, text: string): number {
-  return versioned.safeParse(json).data?.format ?? Number(/^\{"format":(\d+)/.exec(text)?.[1]);
+function readRows<Item>(rows: unknown[], format: number, kind: Kind<Item>): Item[] {
+  return rows.map((row) => kind.fromRow(row, format)).filter((item) => item !== undefined);
 }
 
-export function parseDocument<Item>(text: string, codec: RowCodec<Item>): ParsedDocument<Item> {
-  const json = parseJson(text);
-  const intactRows = current.safeParse(json).data?.rows;
-  if (!intactRows && formatOf(json, text) > FORMAT) return { state: 'newer' };
-
-  const rows = intactRows ?? text.split('\n').map((line) => parseJson(line.replace(/,$/, '')));
-  const items = rows.map(codec.decode).filter((item) => item !== undefined);
-  return { state: items.length === intactRows?.length ? 'whole' : 'damaged', items };
+/** The records of a document in any format up to the current one. */
+export function readDocument<Item>(json: unknown, kind: Kind<Item>): Document<Item> {
+  const format = versioned.safeParse(json).data?.format;
+  if (format && format > kind.format) return { state: 'newer', items: [] };
+  if (!format || !z.validate(withRows, json)) return { state: 'damaged', items: [] };
+  const items = readRows(json.rows, format, kind);
+  return { state: items.length === json.rows.length ? 'whole' : 'damaged', items };
 }
 
-function isTooLarge(text: string): boolean {
-  // A UTF-16 unit takes at most three bytes, which spares most values the encoding.
-  if (text.length * 3 <= MAX_VALUE_BYTES) return false;
-  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+/** As `readDocument`, and rescues the whole lines of broken text. */
+export function parseDocument<Item>(text: string, kind: Kind<Item>): Document<Item> {
+  const document = readDocument(parseJson(text), kind);
+  if (document.state !== 'damaged' || document.items.length > 0) return document;
+  if (Number(/^\{"format":(\d+)/.exec(text)?.[1]) > kind.format)
+    return { state: 'newer', items: [] };
+
+  // The heading cannot be trusted, so the format is the latest one that the rows fit.
+  const rows = text.split('\n').map((line) => parseJson(line.replace(/,$/, '')));
+  let items: Item[] = [];
+  for (let format = kind.format; format > 0 && items.length === 0; format--) {
+    items = readRows(rows, format, kind);
+  }
+  return { state: 'damaged', items };
 }
 
-export function printDocument<Item>(items: readonly Item[], codec: RowCodec<Item>): string {
-  const lines = items.map((item) => JSON.stringify(codec.encode(item)));
-  const text = `{"format":${FORMAT},"rows":[\n${lines.join(',\n')}\n]}`;
-  if (isTooLarge(text)) throw new Error('The value is too large to store.');
-  return text;
-}
-
-/** The item as a later read will give it. Throws on one that a later read would refuse. */
-export function asStored<Item>(item: Item, codec: RowCodec<Item>): Item {
-  const stored = codec.decode(JSON.parse(JSON.stringify(codec.encode(item))));
-  if (stored === undefined) throw new Error('The record is not valid.');
-  return stored;
+export function printDocument<Item>(items: readonly Item[], kind: Kind<Item>): string {
+  const lines = items.map((item) => JSON.stringify(kind.toRow(item)));
+  return `{"format":${kind.format},"rows":[\n${lines.join(',\n')}\n]}`;
 }

@@ -1,8 +1,7 @@
 // What people type into a saved session, checked before it is stored.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { plainDigits } from '@/lib/locale/typed-digits';
-import type { Session } from '@/lib/model/session';
-import { MAX_STORED_NOTE_LENGTH } from './rows';
+import { MAX_STORED_NOTE_LENGTH, type Session } from '@/lib/model/session';
 import type { SessionEdit } from './session-store';
 
 export const MAX_NOTE_CHARACTERS = 200;
@@ -29,7 +28,7 @@ export function checkNote(typed: string): CheckedEdit {
 export function checkCount(typed: string, { reps }: Pick<Session, 'reps'>): CheckedEdit {
   const digits = plainDigits(typed);
   const count = /^\d+$/.test(digits) ? Number(digits) : Infinity;
-  if (count === 0) return { error: 'A workout needs at least 1 rep. To remove it, delete it.' };
+  if (count === 0) return { error: 'A set needs at least 1 rep. To remove it, delete it.' };
   if (count > MAX_CORRECTED_REPS)
     return { error: `Enter a whole number, 1 to ${MAX_CORRECTED_REPS}.` };
   return { edit: { manualAdjust: count - reps } };

@@ -1,5 +1,6 @@
+import { monthOf } from '@/lib/calendar/days';
+import type { SessionWithReps } from '@/lib/model/session';
 import { defaultSettings, type Settings } from '@/lib/model/settings';
-import { asStored, printDocument } from './document';
 import {
   APP_PREFIX,
   CHALLENGES_KEY,
@@ -9,11 +10,17 @@ import {
   repsKey,
   SETTINGS_KEY,
 } from './keys';
-import { dropSession, openMonthOf, putSession, readAllSessions } from './months';
-import { challengeRows, draftRows, repRows, sessionRows, settingRows, storableReps } from './rows';
-import type { KeyValueStorage, SessionStore, StorageProblem } from './session-store';
-import { createShelf } from './shelf';
+import { asStored } from './kind';
+import { challengeKind, repKind, sessionKind, setKind, settingKind } from './kinds';
+import { byMonth, dropSession, findSession, openMonth, putSessions, sessionsIn } from './months';
+import type { StorageProblem } from './problems';
+import type { KeyValueStorage, SessionStore } from './session-store';
+import { createShelf, itemsOf, valueOf } from './shelf';
+import { storableSet } from './storable';
 import { createTurns } from './turns';
+
+/** Enough to keep storage busy, and few enough for the screen to draw in between. */
+const READS_AT_ONCE = 200;
 
 interface Options {
   /** The locale's, used until the user chooses. */
@@ -21,44 +28,109 @@ interface Options {
   onProblem?: (problem: StorageProblem) => void;
 }
 
-/** The store on AsyncStorage, or on anything with the same four calls. */
+const problemsOf = (reads: { problem?: StorageProblem }[]) =>
+  reads.flatMap(({ problem }) => problem ?? []);
+
+/** The store on AsyncStorage, or on anything with the same five calls. */
 export function createSessionStore(
   storage: KeyValueStorage,
   { weekStartsOn = 1, onProblem = () => {} }: Options = {},
 ): SessionStore {
   const shelf = createShelf(storage, onProblem);
   const inTurn = createTurns();
-  let challengesUnread = false;
+  /** Why the caller has not been given the stored challenges. */
+  let challengesLock: unknown;
+
+  async function openChallenges() {
+    const slot = await shelf.open(CHALLENGES_KEY, challengeKind);
+    challengesLock = slot.lock;
+    return slot;
+  }
+
+  const openSettings = () => shelf.open(SETTINGS_KEY, settingKind);
+  const settingsFrom = (chosen: Partial<Settings>[]): Settings =>
+    Object.assign(defaultSettings(weekStartsOn), ...chosen);
+
+  async function changeSettings(change: (chosen: Partial<Settings>) => Partial<Settings>) {
+    const slot = await openSettings();
+    const chosen = asStored(change(Object.assign({}, ...slot.items)), settingKind);
+    await slot.write(Object.entries(chosen).map(([name, value]) => ({ [name]: value })));
+  }
+
+  async function saveInMonth(month: string, sets: SessionWithReps[]) {
+    const slots = await openMonth(shelf, month, sets.length);
+    const events = sets
+      .filter(({ reps }) => reps.length > 0)
+      .map(({ session, reps }): [string, string] => [repsKey(session.id), valueOf(reps, repKind)]);
+    try {
+      // The events first and the month last, so that a cut-off save leaves no half session.
+      if (events.length > 0) await storage.multiSet(events);
+      await putSessions(
+        slots,
+        sets.map(({ session }) => session),
+      );
+    } catch (error) {
+      await Promise.allSettled([dropStrayEvents(month, sets)]);
+      throw error;
+    }
+  }
+
+  /** After a failed save, they would take the last room in a full store. */
+  async function dropStrayEvents(month: string, sets: SessionWithReps[]) {
+    const slots = await openMonth(shelf, month);
+    const stray = sets.map(({ session }) => session.id).filter((id) => !findSession(slots, id));
+    if (stray.length > 0) await storage.multiRemove(stray.map(repsKey));
+  }
+
+  async function saveSessions(sets: readonly SessionWithReps[]) {
+    const storable = sets.map(storableSet);
+    for (const [month, itsSets] of byMonth(storable)) await saveInMonth(month, itsSets);
+    return storable.map(({ session }) => session);
+  }
 
   return {
-    listSessions: inTurn(() => readAllSessions(shelf)),
-
-    saveSession: inTurn(async (workout) => {
-      const session = asStored(workout.session, sessionRows);
-      // The events first and the month last, so that a cut-off save leaves no half session.
-      const events = await shelf.open(repsKey(session.id), repRows);
-      if (workout.reps.length > 0 || events.exists) await events.write(storableReps(workout.reps));
-      await putSession(await openMonthOf(shelf, session), session);
-      return session;
+    load: inTurn(async () => {
+      const [listing, challenges, settings] = await Promise.all([
+        shelf.listKeys(),
+        openChallenges(),
+        openSettings(),
+      ]);
+      const [months, drafts] = await Promise.all([
+        shelf.openAll(listing.keys, MONTH_PREFIX, sessionKind),
+        shelf.openAll(listing.keys, DRAFT_PREFIX, setKind),
+      ]);
+      return {
+        sessions: sessionsIn(months),
+        drafts: itemsOf(drafts),
+        challenges: challenges.items,
+        settings: settingsFrom(settings.items),
+        problems: problemsOf([listing, ...months, ...drafts, challenges, settings]),
+      };
     }),
 
-    updateSession: inTurn(async (ref, edit) => {
-      const month = await openMonthOf(shelf, ref);
-      const before = month.holding
-        .flatMap(({ items }) => items)
-        .findLast(({ id }) => id === ref.id);
+    listSessions: inTurn(async () => {
+      const { keys } = await shelf.listKeys();
+      return sessionsIn(await shelf.openAll(keys, MONTH_PREFIX, sessionKind));
+    }),
+
+    saveSession: inTurn(async (set) => (await saveSessions([set]))[0]),
+    saveSessions: inTurn(saveSessions),
+
+    updateSession: inTurn(async ({ id, day }, edit) => {
+      const month = await openMonth(shelf, monthOf(day));
+      const before = findSession(month, id);
       if (!before) throw new Error('The session is not stored.');
-      const session = asStored({ ...before, ...edit }, sessionRows);
-      await putSession(month, session);
+      const session = asStored({ ...before, ...edit }, sessionKind);
+      await putSessions(month, [session]);
       return session;
     }),
 
-    deleteSession: inTurn(async (ref) => {
+    deleteSession: inTurn(async ({ id, day }) => {
       // A leftover draft would offer the session again at the next launch.
-      await storage.multiRemove([draftKey(ref.id)]);
-      await dropSession(await openMonthOf(shelf, ref), ref.id);
+      await storage.multiRemove([draftKey(id)]);
+      await dropSession(await openMonth(shelf, monthOf(day)), id);
       // The session is gone by now. Events that stay behind are never read.
-      await storage.multiRemove([repsKey(ref.id)]).catch(() => {});
+      await Promise.allSettled([storage.multiRemove([repsKey(id)])]);
     }),
 
     deleteAll: inTurn(async () => {
@@ -67,46 +139,45 @@ export function createSessionStore(
       const months = keys.filter((key) => key.startsWith(MONTH_PREFIX));
       const others = keys.filter((key) => !key.startsWith(MONTH_PREFIX));
       if (keys.length > 0) await storage.multiRemove([...months.sort().reverse(), ...others]);
-      challengesUnread = false;
+      challengesLock = undefined;
     }),
 
     getRepEvents: inTurn(async (sessionId) => {
-      const { items } = await shelf.open(repsKey(sessionId), repRows);
+      const { items } = await shelf.open(repsKey(sessionId), repKind);
       return items.map((rep, index) => ({ id: `${sessionId}:${index}`, sessionId, index, ...rep }));
     }),
 
-    getChallenges: inTurn(async () => {
-      const { items, locked } = await shelf.open(CHALLENGES_KEY, challengeRows);
-      challengesUnread = locked;
-      return items;
+    withReps: inTurn(async (sessions) => {
+      const slots = [];
+      for (let start = 0; start < sessions.length; start += READS_AT_ONCE) {
+        const batch = sessions.slice(start, start + READS_AT_ONCE);
+        slots.push(...(await Promise.all(batch.map(({ id }) => shelf.open(repsKey(id), repKind)))));
+      }
+      const sets = slots.map(({ items }, index) => ({ session: sessions[index], reps: items }));
+      return { sets, problems: problemsOf(slots) };
     }),
+
+    getChallenges: inTurn(async () => (await openChallenges()).items),
 
     saveChallenges: inTurn(async (challenges) => {
       // The caller's list grew from an empty one, even if the key can be read by now.
-      if (challengesUnread) throw new Error('The stored challenges have not been read.');
-      const slot = await shelf.open(CHALLENGES_KEY, challengeRows);
-      await slot.write(challenges);
+      if (challengesLock) throw challengesLock;
+      await (await shelf.open(CHALLENGES_KEY, challengeKind)).write(challenges);
     }),
 
-    getSettings: inTurn(async () => {
-      const { items } = await shelf.open(SETTINGS_KEY, settingRows);
-      return Object.assign(defaultSettings(weekStartsOn), ...items);
+    getSettings: inTurn(async () => settingsFrom((await openSettings()).items)),
+    setSettings: inTurn((changes) => changeSettings((chosen) => ({ ...chosen, ...changes }))),
+    fillSettings: inTurn((settings) => changeSettings((chosen) => ({ ...settings, ...chosen }))),
+
+    listDrafts: inTurn(async () => {
+      const { keys } = await shelf.listKeys();
+      return itemsOf(await shelf.openAll(keys, DRAFT_PREFIX, setKind));
     }),
 
-    setSettings: inTurn(async (changes) => {
-      const slot = await shelf.open(SETTINGS_KEY, settingRows);
-      const chosen = Object.assign({}, ...slot.items, asStored(changes, settingRows));
-      await slot.write(Object.entries(chosen).map(([name, value]) => ({ [name]: value })));
-    }),
-
-    listDrafts: inTurn(() => shelf.readAll(DRAFT_PREFIX, draftRows)),
-
-    // Not read first: only the running session has this id, and checkpoints come during a set.
-    saveDraft: inTurn((workout) => {
-      const session = asStored(workout.session, sessionRows);
-      const text = printDocument([{ session, reps: workout.reps }], draftRows);
-      return storage.setItem(draftKey(session.id), text);
-    }),
+    // Not read first: only the running set has this id, and checkpoints come during a set.
+    saveDraft: inTurn((set) =>
+      storage.setItem(draftKey(set.session.id), valueOf([storableSet(set)], setKind)),
+    ),
 
     deleteDraft: inTurn((sessionId) => storage.multiRemove([draftKey(sessionId)])),
   };

@@ -1,3 +1,5 @@
+import type { Place } from './problems';
+
 export const APP_PREFIX = 'repcounter:';
 export const MONTH_PREFIX = `${APP_PREFIX}sessions:`;
 export const REPS_PREFIX = `${APP_PREFIX}reps:`;
@@ -15,3 +17,12 @@ export const draftKey = (sessionId: string): string => `${DRAFT_PREFIX}${session
 
 export const asideKey = (key: string, number: number): string =>
   `${APP_PREFIX}aside:${key.slice(APP_PREFIX.length)}:${number}`;
+
+export function placeOf(key: string): Place {
+  if (key.startsWith(MONTH_PREFIX)) {
+    return { part: 'sessions', month: key.slice(MONTH_PREFIX.length).split('.')[0] };
+  }
+  if (key.startsWith(REPS_PREFIX)) return { part: 'reps' };
+  if (key.startsWith(DRAFT_PREFIX)) return { part: 'drafts' };
+  return { part: key === SETTINGS_KEY ? 'settings' : 'challenges' };
+}

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { challengesOver, generateHistory, makeSet } from '@/testing/history-generator';
+import { MAX_STORED_NOTE_LENGTH } from '@/lib/model/session';
 import { androidStorage } from '@/testing/android-storage';
 import { readSets } from '@/testing/read-sessions';
 import { createSessionStore } from './key-value-store';
-import { MAX_STORED_NOTE_LENGTH } from './rows';
 
 const largestValue = ({ calls }) => calls.reduce((most, { bytes }) => Math.max(most, bytes), 0);
 
@@ -72,7 +72,7 @@ test('the fastest possible hour fits, and more rep events than fit are refused',
   const store = createSessionStore(storage);
   await store.saveSession(makeSet({ day: '2027-01-04', reps: 6000 }));
   const impossible = makeSet({ day: '2027-01-04', reps: 60_000 });
-  await expect(store.saveSession(impossible)).rejects.toThrow('too large');
-  await expect(store.saveDraft(impossible)).rejects.toThrow('too large');
+  await expect(store.saveSession(impossible)).rejects.toThrow('not valid');
+  await expect(store.saveDraft(impossible)).rejects.toThrow('not valid');
   expect(await store.listSessions()).toHaveLength(1);
 });

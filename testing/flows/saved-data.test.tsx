@@ -261,7 +261,7 @@ describe('a launch', () => {
 
 test('a crash in a screen shows a way back, and a running session is offered', async () => {
   await renderApp({ workouts: [pushups] });
-  await useHistory.getState().checkpoint(squats);
+  await sessionStore.saveDraft(squats);
   const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
   const broken = jest.spyOn(RepChartModule, 'RepChart').mockImplementation(() => {
     throw new Error('A broken chart');
