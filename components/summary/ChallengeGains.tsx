@@ -11,7 +11,7 @@ import { useHistory } from '@/stores/history';
 export function ChallengeGains({ session }: { session: Session }) {
   const challenges = useHistory((state) => state.challenges);
   const sessions = useHistory((state) => state.sessions);
-  const gains = challengeGains(challenges, sessions, session);
+  const gains = challengeGains(challenges, sessions, [session]);
   if (gains.length === 0) return null;
   return (
     <Card title="Challenge progress">

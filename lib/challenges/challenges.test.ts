@@ -100,12 +100,22 @@ describe('progress', () => {
     const [first, second] = [set(4, 45), set(4, 10)];
     const challenges = opened([4], [first]);
     const gains = [{ challenge: challenges[0], before: 45, after: 55 }];
-    expect(challengeGains(challenges, [first], second)).toEqual(gains);
-    expect(challengeGains(challenges, [second, first], second)).toEqual(gains);
-    expect(challengeGains(challenges, [first], set(5, 1)).map(({ after }) => after)).toEqual([
+    expect(challengeGains(challenges, [first], [second])).toEqual(gains);
+    expect(challengeGains(challenges, [second, first], [second])).toEqual(gains);
+    expect(challengeGains(challenges, [first], [set(5, 1)]).map(({ after }) => after)).toEqual([
       46, 2,
     ]);
-    expect(challengeGains(challenges, [first], set(5, 0))).toEqual([]);
+    expect(challengeGains(challenges, [first], [set(5, 0)])).toEqual([]);
+  });
+
+  test('the sets of a workout gain together, each in its own week', () => {
+    const gains = challengeGains(opened([4, 11]), [], [set(10, 12), set(10, 8), set(11, 5)]);
+    expect(gains.map(({ challenge, after }) => [challenge.id, after])).toEqual([
+      ['2027-01-04:pushup-reps', 20],
+      ['2027-01-04:active-days', 1],
+      ['2027-01-11:pushup-reps', 5],
+      ['2027-01-11:active-days', 1],
+    ]);
   });
 });
 

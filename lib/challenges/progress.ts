@@ -75,20 +75,20 @@ interface ChallengeGain {
   after: number;
 }
 
-/** The challenges that `session` moves forward. The answer is the same once it is saved. */
+/** The challenges that `sets` move forward. The answer is the same once they are saved. */
 export function challengeGains(
   challenges: readonly Challenge[],
   sessions: readonly Session[],
-  session: Session,
+  sets: readonly Session[],
 ): ChallengeGain[] {
-  if (countOf(session) === 0) return [];
-  return challengesOn(challenges, session.day)
-    .map((challenge) => {
-      const others = sessionsBetween(sessions, challenge.weekStart, challenge.weekEnd).filter(
-        ({ id }) => id !== session.id,
-      );
-      const before = achieved(challenge, others);
-      return { challenge, before, after: achieved(challenge, [session, ...others]) };
-    })
-    .filter(({ before, after }) => after > before);
+  return challenges.flatMap((challenge) => {
+    const added = sets.filter((set) => countOf(set) > 0 && covers(challenge, set.day));
+    if (added.length === 0) return [];
+    const others = sessionsBetween(sessions, challenge.weekStart, challenge.weekEnd).filter(
+      ({ id }) => !sets.some((set) => set.id === id),
+    );
+    const before = achieved(challenge, others);
+    const after = achieved(challenge, [...added, ...others]);
+    return after > before ? { challenge, before, after } : [];
+  });
 }
