@@ -15,6 +15,12 @@ function expo(cwd: string, ...args: string[]) {
   execFileSync('npx', ['expo', ...args], { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
+function checkXnnpackPatch() {
+  const source = readFileSync('node_modules/react-native-fast-tflite/cpp/HybridTfliteModule.cpp');
+  const isPatched = source.includes('createXnnpackInterpreter(model)');
+  assert(isPatched, 'fast-tflite lacks its XNNPACK patch. Run `npx patch-package`.');
+}
+
 function checkBundles() {
   // Hermes's bytecode compiler is not built for Arm Linux.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -23,10 +29,10 @@ function checkBundles() {
   const { fileMetadata } = JSON.parse(read('export/metadata.json').toString());
   for (const platform of ['ios', 'android']) {
     const assets: { path: string }[] = fileMetadata[platform].assets;
-    for (const name of MODEL_NAMES) {
-      const model = readFileSync(`assets/generated/${name}.tflite`);
-      const isShipped = assets.some((asset) => read(`export/${asset.path}`).equals(model));
-      assert(isShipped, `The ${platform} bundle lacks the ${name} model.`);
+    for (const file of [...MODEL_NAMES.map((name) => `${name}.tflite`), 'testPicture.rgba']) {
+      const bytes = readFileSync(`assets/generated/${file}`);
+      const isShipped = assets.some((asset) => read(`export/${asset.path}`).equals(bytes));
+      assert(isShipped, `The ${platform} bundle lacks ${file}.`);
     }
   }
 }
@@ -42,7 +48,13 @@ function prebuild() {
 
 function checkIos() {
   const app = readdirSync(path.join(scratch, 'ios')).find((name) => name.endsWith('.xcodeproj'))!;
-  const plist = read(`ios/${path.parse(app).name}/Info.plist`).toString();
+  const [plist, delegate] = ['Info.plist', 'AppDelegate.swift'].map((file) =>
+    read(`ios/${path.parse(app).name}/${file}`).toString(),
+  );
+  // An app built with the iOS 27 SDK stops at launch without the scene life cycle.
+  assert.match(plist, /UIApplicationSceneManifest<[^]*<string>EXExpoAppSceneDelegate</);
+  assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/, 'The scene delegate starts React Native.');
   assert.deepEqual(plist.match(/\w+UsageDescription/g), ['NSCameraUsageDescription']);
   assert.match(plist, /NSCameraUsageDescription<\/key>\s*<string>The camera counts your reps/);
   assert.match(plist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
@@ -80,10 +92,13 @@ function checkAndroid() {
 }
 
 try {
+  checkXnnpackPatch();
+  console.log('fast-tflite is patched to use XNNPACK.');
   prebuild();
   checkIos();
   checkAndroid();
   console.log('The native projects ask for the camera, and for no microphone or release network.');
+  console.log('The iOS project uses the scene life cycle.');
   checkBundles();
   console.log('The iOS and Android bundles build and hold every model.');
 } finally {
