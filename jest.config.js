@@ -21,7 +21,7 @@ const phone = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/testing/phone-setup.ts'],
   moduleNameMapper: {
-    '\\.(css|tflite)$': '<rootDir>/testing/asset-stub.ts',
+    '\\.(css|tflite|rgba)$': '<rootDir>/testing/asset-stub.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ...alias,

@@ -87,6 +87,7 @@ for (const [part, files] of [
     await page.context().route(files, (route) => route.fulfill({ status: 404, body: 'Not found' }));
     await openSetup(page);
     await expect(page.getByText('Pose detection did not load')).toBeVisible();
+    await expect(page.getByText(/^Error: ./)).toBeVisible();
     await expect(button(page, 'Start')).toBeDisabled();
 
     await page.context().unroute(files);
@@ -94,6 +95,37 @@ for (const [part, files] of [
     await expect(button(page, 'Start')).toBeEnabled();
   });
 }
+
+test('a camera that sends no picture is explained', async ({ openWithCamera }) => {
+  const page = await openWithCamera(STANDING);
+  await page.addInitScript(`
+    navigator.mediaDevices.getUserMedia = async () => document.createElement('canvas').captureStream(0);`);
+  await openSetup(page);
+  await expect(page.getByText('No picture from the camera')).toBeVisible({ timeout: 60_000 });
+  await expect(button(page, 'Try again')).toBeVisible();
+});
+
+test('Diagnostics fails without a model, then passes, and its report can be copied', async ({
+  openWithCamera,
+}) => {
+  const page = await openWithCamera(null);
+  const report = page.getByTestId('diagnostics-report');
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.context().route('**/detector.*.tflite', (route) => route.abort());
+  await page.goto('/settings');
+  await button(page, 'Diagnostics').click();
+  await expect(page.getByText('Pose detection failed')).toBeVisible();
+  await expect(report).toContainText('FAIL. Loading the test failed: Error');
+
+  await page.context().unrouteAll();
+  await button(page, 'Test again').click();
+  await expect(page.getByText('Pose detection works')).toBeVisible({ timeout: 60_000 });
+  await expect(report).toContainText(/Speed: [\d.]+ ms a frame/);
+  await expectAccessible(page);
+  await button(page, 'Copy report').click();
+  await expect(button(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(await report.innerText());
+});
 
 test('permission granted after a refusal works without a restart', async ({ openWithCamera }) => {
   const page = await openWithCamera(STANDING, { allowed: false });
