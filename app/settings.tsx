@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { DataCard } from '@/components/settings/DataCard';
 import { SettingsCards } from '@/components/settings/SettingsCards';
 import { UnsavedSettings } from '@/components/settings/UnsavedSettings';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
 import { TitleBar } from '@/components/ui/TitleBar';
 
@@ -13,6 +14,7 @@ export default function SettingsRoute() {
       <Page>
         <SettingsCards />
         <DataCard />
+        <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
       </Page>
     </>
   );
