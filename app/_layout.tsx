@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LaunchDialogs } from '@/components/launch/LaunchDialogs';
 import { useLaunch } from '@/components/launch/useLaunch';
+import { stackSetup } from '@/components/ui/stack-setup';
 import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/lib/theme/colors';
 import { navigationTheme } from '@/lib/theme/navigation';
@@ -20,7 +21,7 @@ export default function RootLayout() {
       <StatusBar style="light" />
       {loaded && (
         <ThemeProvider value={navigationTheme}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack {...stackSetup} />
           <LaunchDialogs />
         </ThemeProvider>
       )}

@@ -44,7 +44,7 @@ test('the tabs are accessible with a history', async ({ page }) => {
 test('Session Detail, Settings and their dialogs are accessible', async ({ page }) => {
   await seedStore(page, { workouts });
   await checkAt(page, `/session/${workouts[0].session.id}`);
-  for (const dialog of ['Correct rep count', 'Edit note', 'Delete workout']) {
+  for (const dialog of ['Correct rep count', 'Edit note', 'Delete set']) {
     await checkAfter(page, 'button', dialog);
     await page.getByRole('button', { name: 'Cancel' }).click();
   }

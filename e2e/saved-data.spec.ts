@@ -2,13 +2,10 @@ import { expect, type Page } from '@playwright/test';
 import { generateHistory, makeSet } from '@/testing/history-generator';
 import { dayOf } from '@/lib/calendar/days';
 import { test } from './support/camera';
+import { button, openTab, tap } from '@/testing/browser/controls';
 import { seedStore } from '@/testing/browser/seed';
 
 const today = dayOf(new Date());
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name, exact: true }).last().click();
 const pushupChallenge = (page: Page) => page.getByTestId('challenge-pushup-reps');
 
 test('acceptance 9: deleting a session lowers totals, best set and challenge progress', async ({
@@ -29,7 +26,7 @@ test('acceptance 9: deleting a session lowers totals, best set and challenge pro
 
   await page.goto('/history');
   await tap(page, /^Push-ups, 20 reps/);
-  await tap(page, 'Delete workout');
+  await tap(page, 'Delete set');
   await tap(page, 'Delete');
   await expectFigures(12, 12);
 
@@ -96,6 +93,46 @@ test('History draws only the rows in view, and reaches the oldest', async ({ pag
   expect(await page.getByRole('button', { name: /reps, / }).count()).toBeLessThan(60);
 });
 
+test('History returns to where it was after a set is opened', async ({ page }) => {
+  const workouts = generateHistory({ sessions: 300, lastDay: today, withRepEvents: 0 });
+  workouts[100].session.note = 'Far down';
+  await seedStore(page, { workouts });
+  await page.goto('/history');
+  const row = button(page, /reps, /).filter({ hasText: 'Far down' });
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop += 600));
+    await expect(row).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await row.hover();
+  const place = await row.boundingBox();
+
+  await row.click();
+  await expect(row).toBeHidden();
+  await tap(page, 'Back');
+  await expect(row).toBeVisible();
+  expect(await row.boundingBox()).toEqual(place);
+});
+
+test('a double tap acts once, and shields only its own spot', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/settings');
+  const haptics = page.getByRole('switch', { name: 'Haptics' });
+  const { x, y } = await haptics.boundingBox();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+  await page.mouse.click(x + 100, y + 20);
+  await page.clock.runFor(200);
+  // It is the shield that keeps the second tap from tabs and fields, and makes a test wait.
+  await expect(page.getByTestId('tap-shield')).toBeVisible();
+  await page.mouse.click(x + 110, y + 25);
+  await expect(haptics).not.toBeChecked();
+
+  await page.getByRole('radio', { name: '10 s' }).click();
+  await expect(page.getByRole('radio', { name: '10 s' })).toBeChecked();
+  await page.clock.runFor(200);
+  await page.mouse.click(x + 100, y + 20);
+  await expect(haptics).toBeChecked();
+});
+
 test('the browser’s Back button does not lose a typed note', async ({ page }) => {
   await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
   await page.goto('/history');
@@ -116,7 +153,14 @@ test('the browser’s Back button does not lose a typed note', async ({ page }) 
 test('a screen that crashes every time still has a way back', async ({ page }) => {
   await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
   // History's rows show the time of day, and Home does not.
-  await page.addInitScript('Date.prototype.toLocaleTimeString = undefined');
+  await page.addInitScript(() => {
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(Format, [locale, options]) {
+        if (options?.hour) throw new Error('A broken clock');
+        return new Format(locale, options);
+      },
+    });
+  });
   await page.goto('/history');
   await tap(page, 'Back to Home');
   await expect(page.getByTestId('today-reps')).toHaveText('20');

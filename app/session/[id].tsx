@@ -11,7 +11,7 @@ export default function SessionRoute() {
   // A deleted session stays on the screen while that slides away.
   const [opened] = useState(stored);
   const session = stored ?? opened;
-  if (!session) return <MissingScreen message="This workout is not in your history." />;
+  if (!session) return <MissingScreen message="This set is not in your history." />;
 
   return (
     <>

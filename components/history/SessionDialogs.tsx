@@ -44,12 +44,12 @@ export function DeleteDialog({ session, onClose, onDeleted }: Props & { onDelete
   const { attempt, busy, failed } = useAttempt();
   return (
     <Dialog
-      title="Delete this workout?"
+      title="Delete this set?"
       message={`This takes ${plural(countOf(session), 'rep')} out of your stats and challenges, and cannot be undone.`}
       busy={busy}
       onDismiss={onClose}
     >
-      {failed && <ErrorText>The workout could not be deleted.</ErrorText>}
+      {failed && <ErrorText>The set could not be deleted.</ErrorText>}
       <Button
         label={failed ? 'Retry' : 'Delete'}
         look="destructive"

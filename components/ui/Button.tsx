@@ -13,6 +13,8 @@ const surface = cva('flex-row items-center justify-center gap-2 rounded-lg activ
       filled: 'bg-action',
       outline: 'border border-border bg-background',
       ghost: '',
+      /** Leads to a question that destroys, without drawing the eye. */
+      caution: '',
       destructive: 'bg-destructive',
     },
     size: { regular: 'min-h-12 min-w-12 px-4 py-2', large: 'min-h-20 gap-3 px-6 py-3' },
@@ -39,10 +41,19 @@ export function Button({ label, icon: Icon, look, size, tight, className, ...pro
       {...props}
       disabled={disabled}
     >
-      {Icon && <Icon size={large ? 28 : 20} color={colors.foreground} />}
+      {Icon && (
+        <Icon
+          size={large ? 28 : 20}
+          color={look === 'caution' ? colors.danger : colors.foreground}
+        />
+      )}
       <Text
         maxFontSizeMultiplier={tight ? 1.25 : undefined}
-        className={classes('shrink text-center font-semibold', large && 'text-2xl')}
+        className={classes(
+          'shrink text-center font-semibold',
+          large && 'text-2xl',
+          look === 'caution' && 'text-danger',
+        )}
       >
         {label}
       </Text>

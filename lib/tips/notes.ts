@@ -40,7 +40,7 @@ The rep counts as you reach the top. If it falls short, the screen says "Go lowe
     title: 'Hands and elbows',
     body: `Put your hands **a little wider than your shoulders**, level with your chest, and spread your fingers.
 
-Let your elbows travel back at about 45° to your body. Seen from above you make an arrow, not a T, which is easier on the shoulders.`,
+Let your elbows travel back at about 45° to your body, so that from above you look like **an arrow**. Elbows flared straight out to the sides strain the shoulders.`,
   },
   {
     id: 'pushup-knees',

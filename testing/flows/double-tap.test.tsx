@@ -49,7 +49,7 @@ describe('the second tap of a double tap', () => {
   test('does not open another set after a delete', async () => {
     const app = await renderApp({ url: '/history', workouts: sets });
     await tap(/^Push-ups, 20 reps/);
-    await tap('Delete workout');
+    await tap('Delete set');
     await touch('Delete');
     await touch(/^Push-ups, 12 reps/);
     expect(app.getPathname()).toBe('/history');

@@ -12,7 +12,7 @@ export default function HistoryLayout() {
   const low = useLowScreen();
   return (
     <>
-      {low ? <View style={{ height: top }} /> : <TitleBar title="Progress" />}
+      {low ? <View style={{ height: top }} /> : <TitleBar title="History" />}
       <TopTabs
         initialLayout={{ width }}
         screenLayout={inTabScene}

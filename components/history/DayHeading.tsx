@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { shiftDay } from '@/lib/calendar/days';
+import { EXERCISES } from '@/lib/exercises';
+import { formatDay } from '@/lib/locale/dates';
+import { formatNumber, plural } from '@/lib/locale/numbers';
+import type { Session } from '@/lib/model/session';
+import { tally } from '@/lib/stats/tally';
+import { useHistory } from '@/stores/history';
+
+/** A day's name and totals. `sessions` are the sets listed beneath it. */
+export function DayHeading({ sessions }: { sessions: Session[] }) {
+  const today = useHistory((state) => state.today);
+  const [{ day }] = sessions;
+  const named = { [today]: 'Today', [shiftDay(today, -1)]: 'Yesterday' };
+  const { repsOf } = tally(sessions);
+  const totals = Object.values(EXERCISES)
+    .filter(({ id }) => repsOf[id] > 0)
+    .map(({ id, name }) => `${name} ${formatNumber(repsOf[id])}`);
+
+  return (
+    <View className="pb-2 pt-4">
+      <Text role="heading" aria-level={2} className="font-semibold">
+        {named[day] ?? formatDay(day, 'full')}
+      </Text>
+      <Text kind="caption">{[...totals, plural(sessions.length, 'set')].join(' · ')}</Text>
+    </View>
+  );
+}
