@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { BackupCard } from '@/components/settings/BackupCard';
 import { DataCard } from '@/components/settings/DataCard';
 import { SettingsCards } from '@/components/settings/SettingsCards';
 import { UnsavedSettings } from '@/components/settings/UnsavedSettings';
@@ -13,6 +14,7 @@ export default function SettingsRoute() {
       <UnsavedSettings />
       <Page>
         <SettingsCards />
+        <BackupCard />
         <DataCard />
         <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
       </Page>

@@ -103,9 +103,9 @@ export const drafts = {
 
   /** Offers what storage holds, brought up to date with what it has yet to take. */
   offerStored(stored: Sets, sessions: readonly Session[]) {
-    const { unwritten } = get();
+    const { unwritten, running } = get();
     const unchanged = stored.filter((one) => !(idOf(one) in unwritten));
-    const all = [...unchanged, ...Object.values(unwritten).filter(isSet)];
+    const all = without([...unchanged, ...Object.values(unwritten).filter(isSet)], running);
     const offered = oldestFirst(all.filter((one) => isWorthOffering(one, sessions)));
     set({ offered });
     queue(without(all, offered), 'saved');

@@ -4,9 +4,12 @@ import { withSession } from '@/lib/calendar/session-order';
 import { rescoreWeek, type Gaps } from '@/lib/challenges/progress';
 import { reopenTargets, rollOver, weekStartIn, withThisWeek } from '@/lib/challenges/weeks';
 import { noteFault } from '@/lib/diagnostics/last-fault';
+import { removeSharedFiles } from '@/lib/files/user-files';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 import type { RepEvent, Session, SessionWithReps } from '@/lib/model/session';
+import type { Backup } from '@/lib/storage/backup/file';
+import { restoreBackup, type Restored } from '@/lib/storage/backup/restore';
 import { isUnread, type Place } from '@/lib/storage/problems';
 import type { SessionEdit, SessionRef } from '@/lib/storage/session-store';
 import { createTurns } from '@/lib/storage/turns';
@@ -32,6 +35,8 @@ interface HistoryState {
   edit(session: SessionRef, edit: SessionEdit): Promise<void>;
   remove(session: SessionRef): Promise<void>;
   deleteAll(): Promise<void>;
+  /** Adds what is missing here. Rejects only with nothing changed. */
+  restore(backup: Backup): Promise<Restored>;
   /** Empty when the session has none, or they cannot be read. */
   readReps(sessionId: string): Promise<RepEvent[]>;
 }
@@ -137,7 +142,12 @@ export const useHistory = create<HistoryState>((set, get) => {
       // Read again even after a failure, which may have removed some of it. The new week is
       // stored with its first save, so that no key is left now.
       await sessionStore.deleteAll().finally(load);
+      removeSharedFiles();
     }),
+
+    restore: inTurn((backup) =>
+      restoreBackup(sessionStore, backup, get().today).finally(() => load().then(storeChallenges)),
+    ),
 
     readReps: sessionStore.getRepEvents,
   };

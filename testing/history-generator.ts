@@ -132,7 +132,7 @@ export async function storedEntries(
 ): Promise<[key: string, value: string][]> {
   const entries = new Map<string, string>();
   const store = createSessionStore(memoryStorage(entries));
-  for (const workout of [...workouts].reverse()) await store.saveSession(workout);
+  await store.saveSessions([...workouts].reverse());
   await more?.(store);
   return [...entries];
 }

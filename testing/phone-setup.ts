@@ -16,6 +16,10 @@ jest.mock(
 jest.mock('react-native-nitro-modules', () => jest.requireActual('./fake-phone-nitro').nitro);
 jest.mock('react-native-fast-tflite', () => jest.requireActual('./fake-phone-camera').fastTflite);
 
+jest.mock('expo-file-system', () => jest.requireActual('./fake-files').fileSystem);
+jest.mock('expo-sharing', () => jest.requireActual('./fake-files').sharing);
+jest.mock('expo-document-picker', () => jest.requireActual('./fake-files').documentPicker);
+
 // Importing the real one throws under jest-expo.
 jest.mock('expo-audio', () => jest.requireActual('./fake-audio').expoAudio);
 

@@ -48,8 +48,8 @@ export function DataCard() {
   return (
     <Card title="Your data">
       <Text kind="caption">
-        Camera pictures are never stored or sent. Workouts stay on this device, and in your phone’s
-        own backup if that is on.
+        Camera pictures are never stored or sent. Your sets stay on this device, in your phone’s own
+        backup if that is on, and in files that you export.
       </Text>
       {step === 'deleted' && (
         <Text role="alert" className="text-sm text-success">

@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
 
 const padded = (value: number, digits: number) => String(value).padStart(digits, '0');
@@ -12,6 +14,12 @@ export const dayOf = (date: Date): Day =>
 
 /** Minutes that the local clock is ahead of UTC at a moment. */
 export const utcOffsetMinOf = (date: Date): number => 0 - Math.round(date.getTimezoneOffset());
+
+/** A date whose UTC fields read what the trainee's clock read when a set began. */
+export function startClockOf(session: Pick<Session, 'startedAt' | 'utcOffsetMin'>): Date {
+  const start = new Date(session.startedAt);
+  return addMinutes(start, session.utcOffsetMin ?? utcOffsetMinOf(start));
+}
 
 /** Local noon of a day, which no daylight-saving change can move to another date. */
 export const dateOf = (day: Day): Date =>

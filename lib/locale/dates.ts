@@ -1,4 +1,4 @@
-import { utcOffsetMinOf } from '@/lib/calendar/days';
+import { startClockOf } from '@/lib/calendar/days';
 import type { Day } from '@/lib/model/day';
 import type { Session } from '@/lib/model/session';
 
@@ -48,16 +48,11 @@ export function formatDayRange(first: Day, last: Day): string {
 }
 
 /** The time on the trainee's clock when a set began, wherever it is viewed. */
-export function formatStartTime({
-  startedAt,
-  utcOffsetMin,
-}: Pick<Session, 'startedAt' | 'utcOffsetMin'>): string {
-  const start = new Date(startedAt);
-  const offsetMin = utcOffsetMin ?? utcOffsetMinOf(start);
+export function formatStartTime(session: Pick<Session, 'startedAt' | 'utcOffsetMin'>): string {
   clock ??= new Intl.DateTimeFormat(undefined, {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',
   });
-  return clock.format(start.getTime() + offsetMin * 60_000);
+  return clock.format(startClockOf(session));
 }

@@ -1,8 +1,10 @@
 import { monthOf } from '@/lib/calendar/days';
+import type { Challenge } from '@/lib/model/challenge';
 import type { SessionWithReps } from '@/lib/model/session';
 import { defaultSettings, type Settings } from '@/lib/model/settings';
 import {
   APP_PREFIX,
+  ASIDE_PREFIX,
   CHALLENGES_KEY,
   DRAFT_PREFIX,
   draftKey,
@@ -11,11 +13,11 @@ import {
   SETTINGS_KEY,
 } from './keys';
 import { asStored } from './kind';
-import { challengeKind, repKind, sessionKind, setKind, settingKind } from './kinds';
+import { challengeKind, repKind, sessionKind, setKind, settingKind, settingRowsOf } from './kinds';
 import { byMonth, dropSession, findSession, openMonth, putSessions, sessionsIn } from './months';
 import type { StorageProblem } from './problems';
-import type { KeyValueStorage, SessionStore } from './session-store';
-import { createShelf, itemsOf, valueOf } from './shelf';
+import type { KeyValueStorage, SessionStore, StoredData } from './session-store';
+import { createShelf, itemsOf, valueOf, type Slot } from './shelf';
 import { storableSet } from './storable';
 import { createTurns } from './turns';
 
@@ -41,8 +43,10 @@ export function createSessionStore(
   /** Why the caller has not been given the stored challenges. */
   let challengesLock: unknown;
 
-  async function openChallenges() {
-    const slot = await shelf.open(CHALLENGES_KEY, challengeKind);
+  const openChallenges = () => shelf.open(CHALLENGES_KEY, challengeKind);
+
+  async function takeChallenges() {
+    const slot = await openChallenges();
     challengesLock = slot.lock;
     return slot;
   }
@@ -54,7 +58,27 @@ export function createSessionStore(
   async function changeSettings(change: (chosen: Partial<Settings>) => Partial<Settings>) {
     const slot = await openSettings();
     const chosen = asStored(change(Object.assign({}, ...slot.items)), settingKind);
-    await slot.write(Object.entries(chosen).map(([name, value]) => ({ [name]: value })));
+    await slot.write(settingRowsOf(chosen));
+  }
+
+  async function readAll(challengesRead: Promise<Slot<Challenge>>): Promise<StoredData> {
+    const [listing, challenges, settings] = await Promise.all([
+      shelf.listKeys(),
+      challengesRead,
+      openSettings(),
+    ]);
+    const [months, drafts] = await Promise.all([
+      shelf.openAll(listing.keys, MONTH_PREFIX, sessionKind),
+      shelf.openAll(listing.keys, DRAFT_PREFIX, setKind),
+    ]);
+    return {
+      sessions: sessionsIn(months),
+      drafts: itemsOf(drafts),
+      challenges: challenges.items,
+      settings: settingsFrom(settings.items),
+      hasSetAside: listing.keys.some((key) => key.startsWith(ASIDE_PREFIX)),
+      problems: problemsOf([listing, ...months, ...drafts, challenges, settings]),
+    };
   }
 
   async function saveInMonth(month: string, sets: SessionWithReps[]) {
@@ -89,24 +113,8 @@ export function createSessionStore(
   }
 
   return {
-    load: inTurn(async () => {
-      const [listing, challenges, settings] = await Promise.all([
-        shelf.listKeys(),
-        openChallenges(),
-        openSettings(),
-      ]);
-      const [months, drafts] = await Promise.all([
-        shelf.openAll(listing.keys, MONTH_PREFIX, sessionKind),
-        shelf.openAll(listing.keys, DRAFT_PREFIX, setKind),
-      ]);
-      return {
-        sessions: sessionsIn(months),
-        drafts: itemsOf(drafts),
-        challenges: challenges.items,
-        settings: settingsFrom(settings.items),
-        problems: problemsOf([listing, ...months, ...drafts, challenges, settings]),
-      };
-    }),
+    load: inTurn(() => readAll(takeChallenges())),
+    inspect: inTurn(() => readAll(openChallenges())),
 
     listSessions: inTurn(async () => {
       const { keys } = await shelf.listKeys();
@@ -157,12 +165,12 @@ export function createSessionStore(
       return { sets, problems: problemsOf(slots) };
     }),
 
-    getChallenges: inTurn(async () => (await openChallenges()).items),
+    getChallenges: inTurn(async () => (await takeChallenges()).items),
 
     saveChallenges: inTurn(async (challenges) => {
       // The caller's list grew from an empty one, even if the key can be read by now.
       if (challengesLock) throw challengesLock;
-      await (await shelf.open(CHALLENGES_KEY, challengeKind)).write(challenges);
+      await (await openChallenges()).write(challenges);
     }),
 
     getSettings: inTurn(async () => settingsFrom((await openSettings()).items)),

@@ -1,7 +1,7 @@
 // What is stored, and how each released format becomes the next. Upgrades are only ever appended.
 import { challengeSchema } from '@/lib/model/challenge';
 import { measuredRepSchema, sessionSchema, sessionWithRepsSchema } from '@/lib/model/session';
-import { settingsSchema } from '@/lib/model/settings';
+import { settingsSchema, type Settings } from '@/lib/model/settings';
 import { defineKind, type Upgrade } from './kind';
 
 const sessionUpgrades: Upgrade[] = [
@@ -36,3 +36,6 @@ export const settingKind = defineKind(
   [unchanged],
   { pack: unchanged, unpack: unchanged },
 );
+
+export const settingRowsOf = (settings: Partial<Settings>): Partial<Settings>[] =>
+  Object.entries(settings).map(([name, value]) => ({ [name]: value }));

@@ -3,6 +3,9 @@ import { challengesOver, generateHistory, makeSet } from '@/testing/history-gene
 import { MAX_STORED_NOTE_LENGTH } from '@/lib/model/session';
 import { androidStorage } from '@/testing/android-storage';
 import { readSets } from '@/testing/read-sessions';
+import { exportBackup } from './backup/export';
+import { readBackup } from './backup/file';
+import { restoreBackup } from './backup/restore';
 import { createSessionStore } from './key-value-store';
 
 const largestValue = ({ calls }) => calls.reduce((most, { bytes }) => Math.max(most, bytes), 0);
@@ -13,24 +16,30 @@ describe('ten years of history', () => {
 
   beforeAll(async () => {
     const store = createSessionStore(storage);
-    for (const workout of workouts.toReversed()) await store.saveSession(workout);
+    await store.saveSessions(workouts.toReversed());
     await store.saveChallenges(challengesOver(workouts));
   });
 
-  test('is read back unchanged, and no value passes 1 MB', async () => {
-    const read = await readSets(createSessionStore(storage));
+  test('comes back from a backup unchanged, and no value passes 1 MB', async () => {
+    const { file } = await exportBackup(createSessionStore(storage), new Date());
+    const newPhone = androidStorage();
+    const store = createSessionStore(newPhone);
+    await restoreBackup(store, await readBackup(new Blob([file.text])), '2026-12-31');
+    expect(await store.getChallenges()).toEqual(challengesOver(workouts));
+
+    const read = await readSets(store);
     expect(read).toHaveLength(11_000);
     expect(read.reduce((sum, { reps }) => sum + reps.length, 0)).toBe(330_000);
     expect(
       read.find((workout, index) => !isDeepStrictEqual(workout, workouts[index])),
     ).toBeUndefined();
-    expect(largestValue(storage)).toBeLessThan(1e6);
+    expect(largestValue(newPhone)).toBeLessThan(1e6);
   });
 
   test('is listed without reading a rep event', async () => {
     const fresh = androidStorage(storage.entries);
     const store = createSessionStore(fresh);
-    await Promise.all([store.listSessions(), store.listDrafts(), store.getChallenges()]);
+    expect((await store.load()).sessions).toHaveLength(11_000);
     expect(fresh.calls.filter(({ key }) => key?.includes(':reps:'))).toEqual([]);
   });
 

@@ -17,6 +17,8 @@ export interface StoredData {
   settings: Settings;
   /** What this read left out. */
   problems: StorageProblem[];
+  /** The text of some damaged key is being kept. */
+  hasSetAside: boolean;
 }
 
 /**
@@ -25,6 +27,8 @@ export interface StoredData {
  */
 export interface SessionStore {
   load(): Promise<StoredData>;
+  /** As `load`, but it does not count as having read the challenges for `saveChallenges`. */
+  inspect(): Promise<StoredData>;
   /** Newest first. Reads no rep events. */
   listSessions(): Promise<Session[]>;
   /** Replaces an earlier save of the same session. Resolves with the session as it is stored. */

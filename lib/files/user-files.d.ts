@@ -1,0 +1,14 @@
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+/** Opens the share sheet on a phone, and downloads in a browser. Cancelling resolves too. */
+export function shareFile(file: TextFile): Promise<void>;
+
+/** Removes the app's own copy of the file that it last shared. */
+export function removeSharedFiles(): void;
+
+/** The file that the user chooses, not yet read, or null if they cancel. */
+export function pickFile(): Promise<Pick<Blob, 'size' | 'text'> | null>;

@@ -1,0 +1,227 @@
+import Papa from 'papaparse';
+import { challengesOn } from '@/lib/challenges/progress';
+import { rollOver } from '@/lib/challenges/weeks';
+import { androidStorage } from '@/testing/android-storage';
+import {
+  challengesOver,
+  generateHistory,
+  makeSet,
+  storedEntries,
+} from '@/testing/history-generator';
+import { readSets } from '@/testing/read-sessions';
+import { createSessionStore } from '../key-value-store';
+import { printCsv } from './csv';
+import { exportBackup, exportCsv } from './export';
+import { readBackup } from './file';
+import { restoreBackup } from './restore';
+import { describeExport, describeImport, describeImportFailure } from './wording';
+
+const TODAY = '2027-01-06';
+const NOW = new Date(2027, 0, 6, 18);
+const JANUARY = 'repcounter:sessions:2027-01';
+const sets = generateHistory({ sessions: 40, lastDay: TODAY });
+
+async function phoneWith(own, more?, totalMb?) {
+  const storage = androidStorage(await storedEntries(own, more), totalMb);
+  return { storage, store: createSessionStore(storage) };
+}
+
+const oldPhone = () =>
+  phoneWith(sets, async (store) => {
+    await store.saveChallenges(challengesOver(sets));
+    await store.setSettings({ soundOn: false, countdownSec: 10 });
+  });
+
+let text;
+let backup;
+beforeAll(async () => {
+  text = (await exportBackup((await oldPhone()).store, NOW)).file.text;
+  backup = await read(text);
+});
+const read = (content) => readBackup({ size: content.length, text: async () => content });
+
+describe('import', () => {
+  test('gives a new phone everything, in place of the week that it made up', async () => {
+    const { store } = await phoneWith([], (s) => s.saveChallenges(rollOver([], [], TODAY, 0)));
+    expect(await restoreBackup(store, backup, TODAY)).toEqual({ added: 40, known: 0 });
+    expect(await readSets(store)).toEqual(sets);
+    expect(await store.getChallenges()).toEqual(challengesOver(sets));
+    expect(await store.getSettings()).toMatchObject({ soundOn: false, countdownSec: 10 });
+  });
+
+  test('replaces no set, challenge or chosen setting, and a second run changes nothing', async () => {
+    const edited = { session: { ...sets[3].session, note: 'Mine' }, reps: [] };
+    const extra = makeSet({ day: '2020-05-05', reps: 5 });
+    const sundayWeek = rollOver([], [], TODAY, 0);
+    const { store, storage } = await phoneWith([edited, extra], async (own) => {
+      await own.saveChallenges(sundayWeek);
+      await own.setSettings({ countdownSec: 3 });
+    });
+
+    const restored = await restoreBackup(store, backup, TODAY);
+    expect(describeImport(restored, backup)).toBe('Added 39 sets. 1 was here already.');
+    expect(await readSets(store)).toEqual([...sets.with(3, edited), extra]);
+    expect(await store.getSettings()).toMatchObject({ countdownSec: 3, soundOn: false });
+    const earlier = challengesOver(sets).filter(({ weekEnd }) => weekEnd < sundayWeek[0].weekStart);
+    expect(await store.getChallenges()).toEqual([...earlier, ...sundayWeek]);
+
+    const after = new Map(storage.entries);
+    expect(await restoreBackup(store, backup, TODAY)).toEqual({ added: 0, known: 40 });
+    expect(storage.entries).toEqual(after);
+  });
+
+  test('lets last week’s sets raise the targets of a week already begun', async () => {
+    const own = makeSet({ day: TODAY, reps: 5 });
+    const { store } = await phoneWith([own], (s) => s.saveChallenges(challengesOver([own])));
+    const lastWeek = [makeSet({ day: '2027-01-02', reps: 70 })];
+    await restoreBackup(
+      store,
+      { ...backup, sets: lastWeek, challenges: challengesOver(lastWeek) },
+      TODAY,
+    );
+    const { challenges, sessions } = await store.load();
+    expect(challengesOn(rollOver(challenges, sessions, TODAY, 1), TODAY)[0].target).toBe(77);
+  });
+
+  test('stores a set that the file holds twice once, and a month of any size', async () => {
+    const many = Array.from({ length: 700 }, () => makeSet({ day: TODAY, reps: 1 }));
+    const { store } = await phoneWith([]);
+    const restored = await restoreBackup(store, { ...backup, sets: [...many, many[0]] }, TODAY);
+    expect(restored).toEqual({ added: 700, known: 0 });
+    expect(await store.listSessions()).toHaveLength(700);
+  });
+
+  test('cut off at any call leaves only whole sets, and the next run finishes it', async () => {
+    const few = sets.filter((_, index) => index % 10 === 0);
+    for (let at = 0, finished = false; !finished; at++) {
+      const { store, storage } = await phoneWith([]);
+      storage.fault = (_call, index) => (index >= at ? 'fail' : undefined);
+      const outcome = await restoreBackup(store, { ...backup, sets: few }, TODAY).catch(() => null);
+      finished = outcome !== null && !outcome.stopped;
+      storage.fault = () => undefined;
+      expect(await readSets(store)).toEqual(few.slice(0, outcome?.added ?? 0));
+
+      await restoreBackup(store, { ...backup, sets: few }, TODAY);
+      expect(await readSets(store)).toEqual(few);
+    }
+  });
+
+  test('that fills the storage keeps the latest months, and says what is left', async () => {
+    const { store, storage } = await phoneWith([], undefined, 0.025);
+    const message = describeImport(await restoreBackup(store, backup, TODAY), backup);
+    const january = sets.filter(({ session }) => session.day >= '2027');
+    expect(await readSets(store)).toEqual(january);
+    expect(storage.entries.size).toBe(january.length + 1);
+    expect(message).toBe(
+      `Added ${january.length} sets. ${40 - january.length} sets could not be stored. Free some storage and retry.`,
+    );
+  });
+
+  test('changes nothing while a month cannot be read', async () => {
+    const { store, storage } = await oldPhone();
+    const before = new Map(storage.entries);
+    storage.fault = ({ key }) => (key === JANUARY ? 'fail' : undefined);
+    const message = await restoreBackup(store, backup, TODAY).catch(describeImportFailure);
+    expect(message).toMatch(/^Nothing was imported.*restart the app/);
+    expect(storage.entries).toEqual(before);
+  });
+});
+
+describe('a file', () => {
+  test.each([
+    ['is empty', () => ' \n'],
+    ['not a backup', () => '{"sets":[]}'],
+    ['not a backup', () => 'null'],
+    ['not a backup', () => printCsv([sets[0].session])],
+    ['cut off', () => text.slice(0, 5)],
+    ['cut off', () => text.slice(0, -3)],
+    ['cut off', () => JSON.stringify(JSON.parse(text), null, 2).slice(0, 900)],
+    ['damaged', () => text.replace('"squat","2027', '"squat","27')],
+    ['damaged', () => text.replace('"challenges"', '"other"')],
+    ['newer version', () => text.replace('"version":1', '"version":2')],
+    ['newer version', () => text.replace(/"sets":\{"format":\d+/, '"sets":{"format":99')],
+  ])('is refused as "%s" (%#)', async (cause, content) => {
+    expect(await read(content()).catch(describeImportFailure)).toContain(cause);
+  });
+
+  test('over 50 MB is refused unread', async () => {
+    const file = { size: 50_000_001, text: jest.fn() };
+    expect(await readBackup(file).catch(describeImportFailure)).toContain('over 50 MB');
+    expect(file.text).not.toHaveBeenCalled();
+  });
+
+  test('saved again by an editor reads the same', async () => {
+    const indented = JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n');
+    expect(await read(`\uFEFF${indented}`)).toEqual(backup);
+  });
+});
+
+describe('export', () => {
+  test.each([
+    JANUARY,
+    `repcounter:reps:${sets[0].session.id}`,
+    'repcounter:challenges',
+    'repcounter:settings',
+  ])('is marked as incomplete when a key cannot be read (%#)', async (unreadable) => {
+    const { store, storage } = await oldPhone();
+    storage.fault = ({ key }) => (key === unreadable ? 'fail' : undefined);
+    const made = await exportBackup(store, NOW);
+    expect(describeExport(made)).toMatch(
+      /^rep-counter-backup-2027-01-06-incomplete.json.*It lacks/,
+    );
+    expect(describeImport({ added: 1, known: 0 }, await read(made.file.text))).toContain(
+      'incomplete',
+    );
+    expect((await exportCsv(store, NOW)).problems).toHaveLength(unreadable === JANUARY ? 1 : 0);
+  });
+
+  test('mentions damage that a launch has already mended', async () => {
+    const { store, storage } = await oldPhone();
+    storage.entries.set(JANUARY, '{oops');
+    await store.load();
+    expect(describeExport(await exportBackup(store, NOW))).toContain('damaged earlier');
+  });
+
+  test('does not let challenges that the launch failed to read be written over', async () => {
+    const { store, storage } = await oldPhone();
+    storage.fault = () => 'fail';
+    await store.load();
+    storage.fault = () => undefined;
+    await exportBackup(store, NOW);
+    await expect(store.saveChallenges([])).rejects.toThrow('not been read');
+  });
+});
+
+describe('CSV', () => {
+  const inTokyo = makeSet({
+    day: '2027-02-01',
+    startedAt: '2027-01-31T22:30:00.000Z',
+    utcOffsetMin: 540,
+    reps: 12,
+    manualAdjust: -2,
+    activeSeconds: 40,
+    partials: { tooShallow: 1, notStraightened: 2, tooFast: 3, outOfView: 4 },
+    note: 'Très "dur", 💪',
+  }).session;
+  const rowsOf = (sessions) =>
+    Papa.parse(printCsv(sessions), { header: true, skipEmptyLines: true }).data;
+
+  test('has a row a set at its own clock time, and marks itself as UTF-8', () => {
+    expect(printCsv([inTokyo]).split('\r\n')).toEqual([
+      '\uFEFFDate,Time,Exercise,Reps,Counted by camera,Correction,Duration (s),Target,Partial: too shallow,Partial: not straightened,Partial: too fast,Partial: out of view,Started (UTC),Note',
+      '2027-02-01,07:30:00,Push-ups,10,12,-2,40,,1,2,3,4,2027-01-31T22:30:00.000Z,"Très ""dur"", 💪"',
+      '',
+    ]);
+    expect(rowsOf([inTokyo, sets[0].session]).map((row) => row.Date)).toEqual([
+      TODAY,
+      '2027-02-01',
+    ]);
+  });
+
+  test.each(['=1+1', '+1', '-1', '@A1', '\t=1', '=1+1\nand more'])(
+    'keeps the note %j as text',
+    (note) => {
+      expect(rowsOf([{ ...inTokyo, note }])[0].Note).toBe(`'${note}`);
+    },
+  );
+});

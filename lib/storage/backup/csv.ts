@@ -1,0 +1,37 @@
+import Papa from 'papaparse';
+import { startClockOf } from '@/lib/calendar/days';
+import { EXERCISES } from '@/lib/exercises';
+import { countOf, PARTIAL_REASONS, type Session } from '@/lib/model/session';
+
+/** Without it, Excel reads the file in the computer's own code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Papa Parse's own pattern misses text of more than one line. */
+const FORMULA = /^\s*[=+\-@]/;
+
+const inWords = (name: string) => name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+
+type Column = [heading: string, cell: (session: Session) => string | number | null];
+
+const COLUMNS: Column[] = [
+  ['Date', ({ day }) => day],
+  ['Time', (session) => startClockOf(session).toISOString().slice(11, 19)],
+  ['Exercise', ({ exercise }) => EXERCISES[exercise].name],
+  ['Reps', countOf],
+  ['Counted by camera', ({ reps }) => reps],
+  ['Correction', ({ manualAdjust }) => manualAdjust],
+  ['Duration (s)', ({ activeSeconds }) => activeSeconds],
+  ['Target', ({ targetReps }) => targetReps],
+  ...PARTIAL_REASONS.map((reason): Column => [
+    `Partial: ${inWords(reason)}`,
+    ({ partials }) => partials[reason],
+  ]),
+  ['Started (UTC)', ({ startedAt }) => startedAt],
+  ['Note', ({ note }) => note],
+];
+
+/** A row a set, oldest first, from sessions that are newest first. */
+export function printCsv(sessions: readonly Session[]): string {
+  const rows = sessions.map((session) => COLUMNS.map(([, cell]) => cell(session))).reverse();
+  const headings = COLUMNS.map(([heading]) => heading);
+  return `${BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], { escapeFormulae: FORMULA })}\r\n`;
+}

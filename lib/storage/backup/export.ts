@@ -1,0 +1,47 @@
+import { dayOf } from '@/lib/calendar/days';
+import type { TextFile } from '@/lib/files/user-files';
+import type { StorageProblem } from '../problems';
+import type { SessionStore } from '../session-store';
+import { printCsv } from './csv';
+import { printBackup } from './file';
+
+export interface Export {
+  file: TextFile;
+  sets: number;
+  /** What it lacks because the store could not give it just now. */
+  problems: StorageProblem[];
+  /** Earlier damage left text that no export holds. */
+  hasSetAside: boolean;
+}
+
+const nameOf = (what: string, now: Date, problems: StorageProblem[], extension: string) =>
+  `rep-counter-${what}-${dayOf(now)}${problems.length > 0 ? '-incomplete' : ''}.${extension}`;
+
+export async function exportBackup(store: SessionStore, now: Date): Promise<Export> {
+  const { sessions, challenges, settings, hasSetAside, ...stored } = await store.inspect();
+  const { sets, ...reps } = await store.withReps(sessions);
+  const problems = [...stored.problems, ...reps.problems].filter(({ part }) => part !== 'drafts');
+  const text = printBackup({
+    exportedAt: now.toISOString(),
+    whole: problems.length === 0,
+    sets,
+    challenges,
+    // Defaults that stand in for unread settings are not the user's.
+    settings: problems.some(({ part }) => part === 'settings') ? {} : settings,
+  });
+  const name = nameOf('backup', now, problems, 'json');
+  return {
+    file: { name, mimeType: 'application/json', text },
+    sets: sets.length,
+    problems,
+    hasSetAside,
+  };
+}
+
+export async function exportCsv(store: SessionStore, now: Date): Promise<Export> {
+  const { sessions, hasSetAside, ...stored } = await store.inspect();
+  const problems = stored.problems.filter(({ part }) => part === 'sessions');
+  const name = nameOf('sets', now, problems, 'csv');
+  const file = { name, mimeType: 'text/csv', text: printCsv(sessions) };
+  return { file, sets: sessions.length, problems, hasSetAside };
+}

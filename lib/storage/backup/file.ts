@@ -1,0 +1,83 @@
+// A backup holds the same documents as the store, so the same upgrades open every older one.
+import * as z from 'zod';
+import type { Challenge } from '@/lib/model/challenge';
+import type { SessionWithReps } from '@/lib/model/session';
+import type { Settings } from '@/lib/model/settings';
+import { parseJson, printDocument, readDocument } from '../document';
+import type { Kind } from '../kind';
+import { challengeKind, setKind, settingKind, settingRowsOf } from '../kinds';
+
+const APP = 'push-up-rep-counter';
+/** Of what surrounds the documents. */
+const VERSION = 1;
+const OPENING = `{"app":"${APP}"`;
+
+export const MAX_BACKUP_MB = 50;
+
+export interface Backup {
+  exportedAt: string;
+  /** False if part of the store could not be read. */
+  whole: boolean;
+  sets: SessionWithReps[];
+  challenges: Challenge[];
+  settings: Partial<Settings>;
+}
+
+export type Refusal = 'tooLarge' | 'empty' | 'notABackup' | 'cutOff' | 'damaged' | 'newer';
+
+export class RefusedFile extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(`The file was refused: ${refusal}.`);
+  }
+}
+
+const ours = z.looseObject({ app: z.literal(APP) });
+const heading = z.object({
+  version: z.literal(VERSION),
+  exportedAt: z.iso.datetime(),
+  whole: z.boolean(),
+});
+
+export const printBackup = ({ exportedAt, whole, sets, challenges, settings }: Backup): string =>
+  `${OPENING},"version":${VERSION},"exportedAt":"${exportedAt}","whole":${whole},
+"settings":${printDocument(settingRowsOf(settings), settingKind)},
+"challenges":${printDocument(challenges, challengeKind)},
+"sets":${printDocument(sets, setKind)}}
+`;
+
+function whyNotJson(text: string): Refusal {
+  if (text === '') return 'empty';
+  const start = text.slice(0, 200).replace(/\s/g, '');
+  return start.startsWith(OPENING) || OPENING.startsWith(start) ? 'cutOff' : 'notABackup';
+}
+
+function parseBackup(text: string): Backup {
+  const json = parseJson(text);
+  if (json === undefined) throw new RefusedFile(whyNotJson(text));
+  const file = ours.safeParse(json).data;
+  if (!file) throw new RefusedFile('notABackup');
+
+  const read = <Item>(name: string, kind: Kind<Item>) => readDocument(file[name], kind);
+  const sets = read('sets', setKind);
+  const challenges = read('challenges', challengeKind);
+  const settings = read('settings', settingKind);
+  const states = [sets.state, challenges.state, settings.state];
+  if (Number(file.version) > VERSION || states.includes('newer')) throw new RefusedFile('newer');
+  const about = heading.safeParse(file).data;
+  if (!about || states.includes('damaged')) throw new RefusedFile('damaged');
+
+  return {
+    exportedAt: about.exportedAt,
+    whole: about.whole,
+    sets: sets.items,
+    challenges: challenges.items,
+    settings: Object.assign({}, ...settings.items),
+  };
+}
+
+/** All of the file, or a `RefusedFile`. */
+export async function readBackup(file: Pick<Blob, 'size' | 'text'>): Promise<Backup> {
+  if (file.size > MAX_BACKUP_MB * 1e6) throw new RefusedFile('tooLarge');
+  // Trimming also drops the byte order mark that some editors add.
+  return parseBackup((await file.text()).trim());
+}

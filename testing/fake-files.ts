@@ -1,0 +1,64 @@
+// Expo's file, sharing and picker modules, refusing what their Kotlin and Swift sources refuse.
+const CACHE = 'file:///cache';
+
+export const phoneFiles = {
+  /** Text by address. */
+  contents: new Map<string, string>(),
+  folders: new Set([CACHE]),
+  shared: [] as { uri: string; mimeType: string; text: string }[],
+  /** What the user picks next, or null to cancel. */
+  picked: null as { uri: string; size?: number } | null,
+};
+const { contents, folders } = phoneFiles;
+
+class Path {
+  uri: string;
+  constructor(...parts: (string | Path)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+}
+
+class Directory extends Path {
+  get exists() {
+    return folders.has(this.uri);
+  }
+  create() {
+    if (this.exists) throw new Error('it already exists');
+    folders.add(this.uri);
+  }
+  delete() {
+    if (!folders.delete(this.uri)) throw new Error('path does not exist');
+    for (const uri of contents.keys()) if (uri.startsWith(`${this.uri}/`)) contents.delete(uri);
+  }
+}
+
+class File extends Path {
+  get size() {
+    return Buffer.byteLength(contents.get(this.uri) ?? '');
+  }
+  write(text: string) {
+    if (!folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such directory');
+    contents.set(this.uri, text);
+  }
+  async text() {
+    if (!contents.has(this.uri)) throw new Error('No such file');
+    return contents.get(this.uri);
+  }
+}
+
+export const fileSystem = { Directory, File, Paths: { cache: new Directory(CACHE) } };
+
+export const sharing = {
+  async shareAsync(uri: string, { mimeType }: { mimeType: string }) {
+    const text = contents.get(uri);
+    if (!uri.startsWith('file:') || text === undefined) throw new Error('Not allowed to read file');
+    phoneFiles.shared.push({ uri, mimeType, text });
+  },
+};
+
+export const documentPicker = {
+  async getDocumentAsync() {
+    const { picked } = phoneFiles;
+    return picked ? { canceled: false, assets: [picked] } : { canceled: true, assets: null };
+  },
+};
