@@ -1,4 +1,4 @@
-// The app's three sounds, synthesised so that the project owns them.
+// The app's sounds, synthesised so that the project owns them.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -12,12 +12,23 @@ type Note = [startSec: number, lengthSec: number, pitchHz: number];
 // Told apart by shape as well as pitch, and all above 400 Hz, where a phone's speaker carries.
 const SOUNDS: Record<string, Note[]> = {
   rep: [[0, 0.12, 1047]],
+  // A dry tick, more than an octave under a rep.
+  countdown: [[0, 0.05, 440]],
+  ready: [
+    [0, 0.1, 523],
+    [0.11, 0.4, 784],
+  ],
   // It rises from the rep tone, which plays in its opening silence.
   target: [
     [0.13, 0.18, 1319],
     [0.26, 0.18, 1568],
     [0.39, 0.45, 2093],
   ],
+  // A bell struck three times, in the target's chord, since one rep can earn both.
+  best: [0.13, 0.33, 0.53].flatMap((startSec): Note[] => [
+    [startSec, 0.7, 2093],
+    [startSec, 0.7, 3136],
+  ]),
   attention: [
     [0, 0.15, 622],
     [0.16, 0.24, 466],

@@ -13,10 +13,10 @@ import { renderApp, settle } from './render-app';
 
 const FPS = 15;
 
-export const button = (name: string) => screen.getByRole('button', { name });
+export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 export const pass = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(1000 * seconds));
 
-export async function tap(name: string) {
+export async function tap(name: string | RegExp) {
   fireEvent.press(button(name));
   await settle();
 }

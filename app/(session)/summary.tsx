@@ -3,7 +3,7 @@ import { useStageRoute } from '@/components/stage/useStageRoute';
 import { useLive } from '@/stores/live';
 
 export default function SummaryRoute() {
-  const finished = useLive((state) => state.finished);
+  const finished = useLive((state) => state.stage === 'summary');
   useStageRoute('/summary');
-  return finished && <Summary {...finished} />;
+  return finished && <Summary />;
 }

@@ -7,7 +7,9 @@ import { cameraSource } from '@/lib/pose/camera-source';
 import { colors } from '@/lib/theme/colors';
 import { fitPicture, headSide, type Size } from './skeleton-paths';
 
-const EDGE_CM = 2;
+/** A light edge inside a dark one, so that one of them shows against any room. */
+const EDGE_CM = 3;
+const SHADOW_CM = 6;
 
 interface Props {
   exercise: ExerciseId;
@@ -33,34 +35,41 @@ export function BodyOutline({ exercise, picture, box, detected }: Props) {
     });
   }, []);
 
-  // As a mask, a dim body on a slightly larger bright one leaves one edge around all the parts.
   const body = (stroke: string, growCm: number) =>
     parts.map(([d, thickness]) => (
       <Path key={d} d={d} stroke={stroke} strokeWidth={thickness + growCm} />
     ));
+
+  // As a mask, a dim body on a slightly larger bright one leaves one edge around all the parts.
+  const layer = (id: string, growCm: number, inside: string, fill: string) => (
+    <>
+      <Defs>
+        <Mask id={id} maskUnits="userSpaceOnUse" x={0} y={0} {...size}>
+          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+            {body(colors.foreground, growCm)}
+            {body(inside, 0)}
+          </G>
+        </Mask>
+      </Defs>
+      <Rect {...size} mask={`url(#${id})`} fill={fill} />
+    </>
+  );
 
   return (
     <View
       testID="body-outline"
       aria-hidden
       className="absolute"
-      style={{ left, top, transform: [{ scaleX: side }] }}
+      style={{ left, top, opacity: detected ? 0.6 : 1, transform: [{ scaleX: side }] }}
     >
       <Svg width={width} height={height} viewBox={`0 0 ${size.width} ${size.height}`}>
-        <Defs>
-          <Mask id="outline" maskUnits="userSpaceOnUse" x={0} y={0} {...size}>
-            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-              {body(colors.foreground, EDGE_CM)}
-              {body(colors.muted, 0)}
-            </G>
-          </Mask>
-        </Defs>
-        <Rect
-          {...size}
-          mask="url(#outline)"
-          fill={detected ? colors.success : colors.accent}
-          opacity={detected ? 0.4 : 1}
-        />
+        {layer('outline-shadow', SHADOW_CM, colors.muted, colors.background)}
+        {layer(
+          'outline-edge',
+          EDGE_CM,
+          colors.background,
+          detected ? colors.success : colors.lilac,
+        )}
       </Svg>
     </View>
   );

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -7,25 +8,52 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { classes } from '@/components/ui/classes';
+import type { Depth } from '@/lib/live/workout';
 import { colors } from '@/lib/theme/colors';
 import { liveDepth, useLive } from '@/stores/live';
 
-/** How far down the gauge the line lies that a rep must pass. */
-const LINE_PERCENT = 80;
+/** The share of the gauge, at either end, that lies beyond the line which a rep must pass. */
+const END_PERCENT = 18;
 /** Bridges the gap between a slow phone's frames. */
 const GLIDE = { duration: 70, easing: Easing.linear };
 
-/** Fills downwards with the body, and turns green from the moment a rep is deep enough. */
+function percentAt(depth: Depth): number {
+  if (depth === null) return 0;
+  if (depth === 'top') return END_PERCENT / 2;
+  return Math.min(100, END_PERCENT + depth * (100 - 2 * END_PERCENT));
+}
+
+function End({ side, isNext }: { side: 'top' | 'bottom'; isNext: boolean }) {
+  const Arrow = side === 'top' ? ArrowUp : ArrowDown;
+  return (
+    <View
+      testID={`gauge-${side}`}
+      className={classes(
+        'absolute inset-x-0 items-center justify-center border-foreground',
+        side === 'top' ? 'top-0 border-b-2' : 'bottom-0 border-t-2',
+      )}
+      style={{ height: `${END_PERCENT}%` }}
+    >
+      {isNext && <Arrow size={22} strokeWidth={3} color={colors.foreground} />}
+    </View>
+  );
+}
+
+/**
+ * Fills downwards with the body. A rep passes the lower line and then the upper one, and an arrow
+ * marks the next. It is green once deep enough, but amber while reps stop short of the top.
+ */
 export function DepthGauge() {
   const deepEnough = useLive((state) => state.phase === 'down');
+  const shortOfTop = useLive((state) => state.cue === 'notStraightened');
   const percent = useSharedValue(0);
   const fill = useAnimatedStyle(() => ({ height: `${percent.get()}%` }));
+  const needsTop = deepEnough || shortOfTop;
+  const color = shortOfTop ? colors.amber : deepEnough ? colors.success : colors.accent;
 
   useEffect(
-    () =>
-      liveDepth.subscribe((depth) =>
-        percent.set(withTiming(Math.min(100, Math.max(0, depth * LINE_PERCENT)), GLIDE)),
-      ),
+    () => liveDepth.subscribe((depth) => percent.set(withTiming(percentAt(depth), GLIDE))),
     [percent],
   );
 
@@ -33,19 +61,12 @@ export function DepthGauge() {
     <View
       accessible
       role="img"
-      aria-label={deepEnough ? 'Depth: deep enough' : 'Depth: not yet deep enough'}
-      className="absolute bottom-3 right-3 top-[30%] w-8 overflow-hidden rounded-full border border-border bg-background/70"
+      aria-label={needsTop ? 'Depth: come all the way up' : 'Depth: go down'}
+      className="absolute bottom-3 right-3 top-[30%] w-10 overflow-hidden rounded-full border border-border bg-background/80"
     >
-      <Animated.View
-        testID="depth-fill"
-        style={[{ backgroundColor: deepEnough ? colors.success : colors.accent }, fill]}
-      />
-      <View
-        className="absolute inset-x-0 bottom-0 items-center justify-center border-t-2 border-foreground"
-        style={{ top: `${LINE_PERCENT}%` }}
-      >
-        <Check size={18} strokeWidth={3} color={deepEnough ? colors.foreground : colors.subtle} />
-      </View>
+      <Animated.View testID="depth-fill" style={[{ backgroundColor: color }, fill]} />
+      <End side="top" isNext={needsTop} />
+      <End side="bottom" isNext={!needsTop} />
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { View } from 'react-native';
-import type { PauseReason } from '@/lib/live/live-set';
+import type { PauseReason } from '@/lib/live/workout';
+import { framingAdvice } from '@/lib/live/wording';
 import { useLive } from '@/stores/live';
 import { Banner } from '@/components/stage/Banner';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { FormTipsButton } from '@/components/stage/FormTipsButton';
+import { SwitchExerciseButton } from './SwitchExerciseButton';
 
 const MESSAGES: Record<PauseReason | 'resting', string> = {
   user: 'The timer and the count are on hold.',
@@ -16,12 +18,19 @@ const MESSAGES: Record<PauseReason | 'resting', string> = {
 
 export function PausedNotice({ reason }: { reason: PauseReason }) {
   const cause = useLive((state) => (state.camera === 'resting' ? 'resting' : reason));
+  const advice = useLive((state) => framingAdvice(state.framing));
   if (cause === 'outOfFrame') {
     // This pause is ended from the floor, so the picture stays clear and the words large.
     return (
       <View className="flex-1 justify-between">
-        <Banner testID="auto-pause" tone="neutral" message="Paused" detail={MESSAGES[cause]} />
-        <View className="items-center p-3">
+        <Banner
+          testID="auto-pause"
+          tone="neutral"
+          message="Paused"
+          detail={advice ?? MESSAGES[cause]}
+        />
+        <View className="items-center gap-3 p-3">
+          <SwitchExerciseButton />
           <FormTipsButton />
         </View>
       </View>
@@ -29,6 +38,7 @@ export function PausedNotice({ reason }: { reason: PauseReason }) {
   }
   return (
     <CameraNotice icon={CirclePause} title="Paused" message={MESSAGES[cause]}>
+      <SwitchExerciseButton />
       <FormTipsButton />
     </CameraNotice>
   );

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/components/ui/classes';
-import { formatClock } from '@/lib/locale/numbers';
-import { live, useLive } from '@/stores/live';
+import { EXERCISES } from '@/lib/exercises';
+import { formatClock, plural } from '@/lib/locale/numbers';
+import { countedSets, live, useLive } from '@/stores/live';
 
 function Timer({ paused }: { paused: boolean }) {
   const elapsedSec = useLive((state) => state.elapsedSec);
@@ -24,25 +25,32 @@ function Timer({ paused }: { paused: boolean }) {
 
 function PhaseBadge() {
   const down = useLive((state) => state.phase === 'down');
+  const label = useLive(({ exercise, phase }) => EXERCISES[exercise].words.phases[phase]);
   return (
-    <View className={classes('min-w-20 rounded-full px-3 py-1', down ? 'bg-success' : 'bg-track')}>
-      <Text
-        testID="phase"
-        maxFontSizeMultiplier={1.15}
-        className={classes('text-center text-lg font-bold', down && 'text-background')}
-      >
-        {down ? 'Down' : 'Up'}
+    <View className={classes('min-w-20 rounded-full px-3 py-1', down ? 'bg-action' : 'bg-track')}>
+      <Text testID="phase" maxFontSizeMultiplier={1.15} className="text-center text-lg font-bold">
+        {label}
       </Text>
     </View>
   );
 }
 
+function SetsDone() {
+  const done = useLive((state) => countedSets(state.sets).length);
+  return (
+    <Text kind="figure" maxFontSizeMultiplier={1.15}>
+      {plural(done, 'set')} done
+    </Text>
+  );
+}
+
 export function TimerRow() {
+  const resting = useLive((state) => state.restSec !== null);
   const paused = useLive((state) => state.paused !== null);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <Timer paused={paused} />
-      {!paused && <PhaseBadge />}
+      {resting ? <SetsDone /> : <Timer paused={paused} />}
+      {!paused && !resting && <PhaseBadge />}
       <Button
         tight
         className="ml-auto"

@@ -1,18 +1,48 @@
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { suggestedTarget, trainingBefore, trainingOn, trainingText } from '@/lib/live/last-day';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
-import { countOf } from '@/lib/model/session';
 import { bestSetOf } from '@/lib/stats/best-set';
 import { useHistory } from '@/stores/history';
-import { Figure } from '@/components/ui/Figure';
 
-export function EarlierSets({ exercise }: { exercise: ExerciseId }) {
-  const last = useHistory(({ sessions }) => sessions.find((set) => set.exercise === exercise));
-  const best = useHistory(({ sessions }) => bestSetOf(sessions, exercise));
+interface Props {
+  exercise: ExerciseId;
+  onTakeTarget: (reps: number) => void;
+}
+
+/** What there is to beat today. */
+export function EarlierSets({ exercise, onTakeTarget }: Props) {
+  const sessions = useHistory((state) => state.sessions);
+  const today = useHistory((state) => state.today);
+  const best = useHistory((state) => bestSetOf(state.sessions, exercise));
+  const soFar = trainingOn(sessions, exercise, today);
+  const last = trainingBefore(sessions, exercise, today);
+  const target = suggestedTarget(soFar, last);
+  if (target === null) return null;
+
   return (
-    <View className="flex-row flex-wrap gap-x-6">
-      <Figure testID="last-set" label="Last set" value={last ? formatNumber(countOf(last)) : '–'} />
-      <Figure testID="best-set" label="Best set" value={last ? formatNumber(best) : '–'} />
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text testID="last-day" numberOfLines={2} className="font-semibold">
+          {trainingText(last ?? soFar, today)}
+        </Text>
+        <Text kind="caption" numberOfLines={2}>
+          Best set:{' '}
+          <Text kind="caption" testID="best-set">
+            {formatNumber(best)}
+          </Text>
+          {last && soFar.counts.length > 0 && `. ${trainingText(soFar, today)}`}
+        </Text>
+      </View>
+      <Button
+        tight
+        label={`Aim for ${formatNumber(target)}`}
+        look="outline"
+        className="px-3"
+        onPress={() => onTakeTarget(target)}
+      />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import Play from 'lucide-react-native/icons/play';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -10,10 +9,10 @@ import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { isCameraFault } from '@/lib/live/camera-control';
 import { parseTarget } from '@/lib/live/target';
-import { colors } from '@/lib/theme/colors';
 import { live, useLive } from '@/stores/live';
 import { useSettings } from '@/stores/settings';
 import { EarlierSets } from './EarlierSets';
+import { SetupSwitches } from './SetupSwitches';
 import { FormTipsButton } from '@/components/stage/FormTipsButton';
 import { Panel } from '@/components/stage/Panel';
 import { useStageMetrics } from '@/components/stage/useStageMetrics';
@@ -58,14 +57,12 @@ export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
 
   return (
     <Panel footer={footer}>
-      <View className="grow flex-row items-center gap-3">
-        <Smartphone size={24} color={colors.accent} />
-        <Text className="flex-1">{EXERCISES[exercise].words.placementHint}</Text>
+      <View className="flex-row items-center gap-2">
+        <Text className="flex-1 text-sm">{EXERCISES[exercise].words.placementHint}</Text>
+        <FormTipsButton compact />
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <EarlierSets exercise={exercise} />
-        <FormTipsButton />
-      </View>
+      <EarlierSets exercise={exercise} onTakeTarget={(reps) => setTyped(String(reps))} />
+      <SetupSwitches />
     </Panel>
   );
 }

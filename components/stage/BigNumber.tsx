@@ -4,12 +4,10 @@ import { classes } from '@/components/ui/classes';
 import { useStageMetrics } from './useStageMetrics';
 
 const DIGIT_WIDTH_EM = 0.7;
-/** The panel's padding, and a correction button on either side. */
-const MARGINS = 2 * (16 + 48);
 
 export function BigNumber({ value, className, ...props }: TextProps & { value: number }) {
-  const { numberFontSize, panelWidth } = useStageMetrics();
-  const fittingSize = (panelWidth - MARGINS) / (String(value).length * DIGIT_WIDTH_EM);
+  const { numberFontSize, numberWidth } = useStageMetrics();
+  const fittingSize = numberWidth / (String(value).length * DIGIT_WIDTH_EM);
   return (
     <Text
       tabular

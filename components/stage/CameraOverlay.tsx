@@ -6,6 +6,7 @@ import { isCameraFault } from '@/lib/live/camera-control';
 import { colors } from '@/lib/theme/colors';
 import { live, useLive } from '@/stores/live';
 import { CueBanner } from '@/components/live/CueBanner';
+import { RestTimer } from '@/components/live/RestTimer';
 import { DepthGauge } from '@/components/live/DepthGauge';
 import { FaultNotice } from '@/components/camera/FaultNotice';
 import { CameraNotice } from '@/components/camera/CameraNotice';
@@ -16,6 +17,7 @@ export function CameraOverlay() {
   const camera = useLive((state) => state.camera);
   const paused = useLive((state) => state.paused);
   const counting = useLive((state) => state.stage === 'live');
+  const resting = useLive((state) => state.restSec !== null);
 
   if (isCameraFault(camera)) return <FaultNotice fault={camera} />;
   if (paused) return <PausedNotice reason={paused} />;
@@ -37,7 +39,7 @@ export function CameraOverlay() {
   if (!counting) return null;
   return (
     <>
-      <DepthGauge />
+      {resting ? <RestTimer /> : <DepthGauge />}
       <CueBanner />
     </>
   );

@@ -8,7 +8,10 @@ import { goHome } from './useStageRoute';
 
 export function StageBar() {
   const stage = useLive((state) => state.stage);
-  const name = useLive((state) => EXERCISES[state.exercise].name);
+  const name = useLive(({ exercise, sets, restSec }) => {
+    if (restSec !== null) return 'Workout';
+    return EXERCISES[exercise].name + (sets.length > 1 ? ` · set ${sets.length}` : '');
+  });
   if (stage === 'summary') return <TitleBar title="Summary" />;
 
   const action = {

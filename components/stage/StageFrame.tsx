@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/components/ui/classes';
 import { live, useLive } from '@/stores/live';
 import { CameraStage } from './CameraStage';
-import { LeaveGuard } from '@/components/live/LeaveGuard';
+import { LeaveGuard } from './LeaveGuard';
 import { StageBar } from './StageBar';
 import { useStageMetrics } from './useStageMetrics';
 
-/** What the session's screens share. `children` is the panel beside the camera, or Summary. */
+/** What Setup, Live Session and Summary share. `children` is the panel beside the camera, or Summary. */
 export function StageFrame({ children }: { children: ReactNode }) {
   const filming = useLive((state) => state.stage !== 'summary');
   const { landscape } = useStageMetrics();

@@ -12,11 +12,11 @@ const ROUTES = {
 
 export const goHome = () => router.dismissTo('/');
 
-/** The session decides the screen: this leaves `own` for the right route, or Home without one. */
+/** The live flow decides the screen: this leaves `own` for the right route, or Home without one. */
 export function useStageRoute(own: (typeof ROUTES)[Stage]) {
   const wanted = useLive((state) => (state.open ? ROUTES[state.stage] : null));
   useEffect(() => {
-    // Setup may have opened the session since this render.
+    // Setup may have opened it since this render.
     const { open, stage, exercise } = useLive.getState();
     if (!open) goHome();
     else if (ROUTES[stage] !== own)

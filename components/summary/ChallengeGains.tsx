@@ -8,10 +8,10 @@ import { formatNumber } from '@/lib/locale/numbers';
 import type { Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
 
-export function ChallengeGains({ session }: { session: Session }) {
+export function ChallengeGains({ sets }: { sets: Session[] }) {
   const challenges = useHistory((state) => state.challenges);
   const sessions = useHistory((state) => state.sessions);
-  const gains = challengeGains(challenges, sessions, [session]);
+  const gains = challengeGains(challenges, sessions, sets);
   if (gains.length === 0) return null;
   return (
     <Card title="Challenge progress">

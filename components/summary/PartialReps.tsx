@@ -1,25 +1,27 @@
 import { View } from 'react-native';
+import { sum } from 'simple-statistics';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/exercises';
+import type { Hidden } from '@/lib/counting/reading';
+import { partialGroups } from '@/lib/live/explanations';
 import { formatNumber, plural } from '@/lib/locale/numbers';
-import { PARTIAL_REASONS, type Session } from '@/lib/model/session';
-import { cueText, PARTIAL_TEXT } from '@/lib/live/wording';
+import type { Session } from '@/lib/model/session';
 
-export function PartialReps({ session: { partials, exercise } }: { session: Session }) {
-  const reasons = PARTIAL_REASONS.filter((reason) => partials[reason] > 0);
-  const total = reasons.reduce((sum, reason) => sum + partials[reason], 0);
-  if (total === 0) return null;
+export function PartialReps({ session, hidden = [] }: { session: Session; hidden?: Hidden[] }) {
+  const groups = partialGroups(session, hidden);
+  if (groups.length === 0) return null;
+  const total = plural(sum(groups.map(({ count }) => count)), 'partial rep');
+  // The trainee's correction may hold some of them.
   return (
-    <Card title={`${plural(total, 'partial rep')}, not counted`}>
-      {reasons.map((reason) => (
+    <Card title={session.manualAdjust > 0 ? total : `${total}, not counted`}>
+      {groups.map(({ reason, title, count, advice }) => (
         <View key={reason} accessible className="flex-row items-center gap-3">
           <View className="flex-1">
-            <Text>{PARTIAL_TEXT[reason]}</Text>
-            <Text kind="caption">{cueText(reason, EXERCISES[exercise])}</Text>
+            <Text>{title}</Text>
+            <Text kind="caption">{advice}</Text>
           </View>
           <Text kind="title" tabular>
-            {formatNumber(partials[reason])}
+            {formatNumber(count)}
           </Text>
         </View>
       ))}

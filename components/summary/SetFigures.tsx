@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -12,9 +13,10 @@ interface Props {
   session: Session;
   /** Undefined while they are being read. */
   reps: readonly MeasuredRep[] | undefined;
+  children?: ReactNode;
 }
 
-export function SetFigures({ session, reps: measured = [] }: Props) {
+export function SetFigures({ session, reps: measured = [], children }: Props) {
   const { exercise, activeSeconds, reps, manualAdjust, targetReps } = session;
   const count = countOf(session);
   const pace = paceOf(count, measured);
@@ -45,8 +47,9 @@ export function SetFigures({ session, reps: measured = [] }: Props) {
         </Text>
       )}
       {activeSeconds >= MAX_ACTIVE_SECONDS && (
-        <Text kind="caption">A session finishes by itself after 60 minutes.</Text>
+        <Text kind="caption">A set finishes by itself after 60 minutes.</Text>
       )}
+      {children}
     </Card>
   );
 }

@@ -1,40 +1,60 @@
 import { View } from 'react-native';
 import { RepChart } from '@/components/charts/RepChart';
+import { BusyContext } from '@/components/ui/busy';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/exercises';
-import { countOf } from '@/lib/model/session';
-import { whyNothingCounted } from '@/lib/live/wording';
-import type { FinishedSet } from '@/stores/live';
+import { useAttempt } from '@/components/ui/useAttempt';
+import { hiddenIn, type LiveSet } from '@/lib/live/live-set';
+import { countedSets, storedForm, useLive } from '@/stores/live';
 import { ChallengeGains } from './ChallengeGains';
+import { Corrections } from './Corrections';
+import { DayComparison } from './DayComparison';
+import { LenientHint } from './LenientHint';
+import { NothingCounted } from './NothingCounted';
 import { PartialReps } from './PartialReps';
-import { RecordCard } from './RecordCard';
+import { RecordCards } from './RecordCards';
 import { SetFigures } from './SetFigures';
 import { SummaryActions } from './SummaryActions';
+import { WorkoutSets } from './WorkoutSets';
 
-export function Summary({ workout: { session, reps }, result }: FinishedSet) {
-  const counted = countOf(session) > 0;
+function RepByRep({ set }: { set: LiveSet }) {
+  const { reps } = storedForm(set);
+  if (reps.length === 0) return null;
   return (
-    <View className="flex-1">
-      {/* The actions below clear the home bar. */}
-      <Page inTabs>
-        {!counted && (
-          <Card title="Nothing was counted" className="border-amber/60">
-            <Text>{whyNothingCounted(result, EXERCISES[session.exercise])}</Text>
-          </Card>
-        )}
-        <SetFigures session={session} reps={reps} />
-        <RecordCard session={session} />
-        <PartialReps session={session} />
-        <ChallengeGains session={session} />
-        {counted && reps.length > 0 && (
-          <Card title="Rep by rep">
-            <RepChart reps={reps} exercise={session.exercise} />
-          </Card>
-        )}
-      </Page>
-      <SummaryActions canSave={counted} />
-    </View>
+    <Card title="Rep by rep">
+      <RepChart reps={reps} exercise={set.exercise} />
+    </Card>
+  );
+}
+
+export function Summary() {
+  const sets = useLive((state) => state.sets);
+  const saving = useAttempt();
+  const counted = countedSets(sets).map(({ session }) => session);
+  const canSave = counted.length > 0;
+  const last = sets[sets.length - 1];
+  const isOneSet = sets.length === 1 || !canSave;
+
+  return (
+    <BusyContext value={saving.busy}>
+      <View className="flex-1">
+        {/* The actions below clear the home bar. */}
+        <Page inTabs>
+          {!canSave && <NothingCounted set={last} />}
+          {isOneSet ? (
+            <SetFigures {...storedForm(last)}>{canSave && <Corrections set={last} />}</SetFigures>
+          ) : (
+            <WorkoutSets sets={sets} />
+          )}
+          <RecordCards sets={counted} />
+          {isOneSet && <PartialReps session={storedForm(last).session} hidden={hiddenIn(last)} />}
+          <LenientHint sets={sets} />
+          <DayComparison sets={counted} />
+          <ChallengeGains sets={counted} />
+          {isOneSet && canSave && <RepByRep set={last} />}
+        </Page>
+        <SummaryActions saving={saving} canSave={canSave} isOneSet={isOneSet} />
+      </View>
+    </BusyContext>
   );
 }

@@ -3,13 +3,23 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { useAttempt } from '@/components/ui/useAttempt';
+import type { useAttempt } from '@/components/ui/useAttempt';
+import { saveRemedy } from '@/lib/storage/wording';
+import { useDrafts } from '@/stores/drafts';
 import { live } from '@/stores/live';
-import { DiscardDialog } from '@/components/live/DiscardDialog';
+import { DiscardDialog } from './DiscardDialog';
 
-export function SummaryActions({ canSave }: { canSave: boolean }) {
+interface Props {
+  saving: ReturnType<typeof useAttempt>;
+  canSave: boolean;
+  isOneSet: boolean;
+}
+
+export function SummaryActions({ saving, canSave, isOneSet }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
-  const { attempt, busy, failed } = useAttempt();
+  const { attempt, failed, error } = saving;
+  const checkpointed = useDrafts((state) => state.stored);
+  const noun = isOneSet ? 'set' : 'workout';
   const [discarding, setDiscarding] = useState(false);
   const [lastChoice, setLastChoice] = useState<'home' | 'again'>('home');
 
@@ -27,7 +37,12 @@ export function SummaryActions({ canSave }: { canSave: boolean }) {
       <View className="w-full max-w-3xl gap-2 self-center px-4 py-3">
         {failed && (
           <ErrorText>
-            The set could not be saved. It is still here: free some storage and retry.
+            The {noun} could not be saved. {saveRemedy(error)}
+          </ErrorText>
+        )}
+        {!checkpointed && (
+          <ErrorText>
+            No copy could be stored, so this {noun} lasts only while the app stays open.
           </ErrorText>
         )}
         <View className="flex-row flex-wrap gap-2">
@@ -35,15 +50,13 @@ export function SummaryActions({ canSave }: { canSave: boolean }) {
             label="Discard"
             look={canSave ? 'outline' : 'destructive'}
             className="grow"
-            disabled={busy}
             onPress={() => setDiscarding(true)}
           />
-          {canSave && !failed && (
+          {canSave && isOneSet && !failed && (
             <Button
               label="Save and go again"
               look="outline"
               className="max-w-full grow"
-              disabled={busy}
               onPress={() => save('again')}
             />
           )}
@@ -51,7 +64,6 @@ export function SummaryActions({ canSave }: { canSave: boolean }) {
             <Button
               label={failed ? 'Retry' : 'Save'}
               className="min-w-48 grow"
-              disabled={busy}
               onPress={() => save(failed ? lastChoice : 'home')}
             />
           )}

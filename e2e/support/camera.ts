@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { test as base, chromium, type Browser, type Page } from '@playwright/test';
 import { chromiumOptions, fakeCamera } from '../../scripts/chromium';
-import { createFigure, type Choreography } from '../../scripts/figure/figure';
+import { createFigure, type Choreography, type Figure } from '../../scripts/figure/figure';
 import { writeFigureVideo } from '../../scripts/figure/video';
 
 /** A video file, with its first and last frames held. `slowdown: 2` plays it at half speed. */
@@ -19,7 +19,7 @@ interface Clip {
  * A camera that is not `allowed` is refused until `page.context().grantPermissions(['camera'])`.
  */
 type OpenWithCamera = (
-  scene: Choreography | Clip | null,
+  scene: Choreography | Figure | Clip | null,
   options?: { allowed?: boolean },
 ) => Promise<Page>;
 
@@ -37,7 +37,7 @@ export const test = base.extend<{ openWithCamera: OpenWithCamera }>({
     await provide(async (scene, { allowed = true } = {}) => {
       const video = testInfo.outputPath(`camera-${opened.length}.mjpeg`);
       if (scene && 'file' in scene) writeClip(scene, video);
-      else if (scene) await writeFigureVideo(createFigure(scene), video);
+      else if (scene) await writeFigureVideo('moves' in scene ? createFigure(scene) : scene, video);
 
       const camera = scene
         ? fakeCamera(video)

@@ -7,6 +7,8 @@ interface Words {
   /** The cue for a rep that did not reach the top. */
   straightenCue: string;
   phases: { up: string; down: string };
+  /** What to try when no rep gets deep enough. */
+  easierVersion: string;
 }
 
 export interface Drawings {
@@ -26,6 +28,8 @@ export interface Exercise {
   name: string;
   words: Words;
   drawings: Drawings;
+  /** Holding the start position is work, as a plank is, so it keeps a set open. */
+  topIsEffort: boolean;
   /** A frame is usable when all of these are seen on one side of the body. */
   neededJoints: readonly LimbJoint[];
   /** The working limb, from the body outwards. Its middle joint is the one measured. */

@@ -5,11 +5,14 @@ export const pushup: Exercise = {
   id: 'pushup',
   name: 'Push-ups',
   words: {
-    placementHint: 'Side view: put the phone low, about two metres away.',
+    placementHint:
+      'Side view: put the phone low, two metres away. Turn it on its side to fit more of you.',
     straightenCue: 'Straighten your arms',
     phases: { up: 'Up', down: 'Down' },
+    easierVersion: 'If that is too hard for now, put your knees down: knee push-ups count.',
   },
   drawings: pushupDrawings,
+  topIsEffort: true,
   neededJoints: ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Ankle'],
   limb: ['Shoulder', 'Elbow', 'Wrist'],
   downBelowDeg: 90,

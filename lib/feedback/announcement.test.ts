@@ -1,37 +1,40 @@
-import { EXERCISES } from '@/lib/exercises';
 import { announcementFor } from './announcement';
 
 const ALL_ON = { soundOn: true, hapticsOn: true, spokenCountOn: true };
-const REP = { type: 'rep', count: 7, reachedTarget: false };
+const REP = { type: 'rep', count: 7, reachedTarget: false, passedBest: false };
+const cue = (type, name) => ({ type, cue: name, exercise: 'pushup' });
 const CASES = [
   [REP, { sounds: ['rep'], haptic: 'light', words: '7' }],
   [
     { ...REP, reachedTarget: true },
     { sounds: ['rep', 'target'], haptic: 'success', words: '7. Target reached' },
   ],
+  [
+    { ...REP, passedBest: true },
+    { sounds: ['rep', 'best'], haptic: 'light', words: '7. New best set' },
+  ],
   [{ type: 'target' }, { sounds: ['target'], haptic: 'success', words: 'Target reached' }],
-  [{ type: 'countdown', secondsLeft: 3 }, { sounds: ['rep'] }],
-  [{ type: 'ready' }, { sounds: ['rep'], words: 'Ready' }],
+  [{ type: 'countdown', secondsLeft: 3 }, { sounds: ['countdown'] }],
+  [{ type: 'ready' }, { sounds: ['ready'], words: 'Ready' }],
+  [cue('warning', 'notStraightened'), { sounds: ['attention'], words: 'Straighten your arms' }],
+  [cue('warning', 'feetHidden'), { sounds: ['attention'], words: 'Feet out of view' }],
+  [cue('advice', 'hipsLevel'), { sounds: [], words: 'Keep hips level' }],
   [
-    { type: 'cue', cue: 'notStraightened' },
-    { sounds: ['attention'], words: 'Straighten your arms' },
+    { type: 'otherExercise', exercise: 'squat' },
+    { sounds: ['attention'], words: 'That looks like squats' },
   ],
   [
-    { type: 'cue', cue: 'moveIntoFrame' },
-    { sounds: ['attention'], words: 'Move into frame' },
-  ],
-  [
-    { type: 'cue', cue: 'hipsLevel' },
-    { sounds: [], words: 'Keep hips level' },
+    { type: 'setClosed', count: 12 },
+    { sounds: [], words: 'Set done: 12 reps' },
   ],
   [{ type: 'autoPaused' }, { sounds: ['attention'], words: 'Paused' }],
   [{ type: 'timeUp' }, { sounds: ['attention'], words: 'Time is up' }],
 ];
 
-test.each(CASES)('%j obeys each toggle', (signal, full) => {
-  const under = (toggles) => announcementFor(signal, EXERCISES.pushup, { ...ALL_ON, ...toggles });
+test.each(CASES)('%j obeys each toggle by itself', (signal, full) => {
+  const under = (toggles) => announcementFor(signal, { ...ALL_ON, ...toggles });
   expect(under({})).toEqual(full);
-  expect(under({ soundOn: false })).toEqual({ sounds: [], haptic: full.haptic });
+  expect(under({ soundOn: false })).toEqual({ ...full, sounds: [] });
   expect(under({ hapticsOn: false })).toEqual({ ...full, haptic: undefined });
   expect(under({ spokenCountOn: false })).toEqual({ ...full, words: undefined });
 });

@@ -1,9 +1,10 @@
-import type { Exercise } from '@/lib/exercises';
-import type { Settings } from '@/lib/model/settings';
+import { EXERCISES } from '@/lib/exercises';
 import type { Signal } from '@/lib/live/signals';
-import { cueText } from '@/lib/live/wording';
+import { cueWords, looksLike } from '@/lib/live/wording';
+import { plural } from '@/lib/locale/numbers';
+import type { Settings } from '@/lib/model/settings';
 
-export type SoundName = 'rep' | 'target' | 'attention';
+export type SoundName = 'countdown' | 'ready' | 'rep' | 'target' | 'best' | 'attention';
 
 interface Announcement {
   sounds: SoundName[];
@@ -13,24 +14,39 @@ interface Announcement {
 
 export type FeedbackSettings = Pick<Settings, 'soundOn' | 'hapticsOn' | 'spokenCountOn'>;
 
-function inFull(signal: Signal, exercise: Exercise): Announcement {
+const TARGET = { sound: 'target', words: 'Target reached' } as const;
+const BEST = { sound: 'best', words: 'New best set' } as const;
+
+function inFull(signal: Signal): Announcement {
   switch (signal.type) {
     case 'countdown':
       // Spoken, these numbers would be taken for reps.
-      return { sounds: ['rep'] };
+      return { sounds: ['countdown'] };
     case 'ready':
-      return { sounds: ['rep'], words: 'Ready' };
-    case 'rep':
-      return signal.reachedTarget
-        ? { sounds: ['rep', 'target'], haptic: 'success', words: `${signal.count}. Target reached` }
-        : { sounds: ['rep'], haptic: 'light', words: String(signal.count) };
-    case 'target':
-      return { sounds: ['target'], haptic: 'success', words: 'Target reached' };
-    case 'cue': {
-      // The attention sound means "that did not count", and a rep with sagging hips does.
-      const isAdvice = signal.cue === 'hipsLevel' || signal.cue === 'getIntoPosition';
-      return { sounds: isAdvice ? [] : ['attention'], words: cueText(signal.cue, exercise) };
+      return { sounds: ['ready'], words: 'Ready' };
+    case 'rep': {
+      const earned = [
+        ...(signal.reachedTarget ? [TARGET] : []),
+        ...(signal.passedBest ? [BEST] : []),
+      ];
+      return {
+        sounds: ['rep', ...earned.map(({ sound }) => sound)],
+        haptic: signal.reachedTarget ? 'success' : 'light',
+        words: [signal.count, ...earned.map(({ words }) => words)].join('. '),
+      };
     }
+    case 'target':
+      return { sounds: [TARGET.sound], haptic: 'success', words: TARGET.words };
+    case 'warning':
+    case 'advice':
+      return {
+        sounds: signal.type === 'warning' ? ['attention'] : [],
+        words: cueWords(signal.cue, EXERCISES[signal.exercise]).message,
+      };
+    case 'otherExercise':
+      return { sounds: ['attention'], words: looksLike(EXERCISES[signal.exercise]) };
+    case 'setClosed':
+      return { sounds: [], words: `Set done: ${plural(signal.count, 'rep')}` };
     case 'autoPaused':
       return { sounds: ['attention'], words: 'Paused' };
     case 'timeUp':
@@ -41,13 +57,12 @@ function inFull(signal: Signal, exercise: Exercise): Announcement {
 /** What is heard and felt for a signal, under the user's toggles. */
 export function announcementFor(
   signal: Signal,
-  exercise: Exercise,
   { soundOn, hapticsOn, spokenCountOn }: FeedbackSettings,
 ): Announcement {
-  const { sounds, haptic, words } = inFull(signal, exercise);
+  const { sounds, haptic, words } = inFull(signal);
   return {
     sounds: soundOn ? sounds : [],
     haptic: hapticsOn ? haptic : undefined,
-    words: soundOn && spokenCountOn ? words : undefined,
+    words: spokenCountOn ? words : undefined,
   };
 }

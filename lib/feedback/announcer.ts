@@ -1,7 +1,6 @@
 import * as Haptics from 'expo-haptics';
-import type { Exercise } from '@/lib/exercises';
-import type { Emit } from '@/lib/live/signals';
 import { announcementFor, type FeedbackSettings } from './announcement';
+import type { Signal } from '@/lib/live/signals';
 import { loadSounds } from './sounds';
 import { createVoice } from './voice';
 
@@ -10,15 +9,26 @@ const HAPTICS = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
-/** Turns a session's signals into sound, vibration and speech. */
-export function createAnnouncer(exercise: Exercise, settings: FeedbackSettings): Emit {
+/** Turns a workout's signals into sound, vibration and speech. */
+export function createAnnouncer(initial: FeedbackSettings) {
   const play = loadSounds();
-  const say = settings.spokenCountOn ? createVoice() : undefined;
+  let settings = initial;
+  let say: ReturnType<typeof createVoice> | undefined;
 
-  return (signal) => {
-    const { sounds, haptic, words } = announcementFor(signal, exercise, settings);
-    // A busy speaker or a phone without a motor must never stop the count.
-    void Promise.allSettled([...sounds.map(play), haptic && HAPTICS[haptic]()]);
-    if (words) say?.(words);
+  function follow(next: FeedbackSettings) {
+    settings = next;
+    // Choosing a voice takes a moment, so it is not left until the first word.
+    if (settings.spokenCountOn) say ??= createVoice();
+  }
+  follow(initial);
+
+  return {
+    follow,
+    announce(signal: Signal) {
+      const { sounds, haptic, words } = announcementFor(signal, settings);
+      // A busy speaker or a phone without a motor must never stop the count.
+      void Promise.allSettled([...sounds.map(play), haptic && HAPTICS[haptic]()]);
+      if (words) say?.(words);
+    },
   };
 }

@@ -1,71 +1,114 @@
 import type { Reading } from '@/lib/counting/reading';
-import type { PartialReason } from '@/lib/model/session';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import { isFull, type Attempt, type PartialAttempt } from './attempt';
 import type { Cue, Emit } from './signals';
 import type { Clock } from './stopwatch';
 
 const LOST_AFTER_MS = 2000;
 const PARTIAL_SHOWN_MS = 2500;
+/** After this many partial reps alike, with no full one between, the tone stops. */
+const MAX_WARNINGS = 3;
+/** Their cue then stays from one rep to the next. */
+const HABIT_SHOWN_MS = 10_000;
 /** Someone in view gets this long to reach the start position before being told to. */
 const POSITION_WAIT_MS = 2000;
-/** Advice on the hips waits until the last number has been said, and does not nag. */
+/** Someone who only passes by is gone sooner. */
+const CROWDED_WAIT_MS = 1500;
+/** Advice waits until the last number has been said, and does not nag. */
 const NUMBER_SPOKEN_MS = 700;
 const ADVICE_REPEAT_MS = 8000;
 
-/** Chooses the one cue to show over a stretch of counting, from a start or resume to a pause. */
-export function createCoach(now: Clock, emit: Emit) {
+/** `mayLeave`: the set may be over, so leaving the picture is no fault. `silent`: no cue at all. */
+export type Manner = 'watchful' | 'mayLeave' | 'silent';
+
+export const cueFor = ({ reason, hidden = 'body' }: PartialAttempt): Cue =>
+  reason === 'outOfView' ? `${hidden}Hidden` : reason;
+
+/** Chooses the one cue to show over a stretch of counting, within one set and between pauses. */
+export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
   let lastUsableMs = now();
   let inViewSinceMs = now();
-  let ready = false;
-  let hipsOutOfLine = false;
-  let partial: { reason: PartialReason; atMs: number } | null = null;
-  let lastRepMs = -Infinity;
+  let lastAloneMs = now();
+  let lastAttemptMs = -Infinity;
   let lastAdviceMs = -Infinity;
+  let ready = false;
+  let formCue: Cue | null = null;
+  let crowded = false;
+  let lastFault: PartialAttempt | null = null;
+  let faults: Partial<Record<Cue, number>> = {};
+  let lossWasTold = false;
   let shown: Cue | null = null;
 
   const isLost = () => now() - lastUsableMs >= LOST_AFTER_MS;
+  const isHabit = (cue: Cue) => (faults[cue] ?? 0) >= MAX_WARNINGS;
 
-  function choose(): Cue | null {
-    if (isLost()) return 'moveIntoFrame';
-    if (partial && now() - partial.atMs < PARTIAL_SHOWN_MS) return partial.reason;
+  function faultCue(): Cue | null {
+    if (!lastFault) return null;
+    const cue = cueFor(lastFault);
+    return now() - lastAttemptMs < (isHabit(cue) ? HABIT_SHOWN_MS : PARTIAL_SHOWN_MS) ? cue : null;
+  }
+
+  function choose(manner: Manner): Cue | null {
+    if (manner === 'silent') return null;
+    // It says more than "Move into frame", and nothing can be said of form that was not seen.
+    if (lastFault?.reason === 'outOfView' && faultCue()) return faultCue();
+    if (isLost()) return manner === 'watchful' ? 'moveIntoFrame' : null;
+    if (crowded && now() - lastAloneMs >= CROWDED_WAIT_MS) return 'crowded';
     if (!ready) return lastUsableMs - inViewSinceMs >= POSITION_WAIT_MS ? 'getIntoPosition' : null;
-    return hipsOutOfLine ? 'hipsLevel' : null;
+    return formCue === 'notStraightened' ? formCue : (faultCue() ?? formCue);
+  }
+
+  function speakOf(cue: Cue) {
+    const mayAdvise =
+      now() - lastAttemptMs >= NUMBER_SPOKEN_MS && now() - lastAdviceMs >= ADVICE_REPEAT_MS;
+    if (cue === 'moveIntoFrame' && !lossWasTold) {
+      lossWasTold = true;
+      emit({ type: 'warning', cue, exercise });
+    } else if ((cue === 'getIntoPosition' || cue === 'crowded') && cue !== shown) {
+      emit({ type: 'advice', cue, exercise });
+    } else if (cue === formCue && mayAdvise && !isHabit(cue)) {
+      lastAdviceMs = now();
+      emit({ type: 'advice', cue, exercise });
+    }
   }
 
   return {
     cue: () => shown,
-    lastUsableMs: () => lastUsableMs,
+    /** An attempt shows that the trainee is there, even if no frame of it was usable. */
+    lastSeenMs: () => Math.max(lastUsableMs, lastAttemptMs),
 
-    observe(reading: Reading) {
+    observe(reading: Reading, isCrowded: boolean) {
       if (reading.usable) {
         if (isLost()) inViewSinceMs = now();
         lastUsableMs = now();
+        lossWasTold = false;
       }
-      hipsOutOfLine = reading.hipsOutOfLine;
+      crowded = isCrowded;
+      if (!crowded) lastAloneMs = now();
+      ready ||= reading.events.length > 0;
+      formCue = reading.stalled ? 'notStraightened' : reading.hipsOutOfLine ? 'hipsLevel' : null;
       // "Go lower" has been obeyed, and would now contradict the gauge.
-      if (partial?.reason === 'tooShallow' && reading.depth > 1) partial = null;
-      for (const event of reading.events) {
-        ready = true;
-        if (event.type === 'rep') {
-          partial = null;
-          lastRepMs = now();
-        } else if (event.type === 'partial') {
-          partial = { reason: event.reason, atMs: now() };
-          emit({ type: 'cue', cue: event.reason });
-        }
-      }
+      if (lastFault?.reason === 'tooShallow' && reading.depth > 1) lastFault = null;
     },
 
-    update() {
-      const cue = choose();
-      const isNew = cue !== shown;
-      if (isNew && (cue === 'moveIntoFrame' || cue === 'getIntoPosition'))
-        emit({ type: 'cue', cue });
-      const mayAdvise =
-        now() - lastRepMs >= NUMBER_SPOKEN_MS && now() - lastAdviceMs >= ADVICE_REPEAT_MS;
-      if (cue === 'hipsLevel' && mayAdvise) {
-        lastAdviceMs = now();
-        emit({ type: 'cue', cue });
+    judge(attempt: Attempt) {
+      ready = true;
+      lastAttemptMs = now();
+      if (isFull(attempt)) {
+        lastFault = null;
+        faults = {};
+        return;
       }
+      const cue = cueFor(attempt);
+      if (!attempt.added && !isHabit(cue)) emit({ type: 'warning', cue, exercise });
+      faults[cue] = (faults[cue] ?? 0) + 1;
+      lastFault = attempt;
+      lossWasTold ||= attempt.reason === 'outOfView';
+    },
+
+    update(manner: Manner) {
+      const cue = choose(manner);
+      if (cue) speakOf(cue);
       shown = cue;
     },
   };

@@ -1,4 +1,4 @@
-import { createLiveRig, createRig } from '@/testing/live-rig';
+import { createLiveRig, createRig, planOf } from '@/testing/live-rig';
 
 const FIVE_MINUTES_MS = 300_000;
 
@@ -44,14 +44,22 @@ describe('framing', () => {
     const { watch, wait, view } = createRig();
     watch(1100);
     wait(1000);
+    expect(view().framing).toBe('detected');
+    wait(600);
     expect(view().framing).toBe('nobody');
+  });
+
+  test('two people in view are named', () => {
+    const { watch, view } = createRig();
+    watch(1100, { crowded: true });
+    expect(view().framing).toBe('crowded');
   });
 });
 
 describe('countdown', () => {
   test.each([3, 5, 10])('%i seconds sound one by one, and the timer starts after them', (sec) => {
     const { flow, wait, view, signals } = createRig();
-    flow.start(null, sec);
+    flow.start(planOf(), sec);
     wait(sec * 1000 - 1);
     expect(view()).toMatchObject({ stage: 'countdown', secondsLeft: 1 });
     wait(1);
@@ -63,7 +71,7 @@ describe('countdown', () => {
 
   test('reps during it do not count', () => {
     const { flow, rep, wait, view } = createRig();
-    flow.start(null, 3);
+    flow.start(planOf(), 3);
     rep();
     wait(3000);
     expect(view().count).toBe(0);
@@ -75,7 +83,7 @@ describe('countdown', () => {
     ['a camera error', (flow) => flow.report('camera-error')],
   ])('%s returns to Setup', (_, interrupt) => {
     const { flow, wait, view } = createRig();
-    flow.start(null, 3);
+    flow.start(planOf(), 3);
     interrupt(flow);
     wait(5000);
     expect(view().stage).toBe('setup');
@@ -84,7 +92,7 @@ describe('countdown', () => {
   test('a second Start does not restart a set', () => {
     const { flow, rep, view } = createLiveRig();
     rep();
-    flow.start(null, 3);
+    flow.start(planOf(), 3);
     expect(view()).toMatchObject({ stage: 'live', count: 1 });
   });
 
@@ -94,18 +102,18 @@ describe('countdown', () => {
     rep();
     flow.finish();
     expect(camera.stop).toHaveBeenCalledTimes(1);
-    flow.start(5, 3);
+    flow.start(planOf(), 3);
     expect(camera.start).toHaveBeenCalledTimes(2);
-    expect(view()).toMatchObject({ stage: 'countdown', count: 0, elapsedSec: 0, targetReps: 5 });
+    expect(view()).toMatchObject({ stage: 'countdown', count: 0, elapsedSec: 0, sets: [] });
   });
 });
 
 describe('camera', () => {
-  test.each(['denied', 'no-camera', 'model-failed'])('no session starts when %s', (fault) => {
+  test.each(['denied', 'no-camera', 'model-failed'])('no set starts when %s', (fault) => {
     const { flow, view } = createRig();
     flow.report(fault);
     flow.report('stopped');
-    flow.start(null, 0);
+    flow.start(planOf(), 0);
     expect(view()).toMatchObject({ stage: 'setup', camera: fault });
   });
 
@@ -162,7 +170,7 @@ describe('camera', () => {
 
   test.each([
     ['Resume', 4, (flow) => [flow.leaveApp(), flow.returnToApp(), flow.resume()]],
-    ['another set', 0, (flow) => [flow.finish(), flow.start(null, 0)]],
+    ['another set', 0, (flow) => [flow.finish(), flow.start(planOf(), 0)]],
   ])('after %s, the timer and the cues wait for the first frame', (_, before, reopen) => {
     const { flow, watch, wait, view, signals } = createLiveRig();
     watch(4000);

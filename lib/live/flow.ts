@@ -1,5 +1,5 @@
 import type { FramingProblem } from '@/lib/counting/framing';
-import type { RepCounter } from '@/lib/counting/reading';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 import type { SourceStatus } from '@/lib/pose/source';
 import {
@@ -10,23 +10,30 @@ import {
   type CameraSwitch,
 } from './camera-control';
 import { createFramingWatch, type Framing } from './framing-watch';
-import { createLiveSet, MAX_ACTIVE_SECONDS, type LiveSet, type SetView } from './live-set';
-import type { Emit } from './signals';
-import type { Clock } from './stopwatch';
+import { corrected, MAX_ACTIVE_SECONDS, withPartialsAdded } from './live-set';
+import type { Plan } from './plan';
+import {
+  createWorkout,
+  type Depth,
+  type Workout,
+  type WorkoutOptions,
+  type WorkoutView,
+} from './workout';
 
 const IDLE_AFTER_MS = 5 * 60_000;
+/** After so long a rest, the idle minutes begin. */
+const LONGEST_REST_SEC = 10 * 60;
 
 export type Stage = 'setup' | 'countdown' | 'live' | 'summary';
 
 /** Everything that the screens show. It is flat, so that a shallow comparison finds any change. */
-export interface LiveView extends SetView {
+export interface LiveView extends WorkoutView {
   stage: Stage;
   camera: CameraState;
   /** The system's own words for the camera's fault. */
   faultCause: string | null;
   framing: Framing;
   secondsLeft: number;
-  targetReps: number | null;
 }
 
 export const OPENING_VIEW: LiveView = {
@@ -35,42 +42,49 @@ export const OPENING_VIEW: LiveView = {
   faultCause: null,
   framing: 'nobody',
   secondsLeft: 0,
-  targetReps: null,
+  sets: [],
+  exercise: EXERCISE_IDS[0],
   count: 0,
+  partialCount: 0,
+  targetReps: null,
   elapsedSec: 0,
+  restSec: null,
   phase: 'up',
   cue: null,
   paused: null,
+  otherExercise: null,
+  otherReps: 0,
+  reached: 'nothing',
 };
 
-interface Options {
+interface Options extends WorkoutOptions {
+  /** The one chosen on Home. */
+  exercise: ExerciseId;
   camera: CameraSwitch;
-  createCounter(): RepCounter;
-  framingProblem(frame: PoseFrame): FramingProblem | null;
-  now: Clock;
-  emit: Emit;
+  framingProblem(frame: PoseFrame, exercise: ExerciseId): FramingProblem | null;
 }
 
 export type LiveFlow = ReturnType<typeof createLiveFlow>;
 
-/** The way from Setup through the countdown and a set to Summary, and the camera along it. */
+/** The way from Setup through the countdown and a workout to Summary, and the camera along it. */
 export function createLiveFlow(options: Options) {
   const { now, emit } = options;
   const camera = createCameraControl(options.camera);
   const framing = createFramingWatch(now);
   let stage: Stage = 'setup';
-  let set: LiveSet | null = null;
-  let targetReps: number | null = null;
+  let plan: Plan | null = null;
+  let workout: Workout | null = null;
   let countdownEndsMs = 0;
   let secondsLeft = 0;
   let lastBusyMs = now();
   let away = false;
   let restartOnReturn = false;
 
-  const liveSet = () => (stage === 'live' ? set : null);
+  const running = () => (stage === 'live' ? workout : null);
+  const exercise = () => workout?.currentExercise() ?? plan?.exercise ?? options.exercise;
 
   function waitForCamera() {
-    if (camera.state() === 'starting') liveSet()?.waitForFrame();
+    if (camera.state() === 'starting') running()?.waitForFrame();
   }
 
   function wake() {
@@ -81,20 +95,20 @@ export function createLiveFlow(options: Options) {
 
   function finish() {
     if (stage !== 'live') return;
-    set?.pause('user');
+    workout?.finish();
     stage = 'summary';
     camera.turnOff();
   }
 
   function interrupt(reason: 'background' | 'camera') {
     if (stage === 'countdown') stage = 'setup';
-    liveSet()?.pause(reason);
+    running()?.pause(reason);
   }
 
   function countDown() {
     const left = Math.ceil((countdownEndsMs - now()) / 1000);
-    if (left <= 0) {
-      set = createLiveSet({ counter: options.createCounter(), targetReps, now, emit });
+    if (plan && left <= 0) {
+      workout = createWorkout(plan, options);
       stage = 'live';
       waitForCamera();
     } else if (left !== secondsLeft) emit({ type: 'countdown', secondsLeft: left });
@@ -103,14 +117,15 @@ export function createLiveFlow(options: Options) {
 
   function tick() {
     if (stage === 'countdown') countDown();
-    liveSet()?.tick();
-    const running = liveSet()?.view();
-    if (running && running.elapsedSec >= MAX_ACTIVE_SECONDS) {
+    running()?.tick();
+    const view = running()?.view();
+    if (view && view.elapsedSec >= MAX_ACTIVE_SECONDS) {
       finish();
       emit({ type: 'timeUp' });
     }
-    if (running?.paused === null) lastBusyMs = now();
+    if (view?.paused === null && (view.restSec ?? 0) < LONGEST_REST_SEC) lastBusyMs = now();
     else if (isCameraOn(camera.state()) && now() - lastBusyMs >= IDLE_AFTER_MS) {
+      if (view?.paused === null) running()?.pause('camera');
       camera.turnOff('resting');
     }
   }
@@ -119,9 +134,11 @@ export function createLiveFlow(options: Options) {
     tick,
     finish,
     close: () => camera.turnOff(),
-    pause: () => liveSet()?.pause('user'),
-    correct: (by: 1 | -1) => liveSet()?.correct(by),
-    result: () => set?.result() ?? null,
+    pause: () => running()?.pause('user'),
+    switchExercise: () => running()?.switchExercise(),
+    correct: (setId: string, by: 1 | -1) => workout?.edit(setId, (set) => corrected(set, by)),
+    addPartials: (setId: string) => workout?.edit(setId, withPartialsAdded),
+    removeSet: (setId: string) => workout?.remove(setId),
 
     /** Any touch shows that the trainee is still there. */
     touch() {
@@ -134,10 +151,10 @@ export function createLiveFlow(options: Options) {
     },
 
     /** From Setup, or from Summary for another set. */
-    start(target: number | null, countdownSec: number) {
+    start(next: Plan, countdownSec: number) {
       if (stage === 'countdown' || stage === 'live' || isCameraFault(camera.state())) return;
-      set = null;
-      targetReps = target;
+      workout = null;
+      plan = next;
       countdownEndsMs = now() + countdownSec * 1000;
       secondsLeft = 0;
       stage = away ? 'setup' : 'countdown';
@@ -150,18 +167,17 @@ export function createLiveFlow(options: Options) {
       if (stage === 'countdown') stage = 'setup';
     },
 
-    /** Turns the camera on, and runs a set that was paused. */
+    /** Turns the camera on, and runs a workout that was paused. */
     resume() {
       if (stage === 'summary') return;
-      set?.resume();
+      workout?.resume();
       wake();
     },
 
-    /** Returns the depth to show for this frame. */
-    read(frame: PoseFrame): number {
+    read(frame: PoseFrame): Depth {
       tick();
-      framing.see(options.framingProblem(frame));
-      return liveSet()?.read(frame) ?? 0;
+      framing.see(frame.crowded ? 'crowded' : options.framingProblem(frame, exercise()));
+      return running()?.read(frame) ?? null;
     },
 
     report(status: SourceStatus, cause?: string) {
@@ -192,13 +208,13 @@ export function createLiveFlow(options: Options) {
 
     view: (): LiveView => ({
       ...OPENING_VIEW,
-      ...set?.view(),
+      ...workout?.view(),
+      exercise: exercise(),
       stage,
       camera: camera.state(),
       faultCause: camera.faultCause(),
       framing: framing.current(),
       secondsLeft,
-      targetReps,
     }),
   };
 }

@@ -4,11 +4,15 @@ import type { Clock } from './stopwatch';
 
 /** A blink of the tracker shorter than this does not take "Body detected" away. */
 const GRACE_MS = 700;
+/** Someone who is still gets as few as two frames a second, so silence takes longer to mean loss. */
+const SILENCE_MS = 1500;
 /** Advice stays at least this long, so that it can be read. */
 const READING_MS = 1000;
 
+type Problem = FramingProblem | 'crowded';
+
 /** `found` is the second between being tracked and "Body detected". */
-export type Framing = 'detected' | 'found' | FramingProblem;
+export type Framing = 'detected' | 'found' | Problem;
 
 /** Steadies each frame's verdict into "Body detected", or one reason why not. */
 export function createFramingWatch(now: Clock) {
@@ -16,18 +20,19 @@ export function createFramingWatch(now: Clock) {
   let framing: Framing = 'nobody';
   let changedMs = -Infinity;
   let lastUsableMs = -Infinity;
-  let latestProblem: FramingProblem = 'nobody';
+  let latestProblem: Problem | null = 'nobody';
 
   return {
-    see(problem: FramingProblem | null) {
+    see(problem: Problem | null) {
       if (problem === null) lastUsableMs = now();
-      latestProblem = problem ?? 'nobody';
+      latestProblem = problem;
       if (isHeld(problem === null)) framing = 'detected';
     },
     current(): Framing {
-      const outOfView = now() - lastUsableMs > GRACE_MS;
-      if (outOfView && framing !== latestProblem && now() - changedMs >= READING_MS) {
-        framing = latestProblem;
+      const outOfView = now() - lastUsableMs > (latestProblem ? GRACE_MS : SILENCE_MS);
+      const problem = latestProblem ?? 'nobody';
+      if (outOfView && framing !== problem && now() - changedMs >= READING_MS) {
+        framing = problem;
         changedMs = now();
       }
       return framing === 'nobody' && !outOfView ? 'found' : framing;

@@ -1,158 +1,63 @@
-import type { Phase, Reading, RepCounter } from '@/lib/counting/reading';
-import { countOf, type PartialReason, type MeasuredRep } from '@/lib/model/session';
-import type { PoseFrame } from '@/lib/pose/frame';
-import { createCoach } from './coach';
-import { createHold } from './hold';
-import type { Cue, Emit } from './signals';
-import { createStopwatch, type Clock } from './stopwatch';
+import type { Hidden } from '@/lib/counting/reading';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import { noPartials, type Session } from '@/lib/model/session';
+import { counts, isPartial, type Attempt, type PartialAttempt } from './attempt';
+import type { Moment } from './stopwatch';
 
-const AUTO_PAUSE_AFTER_MS = 60_000;
 export const MAX_ACTIVE_SECONDS = 3600;
+/** So many attempts are a set even if none of them counted. Fewer may be getting up or down. */
+export const ATTEMPTS_OF_A_SET = 3;
 
-export type PauseReason = 'user' | 'outOfFrame' | 'background' | 'camera';
-
-export interface SetView {
-  count: number;
-  elapsedSec: number;
-  phase: Phase;
-  cue: Cue | null;
-  paused: PauseReason | null;
-}
-
-export interface SetResult {
-  activeSeconds: number;
-  reps: MeasuredRep[];
-  manualAdjust: number;
-  partials: Record<PartialReason, number>;
-  /** How far the set got, which explains a count of zero. */
-  reached: 'nothing' | 'body' | 'startPosition';
-}
-
-interface Options {
-  counter: RepCounter;
+/** A set that is not saved yet. Every change makes a new object. */
+export interface LiveSet {
+  id: string;
+  exercise: ExerciseId;
   targetReps: number | null;
-  now: Clock;
-  emit: Emit;
+  start: Moment;
+  /** When it closed or, while it is open, lately. */
+  end: Moment;
+  /** In a workout of several sets, the time after the last rep is rest. */
+  endsAtLastRep: boolean;
+  attempts: readonly Attempt[];
+  /** The sum of the +1 and −1 taps. */
+  corrections: number;
 }
 
-export type LiveSet = ReturnType<typeof createLiveSet>;
+export const shownCount = ({ attempts, corrections }: LiveSet): number =>
+  Math.max(0, attempts.filter(counts).length + corrections);
 
-/** One set, running from the moment it is made: its timer, count, pauses and cues. */
-export function createLiveSet({ counter, targetReps, now, emit }: Options) {
-  const stopwatch = createStopwatch(now);
-  const isStartHeld = createHold(now);
-  const reps: MeasuredRep[] = [];
-  const partials = { tooShallow: 0, notStraightened: 0, tooFast: 0, outOfView: 0 };
-  let coach = createCoach(now, emit);
-  let manualAdjust = 0;
-  let reached: SetResult['reached'] = 'nothing';
-  let phase: Phase = 'up';
-  let paused: PauseReason | null = null;
-  let isWaitingForFrame = false;
-  let targetWasReached = false;
+export const partialsOf = ({ attempts }: LiveSet): PartialAttempt[] => attempts.filter(isPartial);
 
-  const count = () => countOf({ reps: reps.length, manualAdjust });
-  const elapsedSec = () => Math.min(MAX_ACTIVE_SECONDS, Math.floor(stopwatch.elapsedMs() / 1000));
-
-  function justReachedTarget(): boolean {
-    if (targetWasReached || targetReps === null || count() < targetReps) return false;
-    targetWasReached = true;
-    return true;
-  }
-
-  function pause(reason: PauseReason, atMs = now()) {
-    stopwatch.stop(atMs);
-    counter.restart();
-    isStartHeld(false);
-    paused = reason;
-    phase = 'up';
-  }
-
-  function run() {
-    stopwatch.run();
-    coach = createCoach(now, emit);
-    paused = null;
-    isWaitingForFrame = false;
-  }
-
-  function take(reading: Reading) {
-    phase = reading.phase;
-    if (reading.usable && reached === 'nothing') reached = 'body';
-    coach.observe(reading);
-    for (const event of reading.events) {
-      reached = 'startPosition';
-      if (event.type === 'ready') emit(event);
-      else if (event.type === 'partial') partials[event.reason] += 1;
-      else {
-        const { minAngle, durationSec } = event;
-        reps.push({ tSeconds: stopwatch.elapsedMs() / 1000, minAngle, durationSec });
-        emit({ type: 'rep', count: count(), reachedTarget: justReachedTarget() });
-      }
-    }
-    coach.update();
-  }
-
-  return {
-    pause,
-
-    resume() {
-      if (paused === null) return;
-      counter.restart();
-      run();
-    },
-
-    /** Holds the timer and the cues while the camera opens. */
-    waitForFrame() {
-      stopwatch.stop();
-      isWaitingForFrame = true;
-    },
-
-    /** Returns the depth to show for this frame. */
-    read(frame: PoseFrame): number {
-      if (paused !== null && paused !== 'outOfFrame') return 0;
-      const reading = counter.read(frame);
-      if (paused === null) {
-        if (isWaitingForFrame) run();
-        take(reading);
-        return reading.usable ? reading.depth : 0;
-      }
-      if (isStartHeld(reading.usable && reading.atTop)) {
-        // The counter has just seen the top. Restarting it could lose a rep begun at once.
-        run();
-        take({ ...reading, events: [{ type: 'ready' }] });
-      }
-      return 0;
-    },
-
-    /** Applies the rules that must fire even when no frame arrives. */
-    tick() {
-      if (paused !== null || isWaitingForFrame) return;
-      const pauseDueMs = coach.lastUsableMs() + AUTO_PAUSE_AFTER_MS;
-      if (now() < pauseDueMs) return coach.update();
-      pause('outOfFrame', pauseDueMs);
-      emit({ type: 'autoPaused' });
-    },
-
-    correct(by: 1 | -1) {
-      if (count() + by < 0) return;
-      manualAdjust += by;
-      if (justReachedTarget()) emit({ type: 'target' });
-    },
-
-    view: (): SetView => ({
-      count: count(),
-      elapsedSec: elapsedSec(),
-      phase,
-      cue: paused ? null : coach.cue(),
-      paused,
-    }),
-
-    result: (): SetResult => ({
-      activeSeconds: elapsedSec(),
-      reps: [...reps],
-      manualAdjust,
-      partials: { ...partials },
-      reached,
-    }),
-  };
+export function partialTally(set: LiveSet): Session['partials'] {
+  const tally = noPartials();
+  for (const { reason } of partialsOf(set)) tally[reason] += 1;
+  return tally;
 }
+
+/** All that kept reps of the set out of view. */
+export const hiddenIn = (set: LiveSet): Hidden[] => [
+  ...new Set(partialsOf(set).flatMap(({ hidden }) => hidden ?? [])),
+];
+
+/** The partial reps that are not in the count. */
+export const addableCount = ({ attempts }: LiveSet): number =>
+  attempts.length - attempts.filter(counts).length;
+
+export const isWorthKeeping = (set: LiveSet): boolean =>
+  shownCount(set) > 0 || addableCount(set) >= ATTEMPTS_OF_A_SET;
+
+/** Where the set's duration ends. */
+export function finishOf({ attempts, end, endsAtLastRep }: LiveSet): Moment {
+  const lastRep = attempts.filter(counts).at(-1) ?? attempts.at(-1);
+  return endsAtLastRep && lastRep ? lastRep.at : end;
+}
+
+export const corrected = (set: LiveSet, by: 1 | -1): LiveSet =>
+  shownCount(set) + by < 0 ? set : { ...set, corrections: set.corrections + by };
+
+export const withPartialsAdded = (set: LiveSet): LiveSet => ({
+  ...set,
+  attempts: set.attempts.map((attempt) =>
+    isPartial(attempt) ? { ...attempt, added: true } : attempt,
+  ),
+});

@@ -1,6 +1,12 @@
 /** Monotonic milliseconds. Only differences mean anything. */
 export type Clock = () => number;
 
+/** A point of a workout, on its active time and on the wall clock. */
+export interface Moment {
+  activeMs: number;
+  wallMs: number;
+}
+
 /** Active time. It starts running at once, and is read from the clock, never summed from ticks. */
 export function createStopwatch(now: Clock) {
   let bankedMs = 0;

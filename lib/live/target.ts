@@ -1,6 +1,6 @@
 import { plainDigits } from '@/lib/locale/typed-digits';
 
-const MAX_TARGET_REPS = 500;
+export const MAX_TARGET_REPS = 500;
 
 type ParsedTarget = { reps: number | null; error?: undefined } | { error: string };
 

@@ -1,54 +1,47 @@
 import type { Exercise } from '@/lib/exercises';
-import type { PartialReason } from '@/lib/model/session';
 import type { Framing } from './framing-watch';
-import type { SetResult } from './live-set';
 import type { Cue } from './signals';
 
 export const FRAMING_TEXT: Record<Framing, string> = {
   detected: 'Body detected',
   found: 'Found you: stay in view',
   nobody: 'Looking for you: step into view',
+  crowded: 'Two people are in view',
   tooDark: 'More light',
   feetOut: 'Step back: feet are out of view',
   handsOut: 'Step back: hands are out of view',
   bodyOut: 'Step back: show your whole body',
 };
 
-export const PARTIAL_TEXT: Record<PartialReason, string> = {
-  tooShallow: 'Too shallow',
-  notStraightened: 'Not straightened',
-  tooFast: 'Too fast',
-  outOfView: 'Out of view',
-};
+/** What to change, for someone who is in the picture but cannot be counted there. */
+export const framingAdvice = (framing: Framing): string | undefined =>
+  framing === 'detected' || framing === 'found' || framing === 'nobody'
+    ? undefined
+    : FRAMING_TEXT[framing];
 
-/** The same words are shown and spoken. */
-export const cueText = (cue: Cue, exercise: Exercise): string =>
-  ({
-    moveIntoFrame: 'Move into frame',
-    getIntoPosition: 'Get into position',
-    hipsLevel: 'Keep hips level',
-    tooShallow: 'Go lower',
-    notStraightened: exercise.words.straightenCue,
-    tooFast: 'Slow down',
-    outOfView: 'Stay in view',
-  })[cue];
-
-/** What went wrong in a set that ended at zero, and what to do about it next time. */
-export function whyNothingCounted(result: SetResult, exercise: Exercise): string {
-  const { reps, partials, reached } = result;
-  const hinge = exercise.limb[1].toLowerCase();
-  if (reps.length > 0) {
-    return 'Every counted rep was taken off again with −1.';
-  }
-  if (partials.tooShallow > 0 && partials.tooShallow >= partials.notStraightened) {
-    return `The reps were too shallow. Go lower, until your ${hinge}s bend past ${exercise.downBelowDeg}° and the gauge turns green.`;
-  }
-  if (partials.notStraightened > 0) {
-    return `The reps stopped short of the top. ${exercise.words.straightenCue} after each one.`;
-  }
-  return {
-    nothing: `The camera never saw your whole body. ${exercise.words.placementHint}`,
-    body: `The camera saw you, but not in the start position. ${exercise.words.straightenCue} and hold still for a moment before the first rep.`,
-    startPosition: 'You were in position, but the set ended before a full rep, down and up again.',
-  }[reached];
+interface CueWords {
+  /** Shown large, and spoken. */
+  message: string;
+  detail?: string;
 }
+
+const STEP_BACK = 'Move into frame: step back';
+
+export function cueWords(cue: Cue, { words }: Exercise): CueWords {
+  const all: Record<Cue, CueWords> = {
+    moveIntoFrame: { message: 'Move into frame' },
+    crowded: { message: 'Two people in view', detail: 'Only one can be counted' },
+    getIntoPosition: { message: 'Get into position', detail: `${words.straightenCue} to begin` },
+    hipsLevel: { message: 'Keep hips level' },
+    tooShallow: { message: 'Go lower' },
+    notStraightened: { message: words.straightenCue },
+    tooFast: { message: 'Slow down' },
+    feetHidden: { message: 'Feet out of view', detail: STEP_BACK },
+    handsHidden: { message: 'Hands out of view', detail: STEP_BACK },
+    bodyHidden: { message: 'Body out of view', detail: 'Move into frame for the whole rep' },
+    pictureHidden: { message: 'The phone moved', detail: 'Prop it up firmly' },
+  };
+  return all[cue];
+}
+
+export const looksLike = ({ name }: Exercise): string => `That looks like ${name.toLowerCase()}`;

@@ -17,6 +17,8 @@ const DAY_STYLES = {
   shortMonthYear: { month: 'short', year: 'numeric' },
   /** "Jan" */
   month: { month: 'short' },
+  /** "Wednesday" */
+  weekdayName: { weekday: 'long' },
   /** "Wed" */
   weekday: { weekday: 'short' },
   /** "W" */

@@ -46,7 +46,7 @@ test('each rep shows, sounds and vibrates, and counting goes on past the target'
   await pass(5);
   expect(count()).toHaveTextContent('3');
   expect(screen.getByText('Target of 2 reached')).toBeVisible();
-  expect(playedSounds).toEqual(['rep', 'rep', 'rep', 'target', 'rep']);
+  expect(playedSounds).toEqual(['ready', 'rep', 'rep', 'target', 'rep']);
   expect(Haptics.impactAsync.mock.calls).toEqual([['light'], ['light']]);
   expect(Haptics.notificationAsync.mock.calls).toEqual([['success']]);
 });
@@ -144,15 +144,20 @@ test.each(['background', 'inactive'])('going %s pauses until a tap', async (stat
   expect(cameraSource.start).toHaveBeenCalledTimes(2);
 });
 
-test('Back asks before it drops reps, and leaves no draft behind', async () => {
+test('Back pauses and offers to finish, and Discard leaves no draft behind', async () => {
   const app = await startSet(setOf(2));
   await pass(7);
   act(() => router.back());
-  expect(screen.getByText('Your 2 reps will not be saved.')).toBeVisible();
-  await tap('Cancel');
-  expect(count()).toHaveTextContent('2');
+  await pass(10);
+  await tap('Keep going');
+  await pass(1);
+  expect(timer()).toHaveTextContent('00:08');
 
   await tap('Back');
+  await tap('Finish set');
+  expect(screen.getByTestId('summary-reps')).toHaveTextContent('2');
+  act(() => router.back());
+  expect(screen.getByText('Your 2 reps will not be saved.')).toBeVisible();
   await tap('Discard set');
   expect(app.getPathname()).toBe('/');
   screen.unmount();
@@ -183,4 +188,15 @@ test('a crash in the screen shows a way back, where the set can be saved', async
   await tap('Back to Home');
   expect(screen.getByText('Push-ups: 2 reps in 00:07')).toBeVisible();
   logged.mockRestore();
+});
+
+test('partial reps show beside the count, and one tap adds them', async () => {
+  await startSet(
+    framesOf([{ holdSec: 2 }, { reps: 1 }, { reps: 2, bottomDeg: 120 }, { holdSec: 2 }]),
+  );
+  await pass(10);
+  expect(screen.getByText('+2 partial')).toBeVisible();
+  await tap('Add 2 partial reps');
+  expect(count()).toHaveTextContent('3');
+  expect(screen.queryByText(/partial/)).toBeNull();
 });

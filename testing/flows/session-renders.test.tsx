@@ -1,3 +1,4 @@
+import * as Crypto from 'expo-crypto';
 import { Profiler } from 'react';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import SessionLayout from '@/app/(session)/_layout';
@@ -6,6 +7,7 @@ import { settle } from '@/testing/render-app';
 import { framesOf, pass, replayAsCamera, tap } from '@/testing/live-app';
 
 test('during a set React renders only when the count, phase, cue or second changes', async () => {
+  jest.spyOn(Crypto, 'randomUUID').mockReturnValue('only-set');
   const onRender = jest.fn();
   const Watched = () => (
     <Profiler id="session" onRender={onRender}>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import * as Speech from 'expo-speech';
 import { Linking } from 'react-native';
 import { makeSet } from '@/testing/history-generator';
 import { cameraSource } from '@/lib/pose/camera-source';
@@ -73,7 +74,7 @@ test('what is wrong stays up through the countdown and under "Move into frame"',
   await pass(4);
   expect(screen.getByText('Move into frame')).toBeVisible();
   expect(screen.getByText(reason)).toBeVisible();
-  expect(playedSounds).toEqual(['rep', 'rep', 'rep', 'attention']);
+  expect(playedSounds).toEqual(['countdown', 'countdown', 'countdown', 'attention']);
 });
 
 test('the target is checked, survives tips and Cancel, and is kept for its exercise', async () => {
@@ -100,7 +101,7 @@ test('the target is checked, survives tips and Cancel, and is kept for its exerc
   expect(target()).toHaveDisplayValue('20');
 });
 
-test("Setup shows the exercise's last and best set", async () => {
+test('Setup shows the last training day, and one tap takes its suggestion', async () => {
   replayAsCamera(setOf(0));
   const workouts = [
     makeSet({ day: '2020-03-01', reps: 20, manualAdjust: 2 }),
@@ -108,8 +109,25 @@ test("Setup shows the exercise's last and best set", async () => {
     makeSet({ day: '2020-03-03', reps: 40, exercise: 'squat' }),
   ];
   await openSetup({ workouts });
-  expect(screen.getByTestId('last-set')).toHaveTextContent('12');
+  expect(screen.getByTestId('last-day')).toHaveTextContent(/2020: 12$/);
   expect(screen.getByTestId('best-set')).toHaveTextContent('22');
+  await tap('Aim for 12');
+  expect(target()).toHaveDisplayValue('12');
+});
+
+test('Spoken count, turned on in Setup, speaks with Rep sound off', async () => {
+  const voice = { identifier: 'en-us-local', language: 'en-US' };
+  jest.spyOn(Speech, 'getAvailableVoicesAsync').mockResolvedValue([voice]);
+  jest.spyOn(Speech, 'stop').mockResolvedValue();
+  const speak = jest.spyOn(Speech, 'speak').mockImplementation(() => {});
+  replayAsCamera(setOf(1));
+  await openSetup({ settings: { soundOn: false } });
+  fireEvent.press(screen.getByRole('switch', { name: 'Spoken count' }));
+  await pass(0.1);
+  await tap('Start');
+  await pass(5);
+  expect(speak.mock.calls.map(([words]) => words)).toEqual(['Ready', '1']);
+  expect(playedSounds).toEqual([]);
 });
 
 test('the camera switches sides, rests after five idle minutes and stops on Back', async () => {

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSettings } from '@/stores/settings';
+
+export function SetupSwitches() {
+  const { settings, update } = useSettings();
+  return (
+    <View>
+      <SwitchRow
+        label="Several sets"
+        hint="A rest ends a set, a rep starts one."
+        on={settings.severalSets}
+        onChange={(severalSets) => update({ severalSets })}
+      />
+      <SwitchRow
+        label="Spoken count"
+        hint="Says each number and cue."
+        on={settings.spokenCountOn}
+        onChange={(spokenCountOn) => update({ spokenCountOn })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+import { seedStore } from '@/testing/browser/seed';
+import { drawnWorkout } from '@/testing/drawn-workout';
+import { expectAccessible } from './support/access';
+import { test } from './support/camera';
+import { openSetup, repCount, tap } from './support/session';
+
+/** Slow enough to count at five frames a second. */
+const repSec = 3;
+const [AWAY, PLANK, STANDING] = [{ absentSec: 16 }, { holdSec: 2 }, { holdSec: 17 }];
+
+// On the real clock. Push-ups rest out of view, and squats standing in it.
+const SIX_SETS = drawnWorkout([
+  {
+    exercise: 'pushup',
+    repSec,
+    moves: [
+      { holdSec: 5 },
+      { reps: 3 },
+      { holdSec: 1 },
+      AWAY,
+      PLANK,
+      { reps: 2 },
+      { holdSec: 1 },
+      AWAY,
+      PLANK,
+      { reps: 1 },
+      { holdSec: 1 },
+      { absentSec: 3 },
+    ],
+  },
+  {
+    exercise: 'squat',
+    repSec,
+    moves: [
+      { holdSec: 3 },
+      { reps: 3 },
+      STANDING,
+      { reps: 2 },
+      STANDING,
+      { reps: 1 },
+      { holdSec: 10 },
+    ],
+  },
+]);
+
+test('three sets of push-ups and three of squats take four taps', async ({ openWithCamera }) => {
+  test.setTimeout(360_000);
+  const page = await openWithCamera(SIX_SETS);
+  await seedStore(page, { settings: { countdownSec: 0 } });
+  // An earlier visit turns the switch on, and loads the models before the scene matters.
+  await openSetup(page);
+  await page.getByRole('switch', { name: 'Several sets' }).click();
+  await tap(page, 'Back');
+  const taps = await page.evaluateHandle(() => {
+    const names = [];
+    addEventListener(
+      'pointerdown',
+      ({ target }) => names.push(target.closest('[role=button]').ariaLabel),
+      true,
+    );
+    return names;
+  });
+  const soon = { timeout: 90_000 };
+
+  await tap(page, 'Push-ups');
+  await tap(page, 'Start');
+  await expect(page.getByTestId('sets-pushup')).toHaveText('3 · 2', soon);
+  await expect(page.getByTestId('sets-squat')).toHaveText('3 · 2', soon);
+  await expect(repCount(page)).toHaveText('1');
+  await tap(page, 'Finish');
+  await expect(page.getByTestId(/^set-\d-reps$/)).toHaveText(['3', '2', '1', '3', '2', '1']);
+  await page.mouse.move(0, 0);
+  await expectAccessible(page);
+  await tap(page, 'Save');
+  await expect(page.getByTestId('today-reps')).toHaveText('12');
+  expect(await taps.jsonValue()).toEqual(['Push-ups', 'Start', 'Finish', 'Save']);
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'History' }).click();
+  for (const name of [/Push-ups.*\d reps?/, /Squats.*\d reps?/]) {
+    await expect(page.getByTestId('history-list').getByRole('button', { name })).toHaveCount(3);
+  }
+});

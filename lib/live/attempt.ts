@@ -1,0 +1,20 @@
+import type { CounterEvent } from '@/lib/counting/reading';
+import type { Moment } from './stopwatch';
+
+/** One movement, with the counter's verdict and the moment at which it ended. */
+export type Attempt = Exclude<CounterEvent, { type: 'ready' }> & {
+  at: Moment;
+  /** A partial rep that the trainee added, by a tap or through Lenient count. */
+  added?: boolean;
+};
+
+export type PartialAttempt = Extract<Attempt, { type: 'partial' }>;
+
+export const isFull = (attempt: Attempt) => attempt.type === 'rep';
+export const isPartial = (attempt: Attempt) => attempt.type === 'partial';
+export const counts = (attempt: Attempt): boolean => isFull(attempt) || attempt.added === true;
+
+export function startOf(attempt: Attempt): Moment {
+  const lengthMs = isFull(attempt) ? 1000 * attempt.durationSec : 0;
+  return { activeMs: attempt.at.activeMs - lengthMs, wallMs: attempt.at.wallMs - lengthMs };
+}
