@@ -3,6 +3,7 @@ import { BackupCard } from '@/components/settings/BackupCard';
 import { DataCard } from '@/components/settings/DataCard';
 import { SettingsCards } from '@/components/settings/SettingsCards';
 import { UnsavedSettings } from '@/components/settings/UnsavedSettings';
+import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
 import { TitleBar } from '@/components/ui/TitleBar';
@@ -16,7 +17,9 @@ export default function SettingsRoute() {
         <SettingsCards />
         <BackupCard />
         <DataCard />
-        <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
+        <Card title="Help">
+          <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
+        </Card>
       </Page>
     </>
   );
