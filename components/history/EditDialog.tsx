@@ -7,6 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { useAttempt } from '@/components/ui/useAttempt';
 import type { Session } from '@/lib/model/session';
 import type { CheckedEdit } from '@/lib/storage/edits';
+import { saveRemedy } from '@/lib/storage/wording';
 import { useHistory } from '@/stores/history';
 
 interface Props {
@@ -28,7 +29,7 @@ export function EditDialog({ title, session, initial, field, hint, check, onClos
   const [typed, setTyped] = useState(unfinished.get(slot) ?? initial);
   const [leaving, setLeaving] = useState(false);
   const [triedSaving, setTriedSaving] = useState(false);
-  const { attempt, busy, failed } = useAttempt();
+  const { attempt, busy, failed, error } = useAttempt();
   const checked = check(typed);
 
   function type(text: string) {
@@ -71,7 +72,7 @@ export function EditDialog({ title, session, initial, field, hint, check, onClos
         error={typed !== '' || triedSaving ? checked.error : undefined}
         {...field}
       />
-      {failed && <ErrorText>The change could not be saved. Free some storage and retry.</ErrorText>}
+      {failed && <ErrorText>The change could not be saved. {saveRemedy(error)}</ErrorText>}
       <Button label={failed ? 'Retry' : 'Save'} onPress={save} />
       <Button label="Cancel" look="outline" onPress={cancel} />
     </Dialog>

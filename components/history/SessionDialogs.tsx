@@ -5,6 +5,7 @@ import { useAttempt } from '@/components/ui/useAttempt';
 import { plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
 import { checkCount, checkNote, MAX_NOTE_CHARACTERS, noteLength } from '@/lib/storage/edits';
+import { saveRemedy } from '@/lib/storage/wording';
 import { useHistory } from '@/stores/history';
 import { EditDialog } from './EditDialog';
 
@@ -41,7 +42,7 @@ export function CountDialog(props: Props) {
 }
 
 export function DeleteDialog({ session, onClose, onDeleted }: Props & { onDeleted: () => void }) {
-  const { attempt, busy, failed } = useAttempt();
+  const { attempt, busy, failed, error } = useAttempt();
   return (
     <Dialog
       title="Delete this set?"
@@ -49,7 +50,7 @@ export function DeleteDialog({ session, onClose, onDeleted }: Props & { onDelete
       busy={busy}
       onDismiss={onClose}
     >
-      {failed && <ErrorText>The set could not be deleted.</ErrorText>}
+      {failed && <ErrorText>The set could not be deleted. {saveRemedy(error)}</ErrorText>}
       <Button
         label={failed ? 'Retry' : 'Delete'}
         look="destructive"
