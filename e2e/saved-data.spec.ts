@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { generateHistory, makeSet } from '@/testing/history-generator';
+import { generateHistory, makeSet, storedEntries } from '@/testing/history-generator';
 import { dayOf } from '@/lib/calendar/days';
 import { test } from './support/camera';
 import { button, openTab, tap } from '@/testing/browser/controls';
@@ -62,17 +62,24 @@ test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async 
 });
 
 test('two tabs that save in turn keep both sessions', async ({ page, context }) => {
-  const drafts = [7, 9].map((reps) => makeSet({ id: `draft-${reps}`, day: today, reps }));
-  await seedStore(page, { more: (store) => Promise.all(drafts.map(store.saveDraft)) });
+  const [seven, nine] = [7, 9].map((reps) => makeSet({ day: today, reps }));
+  await seedStore(page, { more: (store) => store.saveDraft(seven) });
+  await page.goto('/history');
+  await expect(page.getByText('Push-ups: 7 reps')).toBeVisible();
+
   const other = await context.newPage();
-  for (const tab of [page, other]) {
-    await tab.goto('/history');
-    await expect(tab.getByText('Push-ups: 7 reps')).toBeVisible();
-  }
+  await other.addInitScript(
+    ([[key, value]]) => {
+      for (const old of Object.keys(localStorage))
+        if (old.includes(':draft:')) localStorage.removeItem(old);
+      localStorage.setItem(key, value);
+    },
+    await storedEntries([], (store) => store.saveDraft(nine)),
+  );
+  await other.goto('/history');
+  await expect(other.getByText('Push-ups: 9 reps')).toBeVisible();
 
   await tap(page, 'Save');
-  await other.keyboard.press('Escape');
-  await expect(other.getByText('Push-ups: 9 reps')).toBeVisible();
   await tap(other, 'Save');
   await expect(other.getByRole('dialog')).toBeHidden();
 

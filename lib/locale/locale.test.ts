@@ -1,3 +1,4 @@
+import { utcOffsetMinOf } from '@/lib/calendar/days';
 import { inTimeZone } from '@/testing/time-zone';
 
 /** The formats as a device set to `locale` loads them. */
@@ -54,4 +55,16 @@ test('durations and plurals', () => {
     '1 rep',
     '1,200 reps',
   ]);
+});
+
+test('a set keeps the time of the place where it was done, unless it is from before that was stored', () => {
+  const { formatStartTime } = formatsIn('en-GB');
+  const start = new Date('2027-01-31T22:30:00.000Z');
+  const utcOffsetMin = inTimeZone('Asia/Tokyo', () => utcOffsetMinOf(start));
+  const times = inTimeZone('America/Los_Angeles', () =>
+    [utcOffsetMin, null].map((offset) =>
+      formatStartTime({ startedAt: start.toISOString(), utcOffsetMin: offset }),
+    ),
+  );
+  expect(times).toEqual([expect.stringMatching(/^0?7:30$/), '14:30']);
 });

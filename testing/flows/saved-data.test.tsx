@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { phoneFiles } from '@/testing/fake-files';
 import { makeSet } from '@/testing/history-generator';
 import * as RepChartModule from '@/components/charts/RepChart';
 import { useHistory } from '@/stores/history';
@@ -112,6 +113,56 @@ describe('Settings', () => {
     await act(() => useHistory.getState().save(squats));
     expect(await sessionStore.getChallenges()).toHaveLength(3);
   });
+
+  test('a delete that is under way cannot be cancelled', async () => {
+    await renderApp({ url: '/settings', workouts: [pushups] });
+    await press('Delete all data');
+    typeInto('Type DELETE to confirm', 'DELETE');
+    const slowly = () => new Promise((resolve) => setTimeout(resolve, 2000));
+    jest.mocked(AsyncStorage.multiRemove).mockImplementationOnce(slowly);
+    await press('Delete everything');
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+    await pass(2);
+    shows('All data has been deleted.');
+  });
+
+  test('a backup goes to the share sheet, leaves no copy after a wipe, and comes back', async () => {
+    await renderApp({
+      url: '/settings',
+      workouts: [pushups, squats],
+      settings: { hapticsOn: false },
+    });
+    await press('Export CSV');
+    await press('Export backup');
+    shows('rep-counter-backup-2027-01-06.json holds 2 sets.');
+    const [csv, backup] = phoneFiles.shared.splice(0);
+    expect([csv.mimeType, backup.mimeType]).toEqual(['text/csv', 'application/json']);
+    await act(() => useHistory.getState().deleteAll());
+    expect([...phoneFiles.contents]).toEqual([]);
+
+    await press('Import backup');
+    lacks(/import(ed|ing…)/i);
+    phoneFiles.picked = { uri: 'content://downloads/1' };
+    phoneFiles.contents.set(phoneFiles.picked.uri, csv.text);
+    await press('Import backup');
+    shows(/^Nothing was imported. This file is not a backup/);
+    phoneFiles.contents.set(phoneFiles.picked.uri, backup.text);
+    await press('Import backup');
+    shows('Added 2 sets.');
+    expect(useHistory.getState().sessions).toEqual([pushups.session, squats.session]);
+    expect(screen.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
+  });
+
+  test('an export that lacks something is shared only on request', async () => {
+    await renderApp({ url: '/settings', workouts: [pushups] });
+    await AsyncStorage.setItem('repcounter:sessions:2026-12', '{"format":99}');
+    await press('Export backup');
+    await press('OK');
+    shows(/^Nothing was exported: the data for your sets of December 2026/);
+    expect(phoneFiles.shared).toEqual([]);
+    await press('Export what can be read');
+    expect(phoneFiles.shared[0].uri).toMatch(/-incomplete.json$/);
+  });
 });
 
 describe('a launch', () => {
@@ -141,6 +192,42 @@ describe('a launch', () => {
     lacks(OFFER);
     expect(await sessionStore.listSessions()).toEqual([pushups.session]);
     expect(await sessionStore.getRepEvents(pushups.session.id)).toMatchObject(pushups.reps);
+  });
+
+  test('offers the sets of a workout together, in order, with one Save', async () => {
+    await launchWith(() => Promise.all([pushups, squats].map(sessionStore.saveDraft)));
+    expect(screen.getAllByText(/reps in/)).toHaveLength(2);
+    expect(screen.getAllByText(/reps in/)[0]).toHaveTextContent(/^Squats: 12/);
+    await press('Save');
+    lacks(OFFER);
+    expect(await sessionStore.load()).toMatchObject({
+      sessions: [pushups.session, squats.session],
+      drafts: [],
+    });
+  });
+
+  test('says when a discarded set could not be removed', async () => {
+    await launchWith(() => sessionStore.saveDraft(pushups));
+    await press('Discard');
+    jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('disk I/O error'));
+    await press('Discard');
+    shows('Not fully discarded');
+  });
+
+  test('that gets no answer from storage says so after a few seconds', async () => {
+    jest.mocked(AsyncStorage.getAllKeys).mockReturnValueOnce(new Promise(() => {}));
+    await renderApp({ workouts: [pushups] });
+    await pass(4);
+    shows(/your sets could not be read/);
+  });
+
+  test('that cannot read a past week does not call it missed', async () => {
+    await renderApp({ workouts: [pushups] });
+    await AsyncStorage.setItem('repcounter:sessions:2027-01', '{"format":99}');
+    jest.setSystemTime(new Date(2027, 0, 12));
+    await restart('/challenges');
+    await press('OK');
+    expect(screen.getAllByText('Not known')).toHaveLength(3);
   });
 
   test.each(['during a set', 'on Summary'])(
