@@ -1,4 +1,6 @@
 import { EXERCISES } from '@/lib/exercises';
+import type { Cue } from '@/lib/live/signals';
+import { cueWords, FRAMING_TEXT } from '@/lib/live/wording';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 
 export interface TipNote {
@@ -11,6 +13,8 @@ export interface TipNote {
 
 const { pushup, squat } = EXERCISES;
 
+const quoted = (cue: Cue, exercise = pushup) => `"${cueWords(cue, exercise).message}"`;
+
 export const TIP_NOTES: readonly TipNote[] = [
   {
     id: 'pushup-counts',
@@ -21,7 +25,7 @@ export const TIP_NOTES: readonly TipNote[] = [
 1. Lower until your elbows bend **past a right angle** (under ${pushup.downBelowDeg}°).
 2. Press up until your arms are **nearly straight** (over ${pushup.upAboveDeg}°).
 
-The rep counts as you reach the top. If it falls short, the screen says "Go lower" or "${pushup.words.straightenCue}".`,
+The rep counts as you reach the top. One that falls short is a **partial rep**, and the screen says why: ${quoted('tooShallow')} or ${quoted('notStraightened')}.`,
   },
   {
     id: 'pushup-line',
@@ -32,7 +36,7 @@ The rep counts as you reach the top. If it falls short, the screen says "Go lowe
 - Tighten your stomach and squeeze your glutes before the first rep.
 - Look at the floor a little ahead of your hands.
 
-"Keep hips level" shows when your hips sag or rise. The rep still counts, but it is a good moment to rest.`,
+${quoted('hipsLevel')} shows when your hips sag or rise. The rep still counts, but it is a good moment to rest.`,
   },
   {
     id: 'pushup-arms',
@@ -48,7 +52,7 @@ Let your elbows travel back at about 45° to your body, so that from above you l
     title: 'Start from your knees',
     body: `If you cannot reach full depth yet, put your knees down. **Knee push-ups count.**
 
-Keep a straight line from shoulders to knees, and keep your feet in the picture. Once 15 feel easy, begin each set with a few full push-ups.`,
+Keep a straight line from shoulders to knees, and lower your chest just as far. The camera still needs to see your feet. Once 15 feel easy, begin each set with a few full push-ups.`,
   },
   {
     id: 'squat-counts',
@@ -59,7 +63,9 @@ Keep a straight line from shoulders to knees, and keep your feet in the picture.
 1. Sit down until your knees bend to **about a right angle** (under ${squat.downBelowDeg}°).
 2. Stand until your legs are **nearly straight** (over ${squat.upAboveDeg}°).
 
-The rep counts as you stand. If it falls short, the screen says "Go lower" or "${squat.words.straightenCue}".`,
+The rep counts as you stand. One that falls short is a **partial rep**, and the screen says why: ${quoted('tooShallow')} or ${quoted('notStraightened', squat)}.
+
+Lunges, kneeling and sitting down do not count.`,
   },
   {
     id: 'squat-stance',
@@ -85,7 +91,7 @@ Some forward lean is natural; a rounded back is what to avoid. Reach your arms f
     body: `If your heels lift or you tip backwards:
 
 - Widen your stance a little.
-- Squat to a chair, touch it lightly and stand again.
+- Hold on to a support. Those squats count too.
 - Between sets, hold a door frame and rest at the bottom for a few breaths.
 
 Go only as low as you can without pain.`,
@@ -96,21 +102,61 @@ Go only as low as you can without pain.`,
     title: 'Where to put the phone',
     body: `Prop it up **about two metres away**, so that it sees you from head to feet throughout the rep.
 
-- **Push-ups:** low down and side-on. A phone lying on its long edge fits you best.
+- **Push-ups:** low down, seeing you from the side. **Turn the phone on its side**, and more of you fits.
 - **Squats:** upright, in front of you or to one side.
 
-Tap Start, then get into position. Counting begins once you are at the top of the movement.`,
+Tap Start, then get into position. Hold the top of the movement for a moment: two rising notes say that counting has begun.`,
+  },
+  {
+    id: 'in-view',
+    exercise: 'general',
+    title: 'Stay in view',
+    body: `A rep counts only if the camera sees all of it. One that it partly missed is a partial rep, **out of view**, which says nothing about your form.
+
+- ${quoted('feetHidden')} or ${quoted('handsHidden')}: move the phone back, or turn it on its side.
+- ${quoted('bodyHidden')}: you may be sinking below the picture. Lower the phone, or tilt it down.
+- ${quoted('pictureHidden')}: prop it against something firm.`,
+  },
+  {
+    id: 'two-people',
+    exercise: 'general',
+    title: 'With other people around',
+    body: `The app counts **one person: whoever does the first rep**. After that it stays with you while others walk by.
+
+If it says ${quoted('crowded')}, it cannot tell who is training. Move apart, or turn the phone away from the other person, a mirror or a television. After a break, come back to the same spot.`,
   },
   {
     id: 'tracking',
     exercise: 'general',
     title: 'If reps are missed',
-    body: `- Have the light on you, not behind you.
-- Keep hands and feet in the picture, and furniture out of the way.
+    body: `- Have the light on you, not behind you. "${FRAMING_TEXT.tooDark}" means that the picture is too dark.
+- Keep furniture out of the way, and come closer if you are small in the picture.
 - Wear clothes that show where your elbows and knees are.
 - Do not rush: a rep less than 0.6 seconds after the last one is not counted.
 
 Put a miscount right with **+1** and **−1**, or later from History.`,
+  },
+  {
+    id: 'partial-reps',
+    exercise: 'general',
+    title: 'Partial reps and Lenient count',
+    body: `Reps that did not count show beside your count, as in "+3 partial". If you earned them, tap **Add**.
+
+If that happens in most sets, turn on **Lenient count** in Settings. It adds reps that were not straightened, too fast or out of view as you do them, and never a shallow one.
+
+Either way, the set remembers how many the camera counted.`,
+  },
+  {
+    id: 'several-sets',
+    exercise: 'general',
+    title: 'Several sets in one go',
+    body: `Turn on **Several sets** before you tap Start, and leave the phone where it is.
+
+1. Stop for 15 seconds, out of the plank, and the set closes. A rest timer takes its place.
+2. Rest where you like. Your next full rep opens the next set.
+3. To change exercise, just begin: two full reps in a row open its set, and both count.
+
+Tap **Finish** after the last set. One **Save** keeps them all.`,
   },
   {
     id: 'tempo',
