@@ -46,7 +46,7 @@ const runExport = (job: () => Promise<BackupState>) =>
 
 async function share(made: Export): Promise<BackupState> {
   await shareFile(made.file);
-  return { status: 'done', message: describeExport(made) };
+  return { status: made.problems.length > 0 ? 'failed' : 'done', message: describeExport(made) };
 }
 
 const exportWith = (make: typeof exportBackup) =>

@@ -6,7 +6,12 @@ import type { Kind } from './kind';
 const versioned = z.object({ format: z.int().min(1) });
 const withRows = z.object({ rows: z.custom<unknown[]>(Array.isArray) });
 
-type Document<Item> = { state: 'whole' | 'damaged' | 'newer'; items: Item[] };
+interface Document<Item> {
+  state: 'whole' | 'damaged' | 'newer';
+  items: Item[];
+  /** Counted from 1. */
+  firstBadRow?: number;
+}
 
 /** Undefined for text that is not JSON. */
 export function parseJson(text: string): unknown {
@@ -17,8 +22,11 @@ export function parseJson(text: string): unknown {
   }
 }
 
-function readRows<Item>(rows: unknown[], format: number, kind: Kind<Item>): Item[] {
-  return rows.map((row) => kind.fromRow(row, format)).filter((item) => item !== undefined);
+function readRows<Item>(rows: unknown[], format: number, kind: Kind<Item>): Document<Item> {
+  const read = rows.map((row) => kind.fromRow(row, format));
+  const firstBadRow = read.indexOf(undefined) + 1;
+  const items = read.filter((item) => item !== undefined);
+  return firstBadRow ? { state: 'damaged', items, firstBadRow } : { state: 'whole', items };
 }
 
 /** The records of a document in any format up to the current one. */
@@ -26,8 +34,7 @@ export function readDocument<Item>(json: unknown, kind: Kind<Item>): Document<It
   const format = versioned.safeParse(json).data?.format;
   if (format && format > kind.format) return { state: 'newer', items: [] };
   if (!format || !z.validate(withRows, json)) return { state: 'damaged', items: [] };
-  const items = readRows(json.rows, format, kind);
-  return { state: items.length === json.rows.length ? 'whole' : 'damaged', items };
+  return readRows(json.rows, format, kind);
 }
 
 /** As `readDocument`, and rescues the whole lines of broken text. */
@@ -41,7 +48,7 @@ export function parseDocument<Item>(text: string, kind: Kind<Item>): Document<It
   const rows = text.split('\n').map((line) => parseJson(line.replace(/,$/, '')));
   let items: Item[] = [];
   for (let format = kind.format; format > 0 && items.length === 0; format--) {
-    items = readRows(rows, format, kind);
+    items = readRows(rows, format, kind).items;
   }
   return { state: 'damaged', items };
 }

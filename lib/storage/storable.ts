@@ -18,7 +18,12 @@ const isMeasured = (rep: MeasuredRep) =>
 export const storableSet = ({ session, reps }: SessionWithReps): SessionWithReps =>
   asStored(
     {
-      session: { ...session, activeSeconds: Math.round(session.activeSeconds) },
+      session: {
+        ...session,
+        // In UTC, because sets are put in order by this text.
+        startedAt: new Date(session.startedAt).toISOString(),
+        activeSeconds: Math.round(session.activeSeconds),
+      },
       reps: reps.map(roundRep).filter(isMeasured),
     },
     setKind,

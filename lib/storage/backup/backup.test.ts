@@ -91,6 +91,13 @@ describe('import', () => {
     expect(await store.listSessions()).toHaveLength(700);
   });
 
+  test('stores an instant in UTC, however the file spells it', async () => {
+    const { store } = await phoneWith([]);
+    const set = makeSet({ day: TODAY, reps: 1, startedAt: '2027-01-06T17:30:00+05:30' });
+    await restoreBackup(store, { ...backup, sets: [set] }, TODAY);
+    expect(await store.listSessions()).toMatchObject([{ startedAt: '2027-01-06T12:00:00.000Z' }]);
+  });
+
   test('cut off at any call leaves only whole sets, and the next run finishes it', async () => {
     const few = sets.filter((_, index) => index % 10 === 0);
     for (let at = 0, finished = false; !finished; at++) {
@@ -136,7 +143,7 @@ describe('a file', () => {
     ['cut off', () => text.slice(0, 5)],
     ['cut off', () => text.slice(0, -3)],
     ['cut off', () => JSON.stringify(JSON.parse(text), null, 2).slice(0, 900)],
-    ['damaged', () => text.replace('"squat","2027', '"squat","27')],
+    ['row 3 of its sets', () => text.replace(`"${sets[2].session.id}"`, 'null')],
     ['damaged', () => text.replace('"challenges"', '"other"')],
     ['newer version', () => text.replace('"version":1', '"version":2')],
     ['newer version', () => text.replace(/"sets":\{"format":\d+/, '"sets":{"format":99')],

@@ -26,7 +26,11 @@ export interface Backup {
 export type Refusal = 'tooLarge' | 'empty' | 'notABackup' | 'cutOff' | 'damaged' | 'newer';
 
 export class RefusedFile extends Error {
-  constructor(readonly refusal: Refusal) {
+  constructor(
+    readonly refusal: Refusal,
+    /** The part at fault, such as "row 3 of its sets". */
+    readonly where?: string,
+  ) {
     super(`The file was refused: ${refusal}.`);
   }
 }
@@ -34,7 +38,7 @@ export class RefusedFile extends Error {
 const ours = z.looseObject({ app: z.literal(APP) });
 const heading = z.object({
   version: z.literal(VERSION),
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.string(),
   whole: z.boolean(),
 });
 
@@ -57,21 +61,22 @@ function parseBackup(text: string): Backup {
   const file = ours.safeParse(json).data;
   if (!file) throw new RefusedFile('notABackup');
 
-  const read = <Item>(name: string, kind: Kind<Item>) => readDocument(file[name], kind);
-  const sets = read('sets', setKind);
-  const challenges = read('challenges', challengeKind);
-  const settings = read('settings', settingKind);
-  const states = [sets.state, challenges.state, settings.state];
-  if (Number(file.version) > VERSION || states.includes('newer')) throw new RefusedFile('newer');
+  if (Number(file.version) > VERSION) throw new RefusedFile('newer');
   const about = heading.safeParse(file).data;
-  if (!about || states.includes('damaged')) throw new RefusedFile('damaged');
+  if (!about) throw new RefusedFile('damaged', 'its first line');
+
+  function read<Item>(name: string, kind: Kind<Item>): Item[] {
+    const { state, items, firstBadRow } = readDocument(file?.[name], kind);
+    if (state === 'whole') return items;
+    throw new RefusedFile(state, firstBadRow ? `row ${firstBadRow} of its ${name}` : `its ${name}`);
+  }
 
   return {
     exportedAt: about.exportedAt,
     whole: about.whole,
-    sets: sets.items,
-    challenges: challenges.items,
-    settings: Object.assign({}, ...settings.items),
+    sets: read('sets', setKind),
+    challenges: read('challenges', challengeKind),
+    settings: Object.assign({}, ...read('settings', settingKind)),
   };
 }
 

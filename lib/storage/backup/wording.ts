@@ -11,7 +11,7 @@ const REFUSALS: Record<Refusal, string> = {
   notABackup:
     'This file is not a backup of this app. Choose the .json file that Export backup made, as it was saved.',
   cutOff: 'This backup is cut off or broken. Copy or download it again.',
-  damaged: 'This backup is damaged: some of its records are not valid.',
+  damaged: 'This backup is damaged or has been edited.',
   newer: 'This backup comes from a newer version of this app. Update the app to import it.',
 };
 
@@ -28,22 +28,30 @@ export function describeExport({ file, sets, problems, hasSetAside }: Export): s
 export const describeShortExport = ({ problems }: Export): string =>
   `Nothing was exported: the data for ${namePlaces(problems)} could not be read, so the file would be incomplete.`;
 
+/** A browser's limit is fixed, whatever room the device has. */
+const importRemedy = (error: unknown) =>
+  error instanceof Error && error.name === 'QuotaExceededError'
+    ? 'This browser gives the app no more storage. Keep the file: the phone app holds far more.'
+    : saveRemedy(error);
+
 export function describeImport({ added, known, stopped }: Restored, { whole }: Backup): string {
   const lacking = stopped?.remaining ? plural(stopped.remaining, 'set') : 'Challenges and settings';
   return sentences(
     `Added ${plural(added, 'set')}.`,
     known > 0 && `${formatNumber(known)} ${known === 1 ? 'was' : 'were'} here already.`,
-    stopped !== undefined && `${lacking} could not be stored. ${saveRemedy(stopped.error)}`,
+    stopped !== undefined && `${lacking} could not be stored. ${importRemedy(stopped.error)}`,
     !whole && 'This backup is incomplete: part of the data could not be read when it was made.',
   );
 }
 
-export function describeImportFailure(error: unknown): string {
-  const cause =
-    error instanceof RefusedFile
-      ? REFUSALS[error.refusal]
-      : error instanceof UnreadError
-        ? saveRemedy(error)
-        : 'The file could not be opened. If it is in the cloud, download it first.';
-  return `Nothing was imported. ${cause}`;
+function whyNotImported(error: unknown): string {
+  if (error instanceof UnreadError) return saveRemedy(error);
+  if (!(error instanceof RefusedFile)) {
+    return 'The file could not be opened. If it is in the cloud, download it first.';
+  }
+  const { refusal, where } = error;
+  return sentences(REFUSALS[refusal], refusal === 'damaged' && `The fault is in ${where}.`);
 }
+
+export const describeImportFailure = (error: unknown): string =>
+  `Nothing was imported. ${whyNotImported(error)}`;
