@@ -45,6 +45,7 @@ export function formatDay(day: Day, style: DayStyle = 'date'): string {
 
 /** "4 Jan – 10 Jan 2027". Hermes has no `formatRange`. */
 export function formatDayRange(first: Day, last: Day): string {
+  if (first === last) return formatDay(last);
   const sameYear = first.slice(0, 4) === last.slice(0, 4);
   return `${formatDay(first, sameYear ? 'dayMonth' : 'date')} – ${formatDay(last)}`;
 }

@@ -31,6 +31,15 @@ test("a range across the year's end names both years", () => {
   );
 });
 
+test('a range of one day is that day', () => {
+  expect(formatsIn('en-GB').formatDayRange('2026-10-01', '2026-10-01')).toBe('1 Oct 2026');
+});
+
+test('half a percent rounds up, or is shown', () => {
+  const { formatPercent } = formatsIn('en-GB');
+  expect([0, 1].map((decimals) => formatPercent(43 / 40 - 1, decimals))).toEqual(['8%', '7.5%']);
+});
+
 test('years are those of the calendar that is drawn, where the locale has another', () => {
   expect(formatsIn('th-TH').formatDay('2027-01-04', 'year')).toContain('2027');
 });
@@ -42,10 +51,11 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('a day keeps its date in 
 test('durations and plurals', () => {
   const { formatClock, formatDuration, plural } = formatsIn('en-GB');
   expect([0, 40.9, 605, 3600].map(formatClock)).toEqual(['00:00', '00:40', '10:05', '60:00']);
-  expect([0, 59, 60, 3590, 12_000, 706_000].map(formatDuration)).toEqual([
+  expect([0, 59, 60, 91, 3590, 12_000, 706_000].map(formatDuration)).toEqual([
     '0 s',
     '59 s',
     '1 min',
+    '1 min 31 s',
     '1 h',
     '3 h 20 min',
     '196 h',
