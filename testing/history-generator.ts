@@ -22,7 +22,7 @@ const NOTES = ['Felt strong 💪', 'Tired after work', 'Slow on the way down', '
 type Random = () => number;
 
 /** Park and Miller's generator, from 0 to 1. */
-function seededRandom(seed: number): Random {
+export function seededRandom(seed: number): Random {
   let state = (seed * 7919 + 104_729) % 2_147_483_647;
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
