@@ -1,8 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 import { makeSet } from '@/testing/history-generator';
+import { simulate, SIMULATED_TODAY, through } from '@/testing/trainee';
 import { seedStore } from '@/testing/browser/seed';
 
 const TODAY = '2027-01-21';
+const SCREENS = [
+  [360, 640],
+  [390, 844],
+  [844, 390],
+];
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(`${TODAY}T18:00:00`));
 
@@ -32,8 +38,8 @@ test('acceptance 2: a fresh install has an empty History, and Stats of 0', async
     'active-days-month': '0',
   });
   await expect(page.getByRole('img', { name: 'Reps a week: 0 in 8 weeks.' })).toBeVisible();
-  await expect(page.getByTestId(/^period-/)).toHaveText(['0', '0', '0 s', '0']);
-  await expect(page.getByTestId(/-streak$/)).toHaveText(['0 days', '0 days']);
+  await expect(page.getByTestId(/^period-/)).toHaveText(['0', '0', '0', '0 s']);
+  await expect(page.getByTestId(/-streak$/)).toHaveText(['0 weeks', '0 weeks', '0 days', '0 days']);
   expect(await page.locator('#root').innerHTML()).not.toMatch(/NaN|Infinity|undefined/);
 });
 
@@ -50,6 +56,27 @@ test('acceptance 8: sets of 12 and 20 push-ups total 32, best 20, on 1 day', asy
   });
 });
 
+test('the first screenful holds both verdicts, lines, totals and best sets', async ({ page }) => {
+  const trainees = [
+    { exercise: 'pushup', level: through([365, 12], [0, 46]) },
+    { exercise: 'squat', level: through([365, 13], [180, 50], [0, 30]) },
+  ] as const;
+  const workouts = trainees.flatMap(({ exercise, level }) =>
+    simulate({ days: 365, level }).map(({ day, reps }) => makeSet({ day, reps, exercise })),
+  );
+  await page.clock.setSystemTime(`${SIMULATED_TODAY}T18:00:00`);
+  await seedStore(page, { workouts });
+  await page.goto('/history/stats');
+  await expect(page.getByTestId(/^verdict-/)).toHaveText([/^Getting stronger/, /^Trending down/]);
+
+  for (const [width, height] of SCREENS) {
+    await page.setViewportSize({ width, height });
+    const parts = page.getByTestId(/^(verdict|line|total|best)-/);
+    await expect(parts).toHaveCount(8);
+    for (const part of await parts.all()) await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test.describe('in German', () => {
   test.use({ locale: 'de-DE', hasTouch: true });
 
@@ -60,10 +87,10 @@ test.describe('in German', () => {
     ];
     await seedStore(page, { workouts });
     await page.goto('/history/stats');
-    await expect(page.getByText('18. Jan. – 24. Jan. 2027')).toBeVisible();
+    await expect(page.getByText('30 reps this week')).toBeVisible();
 
     await page.getByRole('img', { name: 'Reps a week' }).tap({ position: { x: 55, y: 70 } });
-    await expect(page.getByText('7. Dez. – 13. Dez. 2026')).toBeVisible();
+    await expect(page.getByText('1.220 reps in the week of 7. Dez.')).toBeVisible();
     await expect(page.getByText('Push-ups 1.220 · Squats 0')).toBeVisible();
   });
 });
@@ -73,11 +100,7 @@ test('Home needs no scrolling on a small phone, a large one or one on its side',
 }) => {
   await seedStore(page, { workouts: [makeSet({ day: TODAY, reps: 120 })] });
   await page.goto('/');
-  for (const [width, height] of [
-    [360, 640],
-    [390, 844],
-    [844, 390],
-  ]) {
+  for (const [width, height] of SCREENS) {
     await page.setViewportSize({ width, height });
     for (const name of ['Settings', 'Weekly challenges', 'Push-ups', 'Squats']) {
       await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 0.99 });

@@ -9,12 +9,6 @@ function dayAfter(day, days = 1) {
   return date.toISOString().slice(0, 10);
 }
 
-function daysOf({ first, last }) {
-  const days = [];
-  for (let day = first; day <= last; day = dayAfter(day)) days.push(day);
-  return days;
-}
-
 function span(day, unit, weekStartsOn) {
   const startsOne = {
     day: () => true,
@@ -34,15 +28,17 @@ export function spanBack(today, unit, steps, weekStartsOn) {
   return found;
 }
 
-/** The days of `previous` that are no further into it than `today` is into its own period. */
-export function upToSamePoint(previous, today, unit, weekStartsOn) {
-  const position = {
-    week: (day) => (utc(day).getUTCDay() - weekStartsOn + 7) % 7,
-    month: (day) => day.slice(8),
-    year: (day) => day.slice(5),
-  }[unit];
-  const last = daysOf(previous).findLast((day) => position(day) <= position(today));
-  return { first: previous.first, last };
+/** The same date `years` earlier, or the 28th for a leap day. */
+function yearsBefore(day, years) {
+  const earlier = `${day.slice(0, 4) - years}${day.slice(4)}`;
+  return dayAfter(earlier, 0) === earlier ? earlier : earlier.replace(/29$/, '28');
+}
+
+/** The 7 days, 30 days or 12 months that end `steps` such periods before `end`. */
+export function periodBack(end, kind, steps) {
+  const endAt = (back) =>
+    kind === 'year' ? yearsBefore(end, back) : dayAfter(end, -back * (kind === 'week' ? 7 : 30));
+  return { first: dayAfter(endAt(steps + 1)), last: endAt(steps) };
 }
 
 const count = (session) => Math.max(0, session.reps + session.manualAdjust);
@@ -68,23 +64,23 @@ export function tally(sessions) {
 export function buckets(sessions, { first, last }, unit, weekStartsOn) {
   const found = [];
   for (let day = first; day <= last; day = dayAfter(found.at(-1).last)) {
-    const part = span(day, unit, weekStartsOn);
+    const whole = span(day, unit, weekStartsOn);
+    const part = { first: day, last: whole.last < last ? whole.last : last };
     found.push({ ...part, ...tally(within(sessions, part)) });
   }
   return found;
 }
 
-function runEndingOn(sessions, day) {
-  let run = 0;
-  while (sessions.some((session) => session.day === dayAfter(day, -run))) run++;
-  return run;
+export function streak(sessions, today, unit, weekStartsOn) {
+  const isActive = (day) => within(sessions, span(day, unit, weekStartsOn)).length > 0;
+  const step = unit === 'week' ? 7 : 1;
+  const runEndingOn = (day) => (isActive(day) ? 1 + runEndingOn(dayAfter(day, -step)) : 0);
+  return {
+    current: runEndingOn(today) || runEndingOn(dayAfter(today, -step)),
+    longest: Math.max(0, ...sessions.map(({ day }) => runEndingOn(day))),
+    kept: isActive(today),
+  };
 }
-
-export const currentStreak = (sessions, today) =>
-  runEndingOn(sessions, today) || runEndingOn(sessions, dayAfter(today, -1));
-
-export const longestStreak = (sessions) =>
-  Math.max(0, ...sessions.map(({ day }) => runEndingOn(sessions, day)));
 
 export function records(sessions) {
   const place = ({ day, startedAt }) => day + startedAt;

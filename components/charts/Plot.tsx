@@ -34,6 +34,8 @@ interface Props {
   onPick: (slot: number) => void;
   /** Each slot's highest value. One above the axis is drawn at the top, and written out. */
   peaks?: readonly number[];
+  /** Room between the axis's top and that number, for a mark of its own. */
+  offScaleRoom?: number;
   children: (area: PlotArea) => ReactNode;
 }
 
@@ -49,7 +51,7 @@ export function Plot(props: Props) {
   const x = (slot: number) => (slot + 0.5) * slotWidth;
   const ceiling = ticks[ticks.length - 1];
   const offScale = peaks.findIndex((peak) => peak > ceiling);
-  const top = INSET + (offScale >= 0 ? LABEL_HEIGHT : 0);
+  const top = INSET + (offScale >= 0 ? LABEL_HEIGHT + (props.offScaleRoom ?? 0) : 0);
   const y = scaleLinear([ticks[0], ceiling], [height - INSET, top]).clamp(true);
   const labelWidth = () => 8 + CHARACTER_WIDTH * slotLabel(slots - 1).length;
 

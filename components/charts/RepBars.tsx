@@ -2,9 +2,10 @@ import { EXERCISES } from '@/lib/exercises';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
+import type { Now, Unit } from '@/lib/stats/spans';
 import { reachFor, ticksAround } from './axes';
 import { BarBreak } from './BarBreak';
-import { axisLabels, byExercise, spanName, type BucketChartProps } from './bucket-text';
+import { axisLabels, byExercise, during } from './bucket-text';
 import { KEY_HEIGHT, KEY_WIDTH, Legend } from './Legend';
 import { Plot, type PlotArea } from './Plot';
 import { Readout } from './Readout';
@@ -15,12 +16,19 @@ import { usePickedSlot } from './usePickedSlot';
 
 const MIN_BAR_HEIGHT = 2;
 
-function summaryOf({ buckets, unit }: BucketChartProps): string {
+interface Props {
+  buckets: Bucket[];
+  unit: Unit;
+  exercises: readonly ExerciseId[];
+  now: Now;
+}
+
+function summaryOf({ buckets, unit, now }: Props): string {
   const total = buckets.reduce((sum, { reps }) => sum + reps, 0);
   const opening = `Reps a ${unit}: ${formatNumber(total)} in ${plural(buckets.length, unit)}.`;
   if (total === 0) return opening;
   const most = buckets.reduce((best, bucket) => (bucket.reps > best.reps ? bucket : best));
-  return `${opening} Most: ${formatNumber(most.reps)}, ${spanName(most, unit)}.`;
+  return `${opening} Most: ${formatNumber(most.reps)} ${during(most, unit, now)}.`;
 }
 
 /** One exercise's share of every bar, standing on those listed before it. */
@@ -44,8 +52,8 @@ function layerPath(area: PlotArea, buckets: Bucket[], exercise: ExerciseId, belo
 }
 
 /** Reps over time, stacked by exercise. It goes inside a card. */
-export function RepBars(props: BucketChartProps) {
-  const { buckets, unit, exercises } = props;
+export function RepBars(props: Props) {
+  const { buckets, unit, exercises, now } = props;
   const [slot, pick] = usePickedSlot(buckets);
   const picked: Bucket | undefined = buckets[slot];
   const peaks = buckets.map(({ reps }) => reps);
@@ -53,8 +61,7 @@ export function RepBars(props: BucketChartProps) {
   return (
     <>
       <Readout
-        value={plural(picked?.reps ?? 0, 'rep')}
-        when={picked && spanName(picked, unit)}
+        value={picked ? `${plural(picked.reps, 'rep')} ${during(picked, unit, now)}` : '0 reps'}
         detail={picked ? byExercise(picked.repsOf, exercises) : 'Saved sets show here as bars.'}
       />
       <Plot

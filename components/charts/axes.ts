@@ -43,3 +43,22 @@ export function labelledSlots(slots: number, width: number, labelWidth: number):
   for (let slot = slots - 1; slot >= first; slot -= step) labelled.unshift(slot);
   return labelled;
 }
+
+/** A day this many times above or below the rest of a strength chart is left at its edge. */
+const STRAY_FACTOR = 2;
+/** A strength chart is at least this share of its top high, so that noise looks small. */
+const MIN_STRENGTH_RANGE = 0.3;
+
+/** A strength chart's bottom and top: around the line and its days, and other days near them. */
+export function strengthRange(
+  [low, high]: [number, number],
+  days: readonly { reps: number }[],
+): [number, number] {
+  let [bottom, top] = [low, high];
+  for (const { reps } of days) {
+    if (reps > top && reps <= high * STRAY_FACTOR) top = reps;
+    if (reps < bottom && reps >= low / STRAY_FACTOR) bottom = reps;
+  }
+  const margin = Math.max(0, MIN_STRENGTH_RANGE * top - (top - bottom)) / 2;
+  return [bottom - margin, top + margin];
+}

@@ -1,25 +1,28 @@
 import { EXERCISES } from '@/lib/exercises';
-import { formatDay, formatDayRange, type DayStyle } from '@/lib/locale/dates';
+import { formatDay, type DayStyle } from '@/lib/locale/dates';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
-import type { Span, Unit } from '@/lib/stats/spans';
+import { spanAround, type Now, type Span, type Unit } from '@/lib/stats/spans';
 import type { PerExercise } from '@/lib/stats/tally';
 
-export interface BucketChartProps {
-  buckets: Bucket[];
-  unit: Unit;
-  exercises: readonly ExerciseId[];
+/** Completes "749 reps": "on Wed 6 Jan", "this week", "in the week of 28 Dec", "in May 2026". */
+export function during({ first, last }: Span, unit: Unit, now: Now): string {
+  if (first === last)
+    return first === now.today ? 'today' : `on ${formatDay(first, 'weekdayDate')}`;
+  const whole = spanAround(first, unit, now);
+  if (first === whole.first && first <= now.today && now.today <= last) return `this ${unit}`;
+  if (first !== whole.first || last !== whole.last) {
+    return `from ${formatDay(first, 'dayMonth')} to ${formatDay(last)}`;
+  }
+  if (unit === 'week') return `in the week of ${formatDay(first, 'dayMonth')}`;
+  return `in ${formatDay(first, unit === 'year' ? 'year' : 'monthYear')}`;
 }
-
-const NAME_STYLES = { day: 'weekdayDate', month: 'monthYear', year: 'year' } as const;
-
-export const spanName = ({ first, last }: Span, unit: Unit): string =>
-  unit === 'week' ? formatDayRange(first, last) : formatDay(first, NAME_STYLES[unit]);
 
 function axisStyle(unit: Unit, slots: number): DayStyle {
   if (unit === 'year') return 'year';
-  if (unit === 'month') return slots <= 12 ? 'month' : 'shortMonthYear';
+  // Twelve months that end today touch thirteen.
+  if (unit === 'month') return slots <= 13 ? 'month' : 'shortMonthYear';
   return unit === 'day' && slots <= 7 ? 'weekday' : 'dayMonth';
 }
 

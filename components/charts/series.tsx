@@ -1,27 +1,17 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import type { ExerciseId } from '@/lib/model/exercise-id';
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import { colors } from '@/lib/theme/colors';
-import { circlePath, squarePath } from './shapes';
 
-interface SeriesLook {
-  color: string;
-  striped: boolean;
-  dashes?: string;
-  marker: typeof circlePath;
-}
-
-/** Each exercise differs in texture and shape as well as in colour. */
-export const SERIES: Record<ExerciseId, SeriesLook> = {
-  pushup: { color: colors.accent, striped: false, marker: circlePath },
-  squat: { color: colors.lilac, striped: true, dashes: '5 4', marker: squarePath },
-};
+/** Exercises take these in turn. Neighbours in a stack differ in texture as well as in colour. */
+const FILLS = [colors.accent, colors.lilac, colors.subtle, colors.foreground];
 
 /** A shape filled with an exercise's colour and texture. */
 export function SeriesShape({ exercise, d }: { exercise: ExerciseId; d: string }): ReactNode {
   const id = useId().replace(/\W/g, '');
-  const { color, striped } = SERIES[exercise];
-  if (!striped) return <Path d={d} fill={color} />;
+  const index = EXERCISE_IDS.indexOf(exercise);
+  const color = FILLS[index % FILLS.length];
+  if (index % 2 === 0) return <Path d={d} fill={color} />;
   return (
     <>
       <Defs>

@@ -18,9 +18,6 @@ export const circlePath = (x: number, y: number, r: number): string =>
 
 export const barWidthIn = (slotWidth: number): number => Math.min(28, slotWidth * 0.68);
 
-export const squarePath = (x: number, y: number, r: number): string =>
-  `M${x - 0.9 * r},${y - 0.9 * r}h${1.8 * r}v${1.8 * r}h${-1.8 * r}Z`;
-
 export function starPath(x: number, y: number, r: number): string {
   const corners = Array.from({ length: 10 }, (_, corner) => {
     const reach = corner % 2 === 0 ? r : 0.5 * r;

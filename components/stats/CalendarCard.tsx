@@ -3,52 +3,54 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
+import { EXERCISES } from '@/lib/exercises';
 import { formatDay, formatStartTime } from '@/lib/locale/dates';
-import { formatClock, plural } from '@/lib/locale/numbers';
+import { formatClock } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
 import { bucketsOf } from '@/lib/stats/buckets';
-import { sessionsIn, shiftBy, spanAround, spanOfHistory, type Now } from '@/lib/stats/spans';
-import { currentStreak, longestStreak } from '@/lib/stats/streaks';
-import { FigureGrid, GridFigure } from './FigureGrid';
+import { sessionsIn, shiftBy, spanAround, type Now, type Span } from '@/lib/stats/spans';
+import { streaksOf } from '@/lib/stats/streaks';
+import { FigureGrid } from './FigureGrid';
 import { MonthGrid, SHADE_CLASSES } from './MonthGrid';
 import { SessionLink } from './SessionLink';
 import { Stepper } from './Stepper';
+import { StreakFigures } from './StreakFigures';
 
 interface Props {
   sessions: readonly Session[];
+  /** The one that `sessions` are limited to. */
+  exercise: ExerciseId | null;
+  history: Span;
   now: Now;
-  /** The calendar turns to this day's month whenever it changes. */
   opensOn: Day;
 }
 
-export function CalendarCard({ sessions, now, opensOn }: Props) {
-  const [turned, setTurned] = useState<{ from: Day; to: Day }>();
+export function CalendarCard({ sessions, exercise, history, now, opensOn }: Props) {
+  const [turnedTo, turn] = useState(opensOn);
   const [chosen, setChosen] = useState<Day>();
-  const [current, longest] = useMemo(
-    () => [currentStreak(sessions, now.today), longestStreak(sessions)],
-    [sessions, now],
-  );
-  const month = spanAround(turned?.from === opensOn ? turned.to : opensOn, 'month', now);
-  const history = spanOfHistory(sessions, now.today);
+  const streaks = useMemo(() => exercise && streaksOf(sessions, now), [exercise, sessions, now]);
+  const month = spanAround(turnedTo, 'month', now);
   const days = bucketsOf(sessions, month, 'day', now);
   // A day is always open, so that the place where its sets appear is already in view.
   const trained = days.filter(({ sets }) => sets > 0);
   const open = trained.find(({ first }) => first === chosen) ?? trained.at(-1);
 
   return (
-    <Card title="Consistency">
-      <FigureGrid>
-        <GridFigure label="Current streak" value={plural(current, 'day')} testID="current-streak" />
-        <GridFigure label="Longest streak" value={plural(longest, 'day')} testID="longest-streak" />
-      </FigureGrid>
+    <Card title="Calendar">
+      {exercise && streaks && (
+        <FigureGrid>
+          <StreakFigures streaks={streaks} of={EXERCISES[exercise].name} />
+        </FigureGrid>
+      )}
       <View className="w-full max-w-md self-center">
         <Stepper
           title={formatDay(month.first, 'monthYear')}
           noun="calendar month"
           hasEarlier={month.first > history.first}
           hasLater={month.last < history.last}
-          onStep={(step) => setTurned({ from: opensOn, to: shiftBy(month.first, step, 'month') })}
+          onStep={(step) => turn(shiftBy(month.first, step, 'month'))}
         />
         <MonthGrid days={days} now={now} chosen={open?.first} onChoose={setChosen} />
       </View>

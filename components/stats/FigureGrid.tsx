@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Figure, type FigureProps } from '@/components/ui/Figure';
 
-const LARGE_TEXT = 1.2;
+export const LARGE_TEXT = 1.2;
 
 /** Two figures a row, or one with large text. */
 export function FigureGrid({ children }: { children: ReactNode }) {

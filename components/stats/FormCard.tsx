@@ -1,60 +1,112 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
-import { formatNumber, formatPercent, plural } from '@/lib/locale/numbers';
-import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
-import type { Session } from '@/lib/model/session';
-import type { Form } from '@/lib/stats/form';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import { formChange, type Form, type FormChange } from '@/lib/stats/form';
+import type { Report } from '@/lib/stats/report';
+import { LARGE_TEXT } from './FigureGrid';
+import { formVerdict, MEASURES, sourceOf } from './form-text';
+import { LOOKS } from './looks';
 import { useForm } from './useForm';
+import { VerdictText } from './VerdictText';
 
-/** Less is within what the camera's frame rate can tell apart. */
-const EVEN_WITHIN = 0.03;
-
-function describeSlowdown(slowdown: number | null): [value: string, note: string] {
-  if (slowdown === null) return ['–', 'needs 6 reps'];
-  if (Math.abs(slowdown) < EVEN_WITHIN) return ['Even', 'with the first'];
-  return [formatPercent(Math.abs(slowdown)), slowdown > 0 ? 'slower' : 'faster'];
+interface TableProps {
+  now: Form;
+  before: Form | null;
+  change: FormChange | null;
 }
 
-function ExerciseForm({ exercise, form }: { exercise: ExerciseId; form: Form }) {
-  const { name, limb } = EXERCISES[exercise];
-  const measures = [
-    ['Depth', `${formatNumber(form.depthDeg)}°`, `at the ${limb[1].toLowerCase()}`],
-    ['Tempo', `${formatNumber(form.secondsPerRep, 1)} s`, 'a rep'],
-    ['Last reps', ...describeSlowdown(form.slowdown)],
-  ];
+/** A row for each measure. With large text, its label has a line to itself. */
+function FormTable({ now, before, change }: TableProps) {
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = fontScale > LARGE_TEXT ? 'w-full' : 'w-[42%]';
+  const row = 'flex-row flex-wrap items-center gap-x-1 py-1';
   return (
-    <View className="gap-1 border-t-hairline border-border pt-3">
-      <Text className="font-semibold text-lilac">{name}</Text>
-      <View testID={`form-${exercise}`} className="flex-row flex-wrap gap-y-2">
-        {measures.map(([label, value, note]) => (
-          <View key={label} accessible className="min-w-[33%] pr-4">
-            <Text kind="caption">{label}</Text>
-            <Text kind="figure">{value}</Text>
-            <Text kind="caption">{note}</Text>
+    <View>
+      {before && (
+        <View aria-hidden className={row}>
+          <View className={labelWidth} />
+          {['This period', 'Before'].map((heading) => (
+            <Text key={heading} className="flex-1 text-right text-xs text-subtle">
+              {heading}
+            </Text>
+          ))}
+        </View>
+      )}
+      {MEASURES.map(({ label, text, judgedAs }) => {
+        const value = text(now);
+        if (value === null) return null;
+        const earlier = before && text(before);
+        const moved = (judgedAs && change?.[judgedAs]) ?? 0;
+        return (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${value}${earlier === null ? '' : `, before ${earlier}`}`}
+            className={classes(row, 'border-t-hairline border-track')}
+          >
+            <Text kind="caption" className={labelWidth}>
+              {label}
+            </Text>
+            <Text
+              className={classes(
+                'flex-1 text-right text-sm font-semibold',
+                moved > 0 && 'text-success',
+                moved < 0 && 'text-danger',
+              )}
+            >
+              {value}
+            </Text>
+            {before && (
+              <Text kind="caption" className="flex-1 text-right">
+                {earlier ?? '–'}
+              </Text>
+            )}
           </View>
-        ))}
-      </View>
+        );
+      })}
     </View>
   );
 }
 
-/** What only the camera knows: depth, tempo and how a set fades. */
-export function FormCard({ sets }: { sets: readonly Session[] }) {
-  const form = useForm(sets);
-  const unmeasured = form !== undefined && EXERCISE_IDS.every((id) => form[id] === null);
-  const source =
-    sets.length === 1 ? 'From one set' : `Averages of the latest ${plural(sets.length, 'set')}`;
+function ExerciseForm({ exercise, report }: { exercise: ExerciseId; report: Report }) {
+  const forms = useForm(report, exercise);
+  if (!forms) return null;
+  const { now, before } = forms;
+  const change = now && before && formChange(before, now);
+  const verdict = change && formVerdict(change);
+  return (
+    <View testID={`form-${exercise}`} className="gap-2 border-t-hairline border-border pt-3">
+      <Text role="heading" aria-level={3} className="font-semibold">
+        {EXERCISES[exercise].name}
+      </Text>
+      {verdict && (
+        <VerdictText {...LOOKS[verdict.kind]} {...verdict} testID={`form-verdict-${exercise}`} />
+      )}
+      {now && <FormTable {...{ now, before, change }} />}
+      <Text kind="caption">
+        {now ? sourceOf(now) : 'The camera measured no reps in these sets.'}
+        {now && report.previous && !change && ' Too few sets to compare with the period before.'}
+      </Text>
+    </View>
+  );
+}
+
+/** What only the camera knows: the attempts that counted, depth, tempo and how a set fades. */
+export function FormCard(props: { exercises: readonly ExerciseId[]; report: Report }) {
+  const { exercises, report } = props;
   return (
     <Card title="Form">
       <Text kind="caption">
-        {unmeasured
-          ? 'The camera measured no reps in these sets.'
-          : `${source}. A smaller angle is deeper.`}
+        Depth is the joint’s angle at the bottom, so smaller is deeper. Tempo is the time of one
+        rep.
       </Text>
-      {EXERCISE_IDS.map(
-        (id) => form?.[id] && <ExerciseForm key={id} exercise={id} form={form[id]} />,
+      {exercises.map(
+        (id) =>
+          report.totals.repsOf[id] > 0 && <ExerciseForm key={id} exercise={id} report={report} />,
       )}
     </Card>
   );

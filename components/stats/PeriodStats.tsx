@@ -1,24 +1,23 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { BestSetLines } from '@/components/charts/BestSetLines';
-import { spanName } from '@/components/charts/bucket-text';
-import { RepBars } from '@/components/charts/RepBars';
-import { Card } from '@/components/ui/Card';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
-import { formatDay } from '@/lib/locale/dates';
+import { formatDay, formatDayRange } from '@/lib/locale/dates';
+import { plural } from '@/lib/locale/numbers';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
-import { periodOf, type PeriodKind } from '@/lib/stats/periods';
+import type { Overview } from '@/lib/stats/overview';
+import { PERIOD_SIZES, periodOf, type Period, type PeriodKind } from '@/lib/stats/periods';
 import { recordsOf } from '@/lib/stats/records';
 import { reportOf } from '@/lib/stats/report';
-import { spanOfHistory, type Now } from '@/lib/stats/spans';
+import { overlaps, type Now, type Span } from '@/lib/stats/spans';
 import { CalendarCard } from './CalendarCard';
 import { FormCard } from './FormCard';
-import { PeriodTotalsCard } from './PeriodTotalsCard';
 import { RecordsCard } from './RecordsCard';
 import { Stepper } from './Stepper';
+import { StrengthCard } from './StrengthCard';
+import { VolumeCard } from './VolumeCard';
 
 const KINDS = [
   { value: 'week', label: 'Week' },
@@ -32,8 +31,23 @@ const FILTERS = [
   ...EXERCISE_IDS.map((id) => ({ value: id, label: EXERCISES[id].name })),
 ];
 
+function namesOf({ kind, first, last }: Period, stepsBack: number, history: Span) {
+  if (kind === 'all') return { title: 'All time', caption: `Since ${formatDay(history.first)}` };
+  const size = plural(PERIOD_SIZES[kind].length, PERIOD_SIZES[kind].unit);
+  const dates = formatDayRange(first, last);
+  return stepsBack === 0
+    ? { title: `Last ${size}`, caption: dates }
+    : { title: dates, caption: size };
+}
+
+interface Props {
+  sessions: Session[];
+  overview: Overview;
+  now: Now;
+}
+
 /** The part of Stats that follows the chosen period and exercise. */
-export function PeriodStats({ sessions: all, now }: { sessions: Session[]; now: Now }) {
+export function PeriodStats({ sessions: all, overview: { history, lines }, now }: Props) {
   const [{ kind, stepsBack }, choose] = useState({ kind: 'month' as PeriodKind, stepsBack: 0 });
   const [exercise, setExercise] = useState<ExerciseId | null>(null);
 
@@ -42,7 +56,6 @@ export function PeriodStats({ sessions: all, now }: { sessions: Session[]; now: 
     [all, exercise],
   );
   const records = useMemo(() => recordsOf(sessions), [sessions]);
-  const history = useMemo(() => spanOfHistory(all, now.today), [all, now]);
   const period = useMemo(
     () => periodOf(kind, stepsBack, history, now),
     [kind, stepsBack, history, now],
@@ -51,11 +64,9 @@ export function PeriodStats({ sessions: all, now }: { sessions: Session[]; now: 
     () => reportOf(sessions, records, period, now),
     [sessions, records, period, now],
   );
-  const chart = {
-    buckets: report.buckets,
-    unit: period.unit,
-    exercises: exercise ? [exercise] : EXERCISE_IDS,
-  };
+  // Deleting sets can leave the chosen period outside the history.
+  if (!overlaps(period, history)) choose({ kind, stepsBack: 0 });
+  const exercises = exercise ? [exercise] : EXERCISE_IDS;
 
   return (
     <>
@@ -69,36 +80,32 @@ export function PeriodStats({ sessions: all, now }: { sessions: Session[]; now: 
         />
         <Pills label="Exercise" options={FILTERS} value={exercise} onChange={setExercise} />
         <Stepper
-          title={kind === 'all' ? `Since ${formatDay(history.first)}` : spanName(period, kind)}
+          {...namesOf(period, stepsBack, history)}
           noun="period"
           hasEarlier={period.first > history.first}
-          hasLater={stepsBack > 0}
+          hasLater={period.last < history.last}
           onStep={(step) => choose({ kind, stepsBack: stepsBack - step })}
         />
       </View>
-      <PeriodTotalsCard period={period} report={report} />
+      <StrengthCard {...{ exercises, lines, period }} records={report.records} />
+      <VolumeCard {...{ exercises, period, report, now }} began={history.first} />
       {report.totals.sets > 0 ? (
         <>
-          <Card title={`Best set by ${period.unit}`}>
-            <BestSetLines {...chart} records={report.records} />
-          </Card>
-          <Card title={`Reps by ${period.unit}`}>
-            <RepBars {...chart} />
-          </Card>
+          <FormCard exercises={exercises} report={report} />
           <RecordsCard records={report.records} />
-          <FormCard sets={report.formSets} />
         </>
       ) : (
         <Text className="p-2 text-center text-subtle">
           {all.length > 0
             ? 'No sets in this period. Choose another, or start one from Home.'
-            : 'Start a set from Home. Your trend, records and form will show here.'}
+            : 'Start a set from Home. Your strength, form and records will show here.'}
         </Text>
       )}
       <CalendarCard
-        sessions={sessions}
-        now={now}
-        opensOn={period.last < now.today ? period.last : now.today}
+        // A new period, or a new oldest set, turns it back to the period's end.
+        key={`${period.first} ${period.last} ${history.first}`}
+        {...{ sessions, exercise, history, now }}
+        opensOn={period.last < history.last ? period.last : history.last}
       />
     </>
   );

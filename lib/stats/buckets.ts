@@ -5,6 +5,7 @@ import { tally, type Tally } from './tally';
 /** One bar of a chart, or one day of the calendar. */
 export type Bucket = Span & Tally;
 
+/** The first and last are cut short where `span` ends, so that they add up to its tally. */
 export const bucketsOf = (
   sessions: readonly Session[],
   span: Span,

@@ -1,5 +1,5 @@
 import { daysBetween, shiftDay } from '@/lib/calendar/days';
-import { shiftBy, spanAround, type Now, type Span, type Unit } from './spans';
+import { presentOf, shiftBy, type Now, type Span, type Unit } from './spans';
 
 export type PeriodKind = 'week' | 'month' | 'year' | 'all';
 
@@ -7,11 +7,16 @@ export interface Period extends Span {
   kind: PeriodKind;
   /** What one bar stands for. */
   unit: Unit;
-  /** The period before, cut at the point that this one has reached. All time has none. */
+  /** The period of the same length before it. All time has none. */
   previous: Span | null;
 }
 
-const BAR_UNITS = { week: 'day', month: 'day', year: 'month' } as const;
+/** Each period is `length` times its `unit`, which is also what one bar stands for. */
+export const PERIOD_SIZES = {
+  week: { length: 7, unit: 'day' },
+  month: { length: 30, unit: 'day' },
+  year: { length: 12, unit: 'month' },
+} as const;
 
 /** The finest unit that keeps all time under about fifty bars. */
 function unitForHistory({ first, last }: Span): Unit {
@@ -21,7 +26,7 @@ function unitForHistory({ first, last }: Span): Unit {
   return days < 4 * 365 ? 'month' : 'year';
 }
 
-/** The week, month or year `stepsBack` before today's, or the whole of `history`. */
+/** The period that ends today, or one `stepsBack` before that, or the whole of `history`. */
 export function periodOf(kind: PeriodKind, stepsBack: number, history: Span, now: Now): Period {
   if (kind === 'all') {
     // At least a week, so that a first set is a bar and not a wall.
@@ -30,8 +35,9 @@ export function periodOf(kind: PeriodKind, stepsBack: number, history: Span, now
     return { kind, ...span, unit: unitForHistory(span), previous: null };
   }
 
-  const spanAt = (steps: number) => spanAround(shiftBy(now.today, -steps, kind), kind, now);
-  const previous = spanAt(stepsBack + 1);
-  if (stepsBack === 0) previous.last = shiftBy(now.today, -1, kind);
-  return { kind, ...spanAt(stepsBack), unit: BAR_UNITS[kind], previous };
+  const { length, unit } = PERIOD_SIZES[kind];
+  const present = presentOf(history, now.today);
+  const endAt = (steps: number) => shiftBy(present, -steps * length, unit);
+  const spanAt = (steps: number) => ({ first: shiftDay(endAt(steps + 1), 1), last: endAt(steps) });
+  return { kind, ...spanAt(stepsBack), unit, previous: spanAt(stepsBack + 1) };
 }

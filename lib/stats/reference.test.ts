@@ -9,7 +9,6 @@ import { periodOf } from './periods';
 import { recordsOf } from './records';
 import { reportOf } from './report';
 import { spanOfHistory } from './spans';
-import { longestStreak } from './streaks';
 import { todayOf } from './today';
 
 /** Hours ahead of UTC in January and in July. */
@@ -78,25 +77,25 @@ function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {
 
   expect(todayOf(sessions, now)).toEqual({
     totals: tallyIn(back('day', 0)),
-    streak: naive.currentStreak(unordered, today),
+    streaks: expect.objectContaining({
+      day: naive.streak(unordered, today, 'day', weekStartsOn),
+      week: naive.streak(unordered, today, 'week', weekStartsOn),
+    }),
     week: bucketsIn(back('week', 0), 'day'),
     bestOf: naive.tally(unordered).bestOf,
   });
-  expect(longestStreak(sessions)).toBe(naive.longestStreak(unordered));
   expect(overviewOf(sessions, now)).toMatchObject({
     allTime: naive.tally(unordered),
     thisMonth: tallyIn(back('month', 0)),
-    weeks: bucketsIn({ first: back('week', 7).first, last: today }, 'week'),
+    weeks: bucketsIn({ first: back('week', 7).first, last: back('week', 0).last }, 'week'),
   });
 
   const history = spanOfHistory(sessions, today);
   const report = (period) => reportOf(sessions, recordsOf(sessions), period, now);
   const records = naive.records(unordered);
+  const end = [today, ...unordered.map(({ day }) => day)].sort().at(-1);
   for (const [kind, unit] of Object.entries({ week: 'day', month: 'day', year: 'month' })) {
-    const span = back(kind, stepsBack);
-    const before = back(kind, stepsBack + 1);
-    const previous =
-      stepsBack > 0 ? before : naive.upToSamePoint(before, today, kind, weekStartsOn);
+    const [span, previous] = [0, 1].map((more) => naive.periodBack(end, kind, stepsBack + more));
     const period = periodOf(kind, stepsBack, history, now);
     expect(period).toEqual({ kind, ...span, unit, previous });
     expect(report(period)).toMatchObject({
@@ -138,7 +137,10 @@ test('a set across midnight belongs to the day it began', () => {
     reps: 10,
   });
   const now = { today: '2027-01-01', weekStartsOn: 1 };
-  expect(todayOf([session], now)).toMatchObject({ totals: { reps: 0 }, streak: 1 });
+  expect(todayOf([session], now)).toMatchObject({
+    totals: { reps: 0 },
+    streaks: { day: { current: 1 } },
+  });
   expect(overviewOf([session], now).thisMonth.activeDays).toBe(0);
 });
 
@@ -148,8 +150,21 @@ test('a set left in tomorrow by a flight from UTC+14 to UTC−11 counts, but not
   inTimeZone('Pacific/Pago_Pago', () => {
     const now = { today: dayOf(new Date(nowMs)), weekStartsOn: 1 };
     expect([session.day, now.today]).toEqual(['2027-01-07', '2027-01-06']);
-    expect(todayOf([session], now)).toMatchObject({ totals: { reps: 0 }, streak: 0 });
-    const all = periodOf('all', 0, spanOfHistory([session], now.today), now);
-    expect(reportOf([session], [], all, now).totals.reps).toBe(10);
+    expect(todayOf([session], now)).toMatchObject({
+      totals: { reps: 0 },
+      streaks: { day: { current: 0 } },
+    });
+    for (const kind of ['week', 'month', 'year', 'all']) {
+      const period = periodOf(kind, 0, spanOfHistory([session], now.today), now);
+      expect(reportOf([session], [], period, now).totals.reps).toBe(10);
+    }
   });
+});
+
+test('a set from a clock that was years ahead moves neither the periods nor the verdict', () => {
+  const now = { today: '2027-01-06', weekStartsOn: 1 };
+  const sessions = ['2031-05-01', '2026-11-21'].map((day) => makeSet({ day, reps: 9 }).session);
+  const { history, verdicts } = overviewOf(sessions, now);
+  expect(periodOf('month', 0, history, now).last).toBe(now.today);
+  expect(verdicts.pushup).toMatchObject({ kind: 'idle', idleDays: 46 });
 });

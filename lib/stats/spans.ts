@@ -45,16 +45,19 @@ export function spanAround(day: Day, unit: Unit, { weekStartsOn }: Now): Span {
   }
 }
 
-/** The whole days, weeks, months or years that cover `span`, oldest first. */
+/** `span` cut at the start of each day, week, month or year, oldest first. */
 export function splitSpan(span: Span, unit: Unit, now: Now): Span[] {
-  let part = spanAround(span.first, unit, now);
-  const parts = [part];
-  while (part.last < span.last) {
-    part = spanAround(shiftDay(part.last, 1), unit, now);
-    parts.push(part);
+  const parts: Span[] = [];
+  for (let { first } = span; first <= span.last;) {
+    const { last } = spanAround(first, unit, now);
+    parts.push({ first, last: last < span.last ? last : span.last });
+    first = shiftDay(last, 1);
   }
   return parts;
 }
+
+export const overlaps = (one: Span, other: Span): boolean =>
+  one.first <= other.last && other.first <= one.last;
 
 export const holds = ({ first, last }: Span, day: Day): boolean => first <= day && day <= last;
 
@@ -67,3 +70,10 @@ export function spanOfHistory(sessions: readonly Session[], today: Day): Span {
   const newest = sessions[0]?.day ?? today;
   return { first: oldest < today ? oldest : today, last: newest > today ? newest : today };
 }
+
+/** Time zones lie up to 26 hours apart. */
+const MAX_TRAVEL_DAYS = 2;
+
+/** Today, or the day of a set that travel left just after it. A later one had a wrong clock. */
+export const presentOf = (history: Span, today: Day): Day =>
+  history.last <= shiftDay(today, MAX_TRAVEL_DAYS) ? history.last : today;

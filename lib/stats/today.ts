@@ -3,14 +3,14 @@ import type { Challenge } from '@/lib/model/challenge';
 import type { Session } from '@/lib/model/session';
 import { bucketsOf } from './buckets';
 import { sessionsIn, spanAround, type Now } from './spans';
-import { currentStreak } from './streaks';
+import { streaksOf } from './streaks';
 import { tally } from './tally';
 
 /** The figures on Home. */
 export function todayOf(sessions: readonly Session[], now: Now) {
   return {
     totals: tally(sessionsIn(sessions, spanAround(now.today, 'day', now))),
-    streak: currentStreak(sessions, now.today),
+    streaks: streaksOf(sessions, now),
     week: bucketsOf(sessions, spanAround(now.today, 'week', now), 'day', now),
     bestOf: tally(sessions).bestOf,
   };

@@ -45,6 +45,19 @@ test('Home follows a save, an edit and a delete', async () => {
   expectHome('0', '1-day streak', '28%');
 });
 
+test('the week streak leads for someone who takes rest days', async () => {
+  const days = ['2026-12-21', '2026-12-23', '2026-12-28', '2027-01-01'];
+  await renderApp({
+    workouts: days.map((day) => makeSet({ day, reps: 5 })),
+    settings: { weekStartsOn: 1 },
+  });
+  expect(screen.getAllByText(/streak$/).map(({ props }) => props.children)).toEqual([
+    '2-week streak',
+    '0-day streak',
+  ]);
+  expect(screen.getByText('Train this week to keep it')).toBeVisible();
+});
+
 test.each([
   ['keeps a streak that reached today', TODAY, '1-day streak'],
   ['ends a streak that stopped yesterday', '2027-01-05', '0-day streak'],

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { RepBars } from '@/components/charts/RepBars';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatDay, formatDayRange } from '@/lib/locale/dates';
+import { formatDuration, formatNumber } from '@/lib/locale/numbers';
+import type { Day } from '@/lib/model/day';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import type { Period } from '@/lib/stats/periods';
+import type { Report } from '@/lib/stats/report';
+import type { Now, Span } from '@/lib/stats/spans';
+import { Change } from './Change';
+import { FigureGrid, GridFigure } from './FigureGrid';
+
+const TOTALS = [
+  { key: 'reps', label: 'Reps', format: formatNumber, moreIsBetter: true },
+  { key: 'activeDays', label: 'Days trained', format: formatNumber, moreIsBetter: true },
+  { key: 'sets', label: 'Sets', format: formatNumber, moreIsBetter: true },
+  // The same reps done more slowly are no gain.
+  { key: 'activeSeconds', label: 'Active time', format: formatDuration, moreIsBetter: false },
+] as const;
+
+/** It means something only within one exercise. */
+const AVERAGE_SET = {
+  key: 'averageSet',
+  label: 'Average set',
+  format: (reps: number) => formatNumber(reps, Number.isInteger(reps) ? 0 : 1),
+  moreIsBetter: true,
+} as const;
+
+function comparison(previous: Span, compared: boolean, began: Day): string {
+  const dates = formatDayRange(previous.first, previous.last);
+  if (!compared) return `No sets to compare with in ${dates}.`;
+  const start = began > previous.first ? ` Your first set was on ${formatDay(began)}.` : '';
+  return `Compared with ${dates}.${start}`;
+}
+
+interface Props {
+  exercises: readonly ExerciseId[];
+  period: Period;
+  report: Report;
+  /** The day of the first set ever. */
+  began: Day;
+  now: Now;
+}
+
+/** How much was done in the period, against the one before. */
+export function VolumeCard({ exercises, period, report, began, now }: Props) {
+  const { totals, previous, buckets } = report;
+  const compared = previous !== null && previous.sets > 0;
+  const trained = totals.sets > 0;
+  const figures = exercises.length === 1 && trained ? [...TOTALS, AVERAGE_SET] : TOTALS;
+
+  return (
+    <Card title="Volume">
+      <FigureGrid>
+        {figures.map(({ key, label, ...change }) => (
+          <GridFigure
+            key={key}
+            label={label}
+            value={change.format(totals[key])}
+            testID={`period-${key}`}
+          >
+            {compared && <Change from={previous[key]} to={totals[key]} {...change} />}
+          </GridFigure>
+        ))}
+      </FigureGrid>
+      {period.previous && (compared || trained) && (
+        <Text kind="caption">{comparison(period.previous, compared, began)}</Text>
+      )}
+      {trained && (
+        <View className="gap-3 border-t-hairline border-border pt-3">
+          <RepBars {...{ buckets, exercises, now }} unit={period.unit} />
+        </View>
+      )}
+    </Card>
+  );
+}
