@@ -7,7 +7,7 @@ import { expectAccessible } from './support/access';
 import { test } from './support/camera';
 import { seedStore } from '@/testing/browser/seed';
 import { footageClip } from '@/testing/footage';
-import { button } from './support/session';
+import { button } from '@/testing/browser/controls';
 
 /** Time for the models to load and Start to be tapped, on a busy machine too. */
 const LEAD_IN_SEC = 8;

@@ -2,8 +2,9 @@ import { expect, type Page } from '@playwright/test';
 import { createFigure, type Choreography } from '@/scripts/figure/figure';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
+import { tap } from '@/testing/browser/controls';
 import { seedStore } from '@/testing/browser/seed';
-import { openSetup, STILL, tap } from './support/session';
+import { openSetup, STILL } from './support/session';
 
 /** How far the nearest dot of the skeleton is from each joint, at worst, in the frame's pixels. */
 async function skeletonError(page: Page, scene: Choreography, mirrored: boolean) {
@@ -42,7 +43,7 @@ for (const [name, viewport, picture] of [
   });
 }
 
-test('every screen of a session is accessible', async ({ openWithCamera }) => {
+test('every screen of a set is accessible', async ({ openWithCamera }) => {
   const page = await openWithCamera(STILL);
   await seedStore(page, { settings: { countdownSec: 10 } });
   await openSetup(page);

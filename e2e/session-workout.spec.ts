@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
+import { openTab, tap } from '@/testing/browser/controls';
 import { seedStore } from '@/testing/browser/seed';
 import { drawnWorkout } from '@/testing/drawn-workout';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
-import { openSetup, repCount, tap } from './support/session';
+import { openSetup, repCount } from './support/session';
 
 /** Slow enough to count at five frames a second. */
 const repSec = 3;
@@ -77,7 +78,7 @@ test('three sets of push-ups and three of squats take four taps', async ({ openW
   expect(await taps.jsonValue()).toEqual(['Push-ups', 'Start', 'Finish', 'Save']);
 
   await page.reload();
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   for (const name of [/Push-ups.*\d reps?/, /Squats.*\d reps?/]) {
     await expect(page.getByTestId('history-list').getByRole('button', { name })).toHaveCount(3);
   }

@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import { TIP_NOTES } from '@/lib/tips/notes';
 import { test } from './support/camera';
+import { button, tap } from '@/testing/browser/controls';
 import { seedStore } from '@/testing/browser/seed';
 import { footageClip } from '@/testing/footage';
 import {
-  button,
   drawnSet,
   drawnSetEndSec,
   openSetup,
@@ -13,7 +13,6 @@ import {
   setVisibility,
   startFromTheTop,
   STILL,
-  tap,
   waitForTimer,
   watchFeedback,
 } from './support/session';

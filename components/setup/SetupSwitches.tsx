@@ -5,7 +5,7 @@ import { useSettings } from '@/stores/settings';
 export function SetupSwitches() {
   const { settings, update } = useSettings();
   return (
-    <View>
+    <View className="gap-1">
       <SwitchRow
         label="Several sets"
         hint="A rest ends a set, a rep starts one."

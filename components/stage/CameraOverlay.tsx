@@ -18,6 +18,7 @@ export function CameraOverlay() {
   const paused = useLive((state) => state.paused);
   const counting = useLive((state) => state.stage === 'live');
   const resting = useLive((state) => state.restSec !== null);
+  const otherExercise = useLive((state) => state.otherExercise);
 
   if (isCameraFault(camera)) return <FaultNotice fault={camera} />;
   if (paused) return <PausedNotice reason={paused} />;
@@ -39,7 +40,7 @@ export function CameraOverlay() {
   if (!counting) return null;
   return (
     <>
-      {resting ? <RestTimer /> : <DepthGauge />}
+      {resting ? <RestTimer /> : !otherExercise && <DepthGauge />}
       <CueBanner />
     </>
   );

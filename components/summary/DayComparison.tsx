@@ -24,7 +24,7 @@ export function DayComparison({ sets }: { sets: Session[] }) {
       <Card
         key={id}
         testID={`comparison-${id}`}
-        title={`${EXERCISES[id].name} against ${dayName(last.day, day)}`}
+        title={`${EXERCISES[id].name} compared with ${dayName(last.day, day)}`}
       >
         <View className="gap-1">
           <Text className={classes('font-semibold', lead > 0 && 'text-success')}>{text}</Text>

@@ -13,6 +13,7 @@ interface Props {
   session: Session;
   /** Undefined while they are being read. */
   reps: readonly MeasuredRep[] | undefined;
+  /** They go above the captions, which come and go as the count is corrected. */
   children?: ReactNode;
 }
 
@@ -41,6 +42,7 @@ export function SetFigures({ session, reps: measured = [], children }: Props) {
           )}
         </View>
       </View>
+      {children}
       {manualAdjust !== 0 && (
         <Text kind="caption">
           {reps} counted, {Math.abs(manualAdjust)} {manualAdjust > 0 ? 'added' : 'taken off'} by you
@@ -49,7 +51,6 @@ export function SetFigures({ session, reps: measured = [], children }: Props) {
       {activeSeconds >= MAX_ACTIVE_SECONDS && (
         <Text kind="caption">A set finishes by itself after 60 minutes.</Text>
       )}
-      {children}
     </Card>
   );
 }

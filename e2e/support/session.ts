@@ -1,12 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import type { Choreography } from '@/scripts/figure/figure';
+import { button, tap } from '@/testing/browser/controls';
 
 /** Slow enough to count at five frames a second. */
 const REP_SEC = 3;
 const HOLD_SEC = 5;
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const tap = (page: Page, name: string) => button(page, name).click();
 export const repCount = (page: Page) => page.getByTestId('rep-count');
 
 export const STILL: Choreography = { exercise: 'pushup', moves: [{ holdSec: 1 }] };

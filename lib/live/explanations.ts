@@ -8,7 +8,7 @@ import { hiddenIn, partialsOf, partialTally, type LiveSet } from './live-set';
 import { cueWords, looksLike } from './wording';
 import type { WorkoutView } from './workout';
 
-const REASON_TITLES: Record<PartialReason, string> = {
+export const REASON_TITLES: Record<PartialReason, string> = {
   tooShallow: 'Too shallow',
   notStraightened: 'Not straightened',
   tooFast: 'Too fast',

@@ -20,7 +20,7 @@ test('a rep that the camera missed and the trainee added counts towards the pace
 test.each([
   ['made by +1', 30, 0],
   ['of one rep', 1, 1],
-  ['mostly added by hand', 56, 2],
+  ['of 10 reps and 8 added', 18, 10],
   ['corrected to zero', 0, 3],
 ])('a set %s has no pace', (_, count, measured) => {
   expect(paceOf(count, repsFrom(0, measured))).toBeNull();
