@@ -19,6 +19,7 @@ test("a fault's cause is shown on Setup, and kept for Diagnostics", async () => 
     true,
   );
 
+  screen.unmount();
   await renderApp({ url: '/diagnostics' });
   await act(() => jest.advanceTimersByTimeAsync(1000));
   // The stand-in's models see nobody in any picture.
