@@ -39,7 +39,12 @@ test('acceptance 2: a fresh install has an empty History, and Stats of 0', async
   });
   await expect(page.getByRole('img', { name: 'Reps a week: 0 in 8 weeks.' })).toBeVisible();
   await expect(page.getByTestId(/^period-/)).toHaveText(['0', '0', '0', '0 s']);
-  await expect(page.getByTestId(/-streak$/)).toHaveText(['0 weeks', '0 weeks', '0 days', '0 days']);
+  await expect(page.getByTestId(/^(current|longest)-/)).toHaveText([
+    '0 weeks',
+    '0 weeks',
+    '0 days',
+    '0 days',
+  ]);
   expect(await page.locator('#root').innerHTML()).not.toMatch(/NaN|Infinity|undefined/);
 });
 
@@ -89,7 +94,11 @@ test.describe('in German', () => {
     await page.goto('/history/stats');
     await expect(page.getByText('30 reps this week')).toBeVisible();
 
-    await page.getByRole('img', { name: 'Reps a week' }).tap({ position: { x: 55, y: 70 } });
+    // A scroll cancels a tap, as on a phone, so it comes first.
+    const bars = page.getByRole('img', { name: 'Reps a week' });
+    await bars.scrollIntoViewIfNeeded();
+    await expect(bars).toBeInViewport({ ratio: 0.99 });
+    await bars.tap({ position: { x: 55, y: 70 } });
     await expect(page.getByText('1.220 reps in the week of 7. Dez.')).toBeVisible();
     await expect(page.getByText('Push-ups 1.220 · Squats 0')).toBeVisible();
   });

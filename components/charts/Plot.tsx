@@ -9,7 +9,7 @@ import { labelledSlots, type ValueAxis } from './axes';
 const MAX_FONT_SCALE = 1.2;
 const LABEL_HEIGHT = 20;
 const CHARACTER_WIDTH = 7.5;
-/** Room for a mark that lies on the first or last grid line. */
+/** Room for a mark that lies on the first or last grid line, or in a narrow slot at the edge. */
 const INSET = 8;
 
 export interface PlotArea {
@@ -47,13 +47,17 @@ export function Plot(props: Props) {
   const tickLabels = ticks.map(format);
   const gutter = 6 + CHARACTER_WIDTH * Math.max(3, ...tickLabels.map((text) => text.length));
   const width = outerWidth - gutter;
-  const slotWidth = width / slots;
-  const x = (slot: number) => (slot + 0.5) * slotWidth;
+  const side = Math.max(0, INSET - width / slots / 2);
+  const slotWidth = (width - 2 * side) / slots;
+  const x = (slot: number) => side + (slot + 0.5) * slotWidth;
   const ceiling = ticks[ticks.length - 1];
   const offScale = peaks.findIndex((peak) => peak > ceiling);
   const top = INSET + (offScale >= 0 ? LABEL_HEIGHT + (props.offScaleRoom ?? 0) : 0);
   const y = scaleLinear([ticks[0], ceiling], [height - INSET, top]).clamp(true);
-  const labelWidth = () => 8 + CHARACTER_WIDTH * slotLabel(slots - 1).length;
+  // Labels differ in length, so a few are tried.
+  const labelLengths = () =>
+    [0, 0.4, 0.7, 1].map((share) => slotLabel(Math.round(share * (slots - 1))).length);
+  const labelWidth = () => 8 + CHARACTER_WIDTH * Math.max(...labelLengths());
 
   return (
     <View
@@ -102,7 +106,10 @@ export function Plot(props: Props) {
             onStartShouldSetResponder={() => true}
             onResponderRelease={({ nativeEvent }) =>
               onPick(
-                Math.max(0, Math.min(slots - 1, Math.floor(nativeEvent.locationX / slotWidth))),
+                Math.max(
+                  0,
+                  Math.min(slots - 1, Math.floor((nativeEvent.locationX - side) / slotWidth)),
+                ),
               )
             }
           />

@@ -3,8 +3,9 @@ import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
+import { plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
-import { formChange, type Form, type FormChange } from '@/lib/stats/form';
+import { formChange, MIN_SETS, type Form, type FormChange } from '@/lib/stats/form';
 import type { Report } from '@/lib/stats/report';
 import { LARGE_TEXT } from './FigureGrid';
 import { formVerdict, MEASURES, sourceOf } from './form-text';
@@ -89,7 +90,10 @@ function ExerciseForm({ exercise, report }: { exercise: ExerciseId; report: Repo
       {now && <FormTable {...{ now, before, change }} />}
       <Text kind="caption">
         {now ? sourceOf(now) : 'The camera measured no reps in these sets.'}
-        {now && report.previous && !change && ' Too few sets to compare with the period before.'}
+        {now &&
+          report.previous &&
+          !change &&
+          ` A comparison takes ${plural(MIN_SETS, 'set')} here and in the period before.`}
       </Text>
     </View>
   );

@@ -42,7 +42,7 @@ export const MEASURES: Measure[] = [
   },
   { label: 'Tempo', text: ({ motion }) => motion && `${formatNumber(motion.secondsPerRep, 1)} s` },
   {
-    label: 'Last reps',
+    label: 'Last reps vs first',
     text: ({ motion }) =>
       motion && motion.slowdown !== null ? slowdownText(motion.slowdown) : null,
   },

@@ -18,7 +18,7 @@ const END_REPS = 3;
 const FAULTS = PARTIAL_REASONS.filter((reason) => reason !== 'outOfView');
 
 /** Form is compared only with this many sets on each side. */
-const MIN_SETS = 3;
+export const MIN_SETS = 3;
 /** Misses come in runs, so the usual z of 2 would call chance a change. */
 const MIN_SHARE_CHANGE = { points: 0.02, z: 3 };
 /** Less can come from where the phone stood. */

@@ -219,7 +219,9 @@ test('form is set against the period before, for each exercise', async () => {
   expect(screen.getByLabelText('Attempts counted: 100%, before 75%')).toBeVisible();
   expect(screen.getByLabelText('Commonest miss: None, before Too shallow')).toBeVisible();
   expect(screen.getByLabelText(/^Depth: \d+°, before \d+°$/)).toBeVisible();
-  expect(screen.getByTestId('form-squat')).toHaveTextContent(/8 attempts in 1 set\. Too few sets/);
+  expect(screen.getByTestId('form-squat')).toHaveTextContent(
+    /8 attempts in 1 set\. A comparison takes 3 sets/,
+  );
 });
 
 test('a record and a day of the calendar each open their session', async () => {
