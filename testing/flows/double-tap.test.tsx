@@ -18,16 +18,17 @@ async function touch(name: string | RegExp, { role = 'button', pageY = 500 } = {
 afterEach(() => pass(1));
 
 describe('the second tap of a double tap', () => {
-  test('does not save the next unfinished set', async () => {
+  test('does not go through the offer of unfinished sets to Home', async () => {
     await AsyncStorage.clear();
     for (const set of sets) await sessionStore.saveDraft(set);
-    await relaunchApp();
+    const app = await relaunchApp();
     await touch('Save');
-    await touch('Save');
-    expect(await sessionStore.listSessions()).toHaveLength(1);
-
-    await touch('Save');
+    await touch('Push-ups');
     expect(await sessionStore.listSessions()).toHaveLength(2);
+    expect(app.getPathname()).toBe('/');
+
+    await touch('Settings');
+    expect(app.getPathname()).toBe('/settings');
   });
 
   test('does not change the week start after Delete all data', async () => {
