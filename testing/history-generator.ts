@@ -48,7 +48,7 @@ function measureReps(count: number, exercise: ExerciseId, random: Random): Measu
 
 const sharedRandom = seededRandom(0);
 
-/** One workout with a rep event for each rep. It starts at local noon unless told otherwise. */
+/** One set with a rep event for each rep. It starts at local noon unless told otherwise. */
 export function makeSet(
   fields: Partial<Session> & Pick<Session, 'day' | 'reps'>,
   random: Random = sharedRandom,
@@ -84,34 +84,34 @@ interface HistoryOptions {
 }
 
 /**
- * Workouts, newest first: about three a day with rest days, growing from 20 reps a set to 40.
+ * Sets, newest first: about three a day with rest days, growing from 20 reps a set to 40.
  * So 1,100 sessions span a year, and 11,000 span ten years with 330,000 reps.
  */
 export function generateHistory(options: HistoryOptions): SessionWithReps[] {
   const { sessions, lastDay, seed = 1, withRepEvents = sessions } = options;
   const random = seededRandom(seed);
-  const workouts: SessionWithReps[] = [];
+  const sets: SessionWithReps[] = [];
   let repsOwed = 0;
 
-  for (let day = lastDay; workouts.length < sessions; day = shiftDay(day, -1)) {
+  for (let day = lastDay; sets.length < sessions; day = shiftDay(day, -1)) {
     const resting = day !== lastDay && random() < 0.25;
     const firstSetSec = wholeBelow(11 * 3600, random) - 5 * 3600;
-    let set = resting ? 0 : 2 + wholeBelow(5, random);
-    for (; set > 0 && workouts.length < sessions; set--) {
+    let left = resting ? 0 : 2 + wholeBelow(5, random);
+    for (; left > 0 && sets.length < sessions; left--) {
       // Each set's luck is taken back in the next, so that the total is exact.
-      const last = workouts.length === sessions - 1;
-      const trend = sessions > 1 ? 10 - (20 * workouts.length) / (sessions - 1) : 0;
+      const last = sets.length === sessions - 1;
+      const trend = sessions > 1 ? 10 - (20 * sets.length) / (sessions - 1) : 0;
       const luck = last ? 0 : wholeBelow(13, random) - 6;
       repsOwed += MEAN_REPS + trend;
       const reps = Math.round(repsOwed + luck);
       repsOwed -= reps;
 
-      const workout = makeSet(
+      const set = makeSet(
         {
           day,
           reps,
           exercise: EXERCISE_IDS[wholeBelow(EXERCISE_IDS.length, random)],
-          startedAt: addSeconds(dateOf(day), firstSetSec + set * 300).toISOString(),
+          startedAt: addSeconds(dateOf(day), firstSetSec + left * 300).toISOString(),
           manualAdjust: random() < 0.05 ? 1 : 0,
           partials: { ...noPartials(), tooShallow: wholeBelow(1.4, random) },
           targetReps: random() < 0.3 ? MEAN_REPS : null,
@@ -119,27 +119,27 @@ export function generateHistory(options: HistoryOptions): SessionWithReps[] {
         },
         random,
       );
-      workouts.push(workouts.length < withRepEvents ? workout : { ...workout, reps: [] });
+      sets.push(sets.length < withRepEvents ? set : { ...set, reps: [] });
     }
   }
-  return workouts;
+  return sets;
 }
 
-/** The keys and values that the real store writes for these workouts, and for what `more` adds. */
+/** The keys and values that the real store writes for these sets, and for what `more` adds. */
 export async function storedEntries(
-  workouts: readonly SessionWithReps[],
+  sets: readonly SessionWithReps[],
   more?: (store: SessionStore) => Promise<unknown>,
 ): Promise<[key: string, value: string][]> {
   const entries = new Map<string, string>();
   const store = createSessionStore(memoryStorage(entries));
-  await store.saveSessions([...workouts].reverse());
+  await store.saveSessions([...sets].reverse());
   await more?.(store);
   return [...entries];
 }
 
-/** The challenges of someone who opened the app in every week of these workouts. */
-export function challengesOver(workouts: readonly SessionWithReps[]): Challenge[] {
-  const sessions = workouts.map(({ session }) => session);
+/** The challenges of someone who opened the app in every week of these sets. */
+export function challengesOver(sets: readonly SessionWithReps[]): Challenge[] {
+  const sessions = sets.map(({ session }) => session);
   const challenges: Challenge[] = [];
   for (const { day } of [...sessions].reverse()) {
     // A new week depends on the last one alone.

@@ -7,6 +7,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
+import { backup } from '@/stores/backup';
 import { useHistory } from '@/stores/history';
 
 const CONFIRMATION = 'DELETE';
@@ -45,6 +46,12 @@ function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDelete
 
 export function DataCard() {
   const [step, setStep] = useState<'idle' | 'asking' | 'deleted'>('idle');
+
+  function onDeleted() {
+    backup.dismiss();
+    setStep('deleted');
+  }
+
   return (
     <Card title="Your data">
       <Text kind="caption">
@@ -63,7 +70,7 @@ export function DataCard() {
         onPress={() => setStep('asking')}
       />
       {step === 'asking' && (
-        <DeleteAllDialog onClose={() => setStep('idle')} onDeleted={() => setStep('deleted')} />
+        <DeleteAllDialog onClose={() => setStep('idle')} onDeleted={onDeleted} />
       )}
     </Card>
   );

@@ -44,7 +44,7 @@ describe.each([
   });
 
   test('gives back what was saved, newest first, also after a restart', async () => {
-    for (const workout of [monday, december, tuesday]) await store.saveSession(workout);
+    for (const set of [monday, december, tuesday]) await store.saveSession(set);
     expect(await readSets(createSessionStore(storage))).toEqual([tuesday, monday, december]);
   });
 
@@ -93,8 +93,8 @@ describe.each([
   test.each([{ reps: -1 }, { reps: NaN }, { day: '2027-02-30' }, { note: 'x'.repeat(2e6) }])(
     'refuses a session that it could not read back (%#)',
     async (bad) => {
-      const workout = { ...monday, session: { ...monday.session, ...bad } };
-      await expect(store.saveSession(workout)).rejects.toThrow('not valid');
+      const set = { ...monday, session: { ...monday.session, ...bad } };
+      await expect(store.saveSession(set)).rejects.toThrow('not valid');
       expect(await storage.getAllKeys()).toEqual([]);
     },
   );

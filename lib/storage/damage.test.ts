@@ -10,15 +10,15 @@ import { androidStorage } from '@/testing/android-storage';
 import { createSessionStore } from './key-value-store';
 
 const MONTH = 'repcounter:sessions:2027-01';
-const workouts = generateHistory({ sessions: 6, lastDay: '2027-01-20' });
-const sessions = workouts.map(({ session }) => session);
+const sets = generateHistory({ sessions: 6, lastDay: '2027-01-20' });
+const sessions = sets.map(({ session }) => session);
 const added = makeSet({ day: '2027-01-21', reps: 5 });
 
 async function openStore(changes: Record<string, (text: string) => string> = {}) {
   const entries = new Map(
-    await storedEntries(workouts, async (store) => {
+    await storedEntries(sets, async (store) => {
       await store.setSettings({ soundOn: false, countdownSec: 10 });
-      await store.saveChallenges(challengesOver(workouts));
+      await store.saveChallenges(challengesOver(sets));
     }),
   );
   for (const [key, change] of Object.entries(changes)) entries.set(key, change(entries.get(key)));
@@ -102,7 +102,7 @@ describe.each([
   ['newer', (text) => text.replace(/"format":\d+/, '"format":99')],
   ['newer', () => '{"format":99,"rows":[cut off'],
 ])('a key that is %s (%#)', (problem, change) => {
-  test('reads as empty and is never written over, yet a new workout is saved', async () => {
+  test('reads as empty and is never written over, yet a new set is saved', async () => {
     const keys = [MONTH, 'repcounter:settings', 'repcounter:challenges'];
     const { store, storage, problems, before, setAside } = await openStore(
       Object.fromEntries(keys.map((key) => [key, change])),
@@ -138,5 +138,5 @@ test('reads that failed only at launch erase nothing afterwards', async () => {
 
   expect(await store.listSessions()).toEqual([added.session, ...sessions]);
   expect(await store.getSettings()).toMatchObject({ hapticsOn: false, countdownSec: 10 });
-  expect(await store.getChallenges()).toEqual(challengesOver(workouts));
+  expect(await store.getChallenges()).toEqual(challengesOver(sets));
 });

@@ -11,13 +11,13 @@ import { createSessionStore } from './key-value-store';
 const largestValue = ({ calls }) => calls.reduce((most, { bytes }) => Math.max(most, bytes), 0);
 
 describe('ten years of history', () => {
-  const workouts = generateHistory({ sessions: 11_000, lastDay: '2026-12-31' });
+  const sets = generateHistory({ sessions: 11_000, lastDay: '2026-12-31' });
   const storage = androidStorage();
 
   beforeAll(async () => {
     const store = createSessionStore(storage);
-    await store.saveSessions(workouts.toReversed());
-    await store.saveChallenges(challengesOver(workouts));
+    await store.saveSessions(sets.toReversed());
+    await store.saveChallenges(challengesOver(sets));
   });
 
   test('comes back from a backup unchanged, and no value passes 1 MB', async () => {
@@ -25,14 +25,12 @@ describe('ten years of history', () => {
     const newPhone = androidStorage();
     const store = createSessionStore(newPhone);
     await restoreBackup(store, await readBackup(new Blob([file.text])), '2026-12-31');
-    expect(await store.getChallenges()).toEqual(challengesOver(workouts));
+    expect(await store.getChallenges()).toEqual(challengesOver(sets));
 
     const read = await readSets(store);
     expect(read).toHaveLength(11_000);
     expect(read.reduce((sum, { reps }) => sum + reps.length, 0)).toBe(330_000);
-    expect(
-      read.find((workout, index) => !isDeepStrictEqual(workout, workouts[index])),
-    ).toBeUndefined();
+    expect(read.find((set, index) => !isDeepStrictEqual(set, sets[index]))).toBeUndefined();
     expect(largestValue(newPhone)).toBeLessThan(1e6);
   });
 
@@ -62,15 +60,15 @@ test('no value passes 1 MB in a month of many sessions, edited to the longest no
   const storage = androidStorage();
   const store = createSessionStore(storage);
   const huge = Number.MAX_SAFE_INTEGER;
-  const workouts = Array.from({ length: 200 }, (_, index) => {
+  const sets = Array.from({ length: 200 }, (_, index) => {
     const { session } = makeSet({ day: '2027-01-04', reps: 0 });
     const id = String(index).padEnd(64, '\u0001');
     return { session: { ...session, id, reps: huge, activeSeconds: huge }, reps: [] };
   });
   // JSON spends six bytes on each control character.
   const note = '\u0001'.repeat(MAX_STORED_NOTE_LENGTH);
-  for (const workout of workouts) await store.saveSession(workout);
-  for (const { session } of workouts) await store.updateSession(session, { note });
+  for (const set of sets) await store.saveSession(set);
+  for (const { session } of sets) await store.updateSession(session, { note });
 
   expect((await store.listSessions()).filter((session) => session.note === note)).toHaveLength(200);
   expect(largestValue(storage)).toBeLessThan(1e6);
