@@ -8,13 +8,13 @@ export function SetupSwitches() {
     <View className="gap-1">
       <SwitchRow
         label="Several sets"
-        hint="A rest ends a set, a rep starts one."
+        hint="A rest ends a set, a rep starts one"
         on={settings.severalSets}
         onChange={(severalSets) => update({ severalSets })}
       />
       <SwitchRow
         label="Spoken count"
-        hint="Says each number and cue."
+        hint="Says each number and cue"
         on={settings.spokenCountOn}
         onChange={(spokenCountOn) => update({ spokenCountOn })}
       />

@@ -78,7 +78,7 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
       </View>
       {partialGroups(session, hiddenIn(set)).map(({ reason, title, count, advice }) => (
         <Text key={reason} kind="caption">
-          {formatNumber(count)} {title.toLowerCase()}. {advice}
+          {title}: {formatNumber(count)} · {advice}
         </Text>
       ))}
     </View>

@@ -21,7 +21,7 @@ const ADVICE_REPEAT_MS = 8000;
 /** `mayLeave`: the set may be over, so leaving the picture is no fault. `silent`: no cue at all. */
 export type Manner = 'watchful' | 'mayLeave' | 'silent';
 
-export const cueFor = ({ reason, hidden = 'body' }: PartialAttempt): Cue =>
+const cueFor = ({ reason, hidden = 'body' }: PartialAttempt): Cue =>
   reason === 'outOfView' ? `${hidden}Hidden` : reason;
 
 /** Chooses the one cue to show over a stretch of counting, within one set and between pauses. */
