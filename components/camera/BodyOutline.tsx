@@ -29,7 +29,7 @@ export function BodyOutline({ exercise, picture, box, detected }: Props) {
     let shown = 1;
     return cameraSource.subscribe({
       onFrame(frame) {
-        const seen = headSide(frame);
+        const seen = frame.aside ? 0 : headSide(frame);
         if (seen !== 0 && seen !== shown) setSide((shown = seen));
       },
     });

@@ -15,7 +15,12 @@ export function Skeleton({ box }: { box: Size }) {
   const joints = useAnimatedProps(() => ({ d: paths.get().joints }));
 
   useEffect(
-    () => cameraSource.subscribe({ onFrame: (frame) => paths.set(skeletonPaths(frame, box)) }),
+    () =>
+      cameraSource.subscribe({
+        onFrame(frame) {
+          if (!frame.aside) paths.set(skeletonPaths(frame, box));
+        },
+      }),
     [box, paths],
   );
 

@@ -1,6 +1,7 @@
 import type { Landmarks } from '@/lib/pose/frame';
 import { createBodyLineWatch } from './body-line';
 import type { Exercise } from '@/lib/exercises';
+import { countEachPerson } from './each-person';
 import { createLimbGauge } from './limb-gauge';
 import { createLockoutCorrection } from './lockout';
 import { mergeSides, profileOf, sideShares, splayOf, type Moment } from './profile';
@@ -57,7 +58,7 @@ function createPipeline(exercise: Exercise) {
   };
 }
 
-export function createRepCounter(exercise: Exercise): RepCounter {
+function createPersonCounter(exercise: Exercise): RepCounter {
   let pipeline = createPipeline(exercise);
   let previousMs = NaN;
 
@@ -73,3 +74,6 @@ export function createRepCounter(exercise: Exercise): RepCounter {
     },
   };
 }
+
+export const createRepCounter = (exercise: Exercise): RepCounter =>
+  countEachPerson(() => createPersonCounter(exercise));

@@ -36,3 +36,8 @@ test('blames the light only when the body is not tracked', () => {
   expect(problemWith('squat', /./, 0, { brightness: 0.03 })).toBe('tooDark');
   expect(problemWith('squat', /./, 0, { landmarks: null })).toBe('nobody');
 });
+
+test('someone who cannot be made out is not told to step into view', () => {
+  expect(problemWith('squat', /./, 0, { landmarks: null, faint: 'small' })).toBe('tooFar');
+  expect(problemWith('squat', /./, 0, { landmarks: null, faint: 'dim' })).toBe('tooDark');
+});

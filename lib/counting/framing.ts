@@ -1,7 +1,7 @@
 import type { Landmark, Landmarks, LimbJoint, PoseFrame, Side } from '@/lib/pose/frame';
 import type { Exercise } from '@/lib/exercises';
 
-export type FramingProblem = 'tooDark' | 'nobody' | 'feetOut' | 'handsOut' | 'bodyOut';
+export type FramingProblem = 'tooDark' | 'tooFar' | 'nobody' | 'feetOut' | 'handsOut' | 'bodyOut';
 
 const SIDES: readonly Side[] = ['left', 'right'];
 const MIN_CONFIDENCE = 0.5;
@@ -17,10 +17,10 @@ export function trackedSides(landmarks: Landmarks, joints: readonly LimbJoint[])
 
 /** Why a frame is of no use for the exercise, or null when it is usable. */
 export function framingProblem(frame: PoseFrame, exercise: Exercise): FramingProblem | null {
-  const { landmarks, brightness = 1 } = frame;
+  const { landmarks, brightness = 1, faint } = frame;
   if (landmarks && trackedSides(landmarks, exercise.neededJoints).length > 0) return null;
-  if (brightness < DARK_BELOW) return 'tooDark';
-  if (!landmarks) return 'nobody';
+  if (brightness < DARK_BELOW || faint === 'dim') return 'tooDark';
+  if (!landmarks) return faint === 'small' ? 'tooFar' : 'nobody';
   const lacks = (joint: LimbJoint) =>
     exercise.neededJoints.includes(joint) && trackedSides(landmarks, [joint]).length === 0;
   if (lacks('Ankle')) return 'feetOut';

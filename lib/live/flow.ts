@@ -176,7 +176,8 @@ export function createLiveFlow(options: Options) {
 
     read(frame: PoseFrame): Depth {
       tick();
-      framing.see(frame.crowded ? 'crowded' : options.framingProblem(frame, exercise()));
+      if (frame.crowded) framing.see('crowded');
+      else if (!frame.aside) framing.see(options.framingProblem(frame, exercise()));
       return running()?.read(frame) ?? null;
     },
 

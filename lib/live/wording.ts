@@ -8,6 +8,7 @@ export const FRAMING_TEXT: Record<Framing, string> = {
   nobody: 'Looking for you: step into view',
   crowded: 'Two people are in view',
   tooDark: 'More light',
+  tooFar: 'Come closer',
   feetOut: 'Step back: feet are out of view',
   handsOut: 'Step back: hands are out of view',
   bodyOut: 'Step back: show your whole body',

@@ -31,9 +31,13 @@ export interface PoseFrame {
   landmarks: Landmarks | null;
   /** Whose landmarks these are. The counter keeps each person's movement apart. */
   personId?: number;
+  /** They are someone else's, watched in case they begin: to be counted, but not shown. */
+  aside?: boolean;
+  /** Something moves, but is too small or too poorly lit to be tracked. */
+  faint?: 'small' | 'dim';
   /** Two people are in view, and it is unclear which is the trainee. */
   crowded?: boolean;
-  /** The whole picture has shifted since the last frame, as when the phone slips. */
+  /** The whole picture has just shifted, as when the phone slips. */
   shaken?: boolean;
   /** Mean light level of the picture, 0 to 1. */
   brightness?: number;
