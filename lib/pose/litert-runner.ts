@@ -31,11 +31,12 @@ export async function createModelRunner(
   return ({ model, inputs }) => runModel(compiled[names.indexOf(model)], inputs);
 }
 
+/** Null when the tracker skips the image. */
 export async function trackImage(
   tracker: Tracker,
   execute: ModelRunner,
   image: Image,
-): Promise<PoseFrame> {
+): Promise<PoseFrame | null> {
   let run = beginFrame(tracker, image);
   while (run) run = continueFrame(tracker, await execute(run));
   return tracker.frame;

@@ -11,6 +11,7 @@ export async function* trackVideo(
 ) {
   const tracker = createTracker();
   for await (const image of dropFrames(holdLastFrame(images), nextIntervalMs)) {
-    yield await trackImage(tracker, execute, image);
+    const frame = await trackImage(tracker, execute, image);
+    if (frame) yield frame;
   }
 }

@@ -45,6 +45,15 @@ test('a busy model gets only the newest frame, and gets it before the screen is 
   expect(bitmaps.map(({ close }) => close.mock.calls.length)).toEqual([0, 1, 1, 0]);
 });
 
+test('a skipped frame delivers nothing, and the next one follows', async () => {
+  const { show, sent, delivered } = startFeed();
+  await show(100, 133);
+  sent[0].answer(null);
+  await settle();
+  expect(sent).toHaveLength(2);
+  expect(delivered).toEqual([]);
+});
+
 test('after a stop nothing is sent or delivered, and the waiting frame is freed', async () => {
   const { source, show, bitmaps, sent, delivered } = startFeed();
   await show(100, 133);

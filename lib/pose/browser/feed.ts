@@ -19,7 +19,7 @@ function capture(video: HTMLVideoElement) {
 export function feedFrames(
   video: HTMLVideoElement,
   run: CameraRun,
-  track: (snapshot: Snapshot) => Promise<PoseFrame>,
+  track: (snapshot: Snapshot) => Promise<PoseFrame | null>,
 ) {
   let newest: Omit<Snapshot, 'isFirst'> | undefined;
   let isBusy = false;
@@ -32,11 +32,11 @@ export function feedFrames(
     isFirst = false;
     isBusy = true;
     const frame = await track(snapshot).catch((error) => run.fail('tracking-failed', error));
-    if (!frame) return;
+    if (run.hasEnded()) return;
     isBusy = false;
     // First, so that the model works while the screen is redrawn.
     void sendNewest();
-    run.deliver({ ...frame, flipX: run.facing === 'front' });
+    if (frame) run.deliver({ ...frame, flipX: run.facing === 'front' });
   }
 
   async function onVideoFrame(nowMs: number, { captureTime }: VideoFrameCallbackMetadata) {

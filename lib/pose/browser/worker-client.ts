@@ -1,7 +1,7 @@
 import type { PoseFrame } from '../frame';
 import type { ModelUrls, Snapshot, WorkerReply, WorkerRequest } from './worker-messages';
 
-export type TrackSnapshot = (snapshot: Snapshot) => Promise<PoseFrame>;
+export type TrackSnapshot = (snapshot: Snapshot) => Promise<PoseFrame | null>;
 
 /** Has the pose worker load its models. Any failure ends the worker and rejects every request. */
 export async function connectWorker(worker: Worker, modelUrls: ModelUrls): Promise<TrackSnapshot> {
@@ -25,7 +25,7 @@ export async function connectWorker(worker: Worker, modelUrls: ModelUrls): Promi
         worker.postMessage(request, transfer);
       }));
     if (error) throw new Error(error);
-    return frame!;
+    return frame ?? null;
   }
 
   await ask({ modelUrls }, []);

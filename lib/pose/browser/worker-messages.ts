@@ -13,4 +13,5 @@ export interface Snapshot {
 /** The worker answers each request in turn: the models once, then one snapshot after another. */
 export type WorkerRequest = { modelUrls: ModelUrls } | Snapshot;
 
-export type WorkerReply = { frame?: PoseFrame; error?: string };
+/** A skipped snapshot's frame is null. */
+export type WorkerReply = { frame?: PoseFrame | null; error?: string };

@@ -37,13 +37,16 @@ function storyboard(size, nextSize) {
     [0, nobody],
     [0.1, nobody],
     [0.2, trainee],
-    [0.3, trainee],
+    [0.25, trainee],
     [0.4, trainee],
-    [0.5, nobody],
-    [0.6, nobody],
-    [6, bystander],
-    [6.1, bystander],
-    [12, bystander, trainee],
+    [0.7, trainee],
+    [1, trainee],
+    [1.3, trainee],
+    [1.7, trainee],
+    [2, trainee],
+    [2.1, nobody],
+    [12, nobody],
+    [12.5, bystander, trainee],
     [BLIND_SEC, trainee],
     [18.1, person(nextSize)],
   ];
@@ -68,7 +71,7 @@ async function record(runner, steps, mirrorsPixels) {
       return outputs;
     };
     const frame = await trackImage(tracker, recordRun, image);
-    recording.push({ picture, runs, frame, truth: figures.at(-1).poseAt(timeSec) });
+    recording.push({ picture, runs, frame, timestampMs, truth: figures.at(-1).poseAt(timeSec) });
   }
   return recording;
 }
@@ -144,9 +147,10 @@ describe.each([
     const [script, seen] = [[], []];
     const { handler, run, unreached } = onFrameThread(replayingModels(script, seen), platform);
 
-    for (const { picture, runs, frame, truth } of recordings.get(mirrorsPixels)) {
+    for (const { picture, runs, frame, timestampMs, truth } of recordings.get(mirrorsPixels)) {
       script.push(...runs);
-      const phoneFrame = createPhoneFrame(platform, picture, frame.timestampMs, isMirrored);
+      const phoneFrame = createPhoneFrame(platform, picture, timestampMs, isMirrored);
+      run.deliver.mockClear();
       handler(phoneFrame);
       expect(run.fail).not.toHaveBeenCalled();
       expect(script).toHaveLength(0);
@@ -160,9 +164,14 @@ describe.each([
         expect(sameBytes(pose.inputs[0], nodeInput)).toBe(true);
       }
 
+      expect(run.deliver).toHaveBeenCalledTimes(frame ? 1 : 0);
+      if (!frame) continue;
       const [result] = run.deliver.mock.lastCall;
-      const timestampMs = expect.closeTo(frame.timestampMs);
-      expect(result).toEqual({ ...frame, timestampMs, flipX: isMirrored });
+      expect(result).toEqual({
+        ...frame,
+        timestampMs: expect.closeTo(timestampMs),
+        flipX: isMirrored,
+      });
       expect(Boolean(result.landmarks)).toBe(Boolean(truth.landmarks));
       for (const joint of truth.landmarks ? ['nose', 'leftKnee', 'rightKnee'] : []) {
         const [drawn, shown] = [result.landmarks[joint], truth.landmarks[joint]];

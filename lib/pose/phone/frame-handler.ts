@@ -61,7 +61,8 @@ export function createFrameHandler(
         thread.tracking = { handlerId, tracker: createTracker(allocate) };
       }
       const { tracker } = thread.tracking;
-      scheduleOnRN(deliver, { ...trackImageSync(tracker, models, image), flipX: frame.isMirrored });
+      const tracked = trackImageSync(tracker, models, image);
+      if (tracked) scheduleOnRN(deliver, { ...tracked, flipX: frame.isMirrored });
     } catch (error) {
       scheduleOnRN(fail, fault, String(error));
     } finally {

@@ -1,71 +1,148 @@
-import {
-  chooseCandidates,
-  createAttention,
-  dismissFurniture,
-  isReviewDue,
-  noteBody,
-} from './attention';
+import { away, loiter, perform, sequence, walk } from '@/scripts/figure/scenes';
+import { countSet } from '@/testing/counting';
+import { trackActs } from '@/testing/ideal-models';
 
-const cropAt = (x, radius) => ({ x, y: 240, upX: 0, upY: -radius });
-const detection = (x, radius, clear = true) => ({ ...cropAt(x, radius), weight: 1, clear });
-const NOW_MS = 86_400_000;
+const LEFT = { centreX: 0.25, scale: 0.85 };
+const RIGHT = { centreX: 0.75, scale: 0.85 };
+const DOOR = { centreX: -0.2, scale: 0.85 };
+const SCREEN = { centreX: 0.8, scale: 0.35, floorY: 0.5 };
 
-/** A body of radius 200 at x = 100, which last moved some time ago. */
-function following({ stillMs = 0, probability = 1 } = {}) {
-  const attention = createAttention();
-  const body = { crop: cropAt(100, 200), probability };
-  noteBody(attention, { ...body, probability: 1 }, NOW_MS - stillMs);
-  const rivals = (...detections) => chooseCandidates(attention, detections, body, NOW_MS);
-  return { attention, body, rivals };
-}
+const squats = (reps, staging) =>
+  perform({ exercise: 'squat', moves: [{ holdSec: 0.5 }, { reps }, { holdSec: 0.5 }], ...staging });
+const squatsIn = (frames) => countSet('squat', frames).reps;
+const distinct = (values) => [...new Set(values)];
+const idsOf = (frames) => distinct(frames.flatMap(({ personId }) => personId ?? []));
+const sidesShown = (frames) =>
+  distinct(
+    frames
+      .filter(({ landmarks, aside }) => landmarks && !aside)
+      .map(({ landmarks }) => (landmarks.leftAnkle.x < 320 ? 'left' : 'right')),
+  );
 
-test('a moving trainee gives way only to someone much nearer', () => {
-  expect(following().rivals(detection(500, 260))).toEqual([]);
-  expect(following().rivals(detection(500, 300))).toHaveLength(1);
+describe('before the first rep', () => {
+  test('a taller bystander is watched in turn, until the trainee shows who they are', async () => {
+    const trainee = sequence(loiter(2, LEFT), squats(3, LEFT));
+    const { frames, between } = await trackActs([trainee, loiter(1, { ...RIGHT, scale: 1 })]);
+    expect(squatsIn(frames)).toBe(3);
+    expect(idsOf(between(0, 2))).toHaveLength(2);
+    expect(sidesShown(between(0, 3.5))).toEqual(['right']);
+    expect(between(0, 3.5).every(({ crowded }) => crowded)).toBe(true);
+    expect(sidesShown(between(4.5, 9))).toEqual(['left']);
+    expect(between(4.5, 9).some(({ crowded, aside }) => crowded || aside)).toBe(false);
+  });
+
+  test('someone who bounces in view first does not keep the trainee out', async () => {
+    const bouncer = squats(14, { ...RIGHT, bottomDeg: 135, repSec: 0.8 });
+    const trainee = sequence(away(3), walk(1.5, DOOR, LEFT), squats(3, LEFT));
+    const { frames } = await trackActs([bouncer, trainee]);
+    expect(squatsIn(frames)).toBe(3);
+  });
+
+  test('a bystander who stooped once is soon let go', async () => {
+    const stooper = sequence(squats(1, RIGHT), loiter(1, RIGHT));
+    const { between } = await trackActs([stooper, sequence(loiter(10, LEFT), squats(3, LEFT))]);
+    expect(squatsIn(between(4, 20))).toBe(3);
+  });
+
+  test('a screen behind the waiting trainee is not counted', async () => {
+    const { frames } = await trackActs([squats(4, SCREEN), loiter(1, LEFT)]);
+    expect(sidesShown(frames)).toEqual(['left']);
+    expect(idsOf(frames)).toHaveLength(1);
+  });
+
+  test('two who squat together count as one', async () => {
+    const { frames } = await trackActs([squats(3, LEFT), squats(3, RIGHT)]);
+    expect(squatsIn(frames)).toBe(3);
+  });
 });
 
-test('someone standing by gives way to anyone nearer', () => {
-  expect(following({ stillMs: 1000 }).rivals(detection(500, 230))).toHaveLength(1);
+describe('the trainee is held', () => {
+  test('through a rest, while someone beside them squats', async () => {
+    const trainee = sequence(squats(2, LEFT), loiter(12, LEFT), squats(2, LEFT));
+    const { frames, between } = await trackActs([
+      trainee,
+      sequence(loiter(6, RIGHT), squats(5, RIGHT)),
+    ]);
+    expect(squatsIn(frames)).toBe(4);
+    expect(idsOf(between(3, 30))).toHaveLength(1);
+  });
+
+  test.each([
+    ['a small screen', SCREEN],
+    ['a life-sized one', RIGHT],
+  ])('through an absence, while %s shows squats', async (_, screen) => {
+    const there = [walk(1.5, LEFT, DOOR), away(15), walk(1.5, DOOR, LEFT)];
+    const trainee = sequence(squats(2, LEFT), ...there, squats(2, LEFT));
+    const shown = sequence(loiter(2, screen), squats(13, screen));
+    const { frames, between } = await trackActs([shown, trainee]);
+    expect(squatsIn(frames)).toBe(4);
+    expect(idsOf(between(3, 30))).toHaveLength(1);
+    expect(between(9, 21).some(({ landmarks, faint }) => landmarks || faint)).toBe(false);
+  });
+
+  test.each([0.85, 1.3])('when a passer-by of scale %s draws the model off them', async (scale) => {
+    const trainee = sequence(squats(2, LEFT), loiter(3, LEFT), squats(3, LEFT));
+    const path = [DOOR, { centreX: 0.8 }].map((place) => ({
+      ...place,
+      scale,
+      floorY: 0.5 + scale / 2,
+    }));
+    const passerBy = sequence(away(5), walk(3, ...path), loiter(1, path[1]));
+    const { frames, between } = await trackActs([trainee, passerBy]);
+    expect(sidesShown(between(5, 8))).toContain('left');
+    expect(squatsIn(frames)).toBe(5);
+    expect(idsOf(between(11, 15).filter(({ aside }) => !aside))).toEqual(idsOf(between(0, 4)));
+  });
+
+  test('on the way to the phone and back, and down into a plank', async () => {
+    const mat = { centreX: 0.5, scale: 0.85 };
+    const phone = { centreX: 0.5, scale: 2, floorY: 1.8 };
+    const pushups = perform({
+      exercise: 'pushup',
+      scale: 0.7,
+      moves: [{ holdSec: 1.5 }, { reps: 2 }, { holdSec: 0.5 }],
+    });
+    const trainee = sequence(squats(2, mat), walk(2, mat, phone), walk(2, phone, mat), pushups);
+    const { frames } = await trackActs([trainee]);
+    expect(idsOf(frames)).toHaveLength(1);
+    expect(countSet('pushup', frames).reps).toBe(2);
+  });
 });
 
-test('a faint detection never takes over', () => {
-  const { rivals } = following({ stillMs: 9000, probability: 0.6 });
-  expect(rivals(detection(500, 400, false))).toEqual([]);
-});
+describe('the hold is not for good', () => {
+  test('someone nearer takes over from a screen with their first rep', async () => {
+    const screen = squats(10, { ...SCREEN, scale: 0.45 });
+    const trainee = sequence(away(5), walk(1, DOOR, LEFT), loiter(4, LEFT), squats(3, LEFT));
+    const { frames, between } = await trackActs([screen, trainee]);
+    expect(between(9.5, 10.5).every(({ crowded }) => crowded)).toBe(true);
+    expect(sidesShown(between(12.5, 22))).toEqual(['left']);
+    expect(squatsIn(frames.filter(({ personId }) => personId === frames.at(-1).personId))).toBe(3);
+  });
 
-test('furniture gives way to any person, and a trainee holding still does not', () => {
-  const person = detection(500, 120);
-  expect(following({ stillMs: 3000 }).rivals(person)).toEqual([person]);
-  expect(following({ stillMs: 3000 }).rivals(detection(100, 200), person)).toEqual([]);
-});
+  test('the next person is counted once the trainee has left', async () => {
+    const first = sequence(squats(2, LEFT), walk(1.5, LEFT, DOOR), away(1));
+    const next = sequence(away(9), walk(1, { ...RIGHT, centreX: 1.2 }, RIGHT), squats(3, RIGHT));
+    expect(squatsIn((await trackActs([first, next])).frames)).toBe(5);
+  });
 
-test('doubtful furniture is let go and not sought again', () => {
-  const dismissed = ({ attention, body }) => dismissFurniture(attention, body, NOW_MS);
-  expect(dismissed(following({ stillMs: 3000 }))).toBe(false);
-  expect(dismissed(following({ probability: 0.7 }))).toBe(false);
-  const chair = following({ stillMs: 3000, probability: 0.7 });
-  noteBody(chair.attention, { ...chair.body, probability: 1 }, NOW_MS - 100);
-  expect(dismissed(chair)).toBe(true);
-  expect(chooseCandidates(chair.attention, [], null, NOW_MS)).toEqual([]);
-});
+  test('a bystander is watched again three minutes after the last rep', async () => {
+    const first = sequence(squats(2, LEFT), walk(1.5, LEFT, DOOR), away(1));
+    const { between } = await trackActs([first, loiter(190, RIGHT)], { fps: 5 });
+    expect(sidesShown(between(8, 180))).toEqual([]);
+    expect(sidesShown(between(187, 190))).toEqual(['right']);
+  });
 
-test('a lost trainee is sought in place for a second, before anyone behind', () => {
-  const { attention, body } = following();
-  const behind = detection(500, 120);
-  expect(chooseCandidates(attention, [behind], null, NOW_MS + 900)).toEqual([body.crop]);
-  expect(chooseCandidates(attention, [behind], null, NOW_MS + 1100)).toEqual([behind]);
-});
-
-test('a lost trainee is not mistaken for a faint detection that is upside down', () => {
-  const { attention, body } = following();
-  const flipped = { ...detection(100, 200, false), upY: 200 };
-  expect(chooseCandidates(attention, [flipped], null, NOW_MS)).toEqual([body.crop]);
-});
-
-test('the detector checks a still body within a second, and a moving one rarely', () => {
-  const { attention, body, rivals } = following();
-  rivals();
-  expect(isReviewDue(attention, body, 480, NOW_MS + 800)).toBe(true);
-  noteBody(attention, { ...body, crop: cropAt(150, 200) }, NOW_MS + 700);
-  expect(isReviewDue(attention, body, 480, NOW_MS + 800)).toBe(false);
+  test('a trainee who comes back far away is told to come closer', async () => {
+    const far = { ...RIGHT, scale: 0.42 };
+    const trainee = sequence(
+      squats(2, LEFT),
+      away(3),
+      loiter(5, far),
+      walk(2, far, RIGHT),
+      squats(1, RIGHT),
+    );
+    const { frames, between } = await trackActs([trainee]);
+    expect(distinct(between(9, 13).map(({ faint }) => faint))).toEqual(['small']);
+    expect(squatsIn(frames)).toBe(3);
+  });
 });

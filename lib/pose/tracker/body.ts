@@ -1,5 +1,6 @@
-import type { Joint, Landmark, Landmarks } from '../frame';
-import { bodyCrop, radiusOf, toFrame, type Crop, type Point } from './crop';
+import type { Joint, Landmark } from '../frame';
+import { TRACKING } from './config';
+import { bodyCrop, radiusOf, toFrame, type Box, type Crop, type Point } from './crop';
 import { LANDMARK_SIDE } from './models';
 
 const JOINT_INDICES: [Joint, number][] = [
@@ -25,11 +26,18 @@ const LANDMARK_LENGTH = 5;
 const HEATMAP_SIDE = 64;
 const HEATMAP_REACH = 3;
 const MIN_POSE_PROBABILITY = 0.5;
+/** The model's world points are those of an adult of about this height. */
+const HEIGHT_METRES = 1.7;
+/** Head, hands and feet reach this share of the height past the joints. */
+const FLESH_SHARE = 0.12;
 
 export interface Body {
-  landmarks: Landmarks;
-  /** How sure the model is that the crop holds a person. */
-  probability: number;
+  landmarks: Record<Joint, Required<Landmark>>;
+  /** The model has no doubt that this is a person. */
+  sure: boolean;
+  /** Standing height in pixels, whatever the posture and the direction. */
+  size: number;
+  box: Box;
   /** Where to look in the next frame. */
   crop: Crop;
 }
@@ -69,6 +77,38 @@ function locate(points: Float32Array, heatmap: Float32Array, index: number, crop
     : toFrame(crop, LANDMARK_SIDE, x, y);
 }
 
+function spreadOf(points: Point[]): number {
+  'worklet';
+  let sumX = 0;
+  let sumY = 0;
+  let squares = 0;
+  for (let i = 0; i < points.length; i++) {
+    const { x, y } = points[i];
+    sumX += x;
+    sumY += y;
+    squares += x * x + y * y;
+  }
+  return Math.sqrt(squares - (sumX * sumX + sumY * sumY) / points.length);
+}
+
+/** Both sets of points are foreshortened alike, so their spreads give the pixels in a metre. */
+function sizeOf(joints: Required<Landmark>[]): number {
+  'worklet';
+  return (HEIGHT_METRES * spreadOf(joints)) / spreadOf(joints.map(({ world }) => world));
+}
+
+function boxAround(joints: Point[], margin: number): Box {
+  'worklet';
+  const xs = joints.map(({ x }) => x);
+  const ys = joints.map(({ y }) => y);
+  return {
+    left: Math.min(...xs) - margin,
+    top: Math.min(...ys) - margin,
+    right: Math.max(...xs) + margin,
+    bottom: Math.max(...ys) + margin,
+  };
+}
+
 /** Reads the landmark model's outputs for `crop`. Null when it holds nobody. */
 export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
   'worklet';
@@ -86,7 +126,7 @@ export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
 
   const cos = -crop.upY / radiusOf(crop);
   const sin = crop.upX / radiusOf(crop);
-  const landmarks: Partial<Record<Joint, Landmark>> = {};
+  const landmarks: Partial<Body['landmarks']> = {};
   for (let i = 0; i < JOINT_INDICES.length; i++) {
     const index = JOINT_INDICES[i][1];
     const { x, y } = locate(points, heatmap, index, crop);
@@ -105,5 +145,13 @@ export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
       },
     };
   }
-  return { landmarks: landmarks as Landmarks, probability, crop: next };
+  const joints = Object.values(landmarks);
+  const size = sizeOf(joints);
+  return {
+    landmarks: landmarks as Body['landmarks'],
+    sure: probability >= TRACKING.sureProbability,
+    size,
+    box: boxAround(joints, FLESH_SHARE * size),
+    crop: next,
+  };
 }

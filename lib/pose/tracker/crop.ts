@@ -9,6 +9,14 @@ export interface Crop extends Point {
   upY: number;
 }
 
+/** An upright rectangle of the frame. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 /** BlazePose is trained on crops that reach this far past the top of the head. */
 const BODY_MARGIN = 1.25;
 
@@ -31,6 +39,16 @@ export function frameCrop(width: number, height: number): Crop {
 export function radiusOf(crop: Crop): number {
   'worklet';
   return Math.hypot(crop.upX, crop.upY);
+}
+
+export function distanceBetween(a: Point, b: Point): number {
+  'worklet';
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+export function contains({ left, top, right, bottom }: Box, { x, y }: Point): boolean {
+  'worklet';
+  return x >= left && x <= right && y >= top && y <= bottom;
 }
 
 /** How far apart two crops' centres or top edges are, in radii of the first. */

@@ -1,3 +1,4 @@
+import { TRACKING } from './config';
 import { bodyCrop, gapBetween, radiusOf, toFrame, type Crop, type Point } from './crop';
 import { DETECTOR_SIDE } from './models';
 
@@ -11,8 +12,6 @@ const ANCHOR_GRIDS = [
 const ROW_LENGTH = 12;
 /** Detections closer than this, in crop radii, are one person. */
 export const SAME_PERSON_GAP = 0.5;
-/** A probability of 0.82. Furniture that passes for a person scores up to about 0.77. */
-const CLEAR_LOGIT = 1.5;
 
 export interface Detection extends Crop {
   weight: number;
@@ -36,7 +35,7 @@ function anchorCentre(anchor: number): Point {
 
 function mergeInto(people: Detection[], crop: Crop, weight: number): void {
   'worklet';
-  const clear = weight >= CLEAR_LOGIT;
+  const clear = weight >= TRACKING.clearLogit;
   const same = people.find((person) => gapBetween(person, crop) < SAME_PERSON_GAP);
   if (!same) {
     people.push({ x: crop.x, y: crop.y, upX: crop.upX, upY: crop.upY, weight, clear });

@@ -3,6 +3,7 @@ import { EXERCISES } from '@/lib/exercises';
 import { framingProblem } from '@/lib/counting/framing';
 import { figureImages } from '@/scripts/count/figure-images';
 import { createFigure } from '@/scripts/figure/figure';
+import { drawScene, loiter, perform } from '@/scripts/figure/scenes';
 import { loadNodeRunner } from '@/scripts/models/node-runner';
 import { countSet } from '@/testing/counting';
 import { trackImage } from '../litert-runner';
@@ -23,7 +24,7 @@ async function track(choreography, alter = (image) => image) {
   for (const image of figureImages(createFigure(choreography), FPS)) {
     frames.push(await trackImage(tracker, execute, alter(image)));
   }
-  return frames;
+  return frames.filter(Boolean);
 }
 
 function turn(image, clockwise) {
@@ -66,7 +67,8 @@ describe.each([
 test('finds someone who is already lying down, and again within a second of their return', async () => {
   const moves = [HOLD, { absentSec: 2 }, { holdSec: 1 }];
   const frames = await track({ exercise: 'pushup', topDeg: 70, moves });
-  const usableAt = (sec) => framingProblem(frames[sec * FPS], EXERCISES.pushup) === null;
+  const frameAt = (sec) => frames.findLast(({ timestampMs }) => timestampMs <= 1000 * sec);
+  const usableAt = (sec) => framingProblem(frameAt(sec), EXERCISES.pushup) === null;
   expect([0, 1, 2, 3].map(usableAt)).toEqual([true, false, false, true]);
 });
 
@@ -84,10 +86,26 @@ test('stays on the trainee while someone passes behind', async () => {
     const behind = createFigure({ ...passerBy, centreX: 0.1 + 0.16 * timeSec }).pictureAt(0);
     return { ...image, ...trainee.pictureAt(timeSec, behind) };
   });
-  for (const { landmarks, timestampMs } of frames) {
+  for (const { landmarks, timestampMs } of frames.filter(({ aside }) => !aside)) {
     const { x, y } = trainee.poseAt(timestampMs / 1000).landmarks.rightAnkle;
     expect(Math.hypot(landmarks.rightAnkle.x - x, landmarks.rightAnkle.y - y)).toBeLessThan(25);
   }
+  expect(countSet('squat', frames).reps).toBe(2);
+});
+
+test('counts the squatter beside a taller bystander, from the first rep', async () => {
+  const bystander = loiter(1, { centreX: 0.75, facing: 'camera', shirt: [40, 90, 200] });
+  const trainee = { exercise: 'squat', centreX: 0.25, scale: 0.85, moves: TWO_REPS };
+  const frames = await track(trainee, (image) => ({
+    ...image,
+    ...drawScene(image.timestampMs / 1000, bystander, perform(trainee)),
+  }));
+  expect(countSet('squat', frames).reps).toBe(2);
+  expect([frames[0].crowded, frames.at(-1).crowded]).toEqual([true, undefined]);
+});
+
+test('finds someone a fifth of the picture high', async () => {
+  const frames = await track({ exercise: 'squat', scale: 0.25, floorY: 0.6, moves: TWO_REPS });
   expect(countSet('squat', frames).reps).toBe(2);
 });
 
