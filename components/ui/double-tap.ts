@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
 /** Longer than a double tap, and shorter than reading a new screen and choosing from it. */
-export const SHIELD_MS = 400;
+const SHIELD_MS = 400;
 /** How far a second tap strays from the first. The next button's centre is further. */
 export const SHIELD_REACH = 36;
 
