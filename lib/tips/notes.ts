@@ -130,7 +130,8 @@ If it says ${quoted('crowded')}, it cannot tell who is training. Move apart, or 
     exercise: 'general',
     title: 'If reps are missed',
     body: `- Have the light on you, not behind you. "${FRAMING_TEXT.tooDark}" means that the picture is too dark.
-- Keep furniture out of the way, and come closer if you are small in the picture.
+- "${FRAMING_TEXT.tooFar}" means that you are too small in it.
+- Keep furniture out of the way.
 - Wear clothes that show where your elbows and knees are.
 - Do not rush: a rep less than 0.6 seconds after the last one is not counted.
 
