@@ -102,8 +102,8 @@ export function PeriodStats({ sessions: all, overview: { history, lines }, now }
         </Text>
       )}
       <CalendarCard
-        // A new period, or a new oldest set, turns it back to the period's end.
-        key={`${period.first} ${period.last} ${history.first}`}
+        // A new period, or a history with new ends, turns it back to the period's end.
+        key={`${period.first} ${period.last} ${history.first} ${history.last}`}
         {...{ sessions, exercise, history, now }}
         opensOn={period.last < history.last ? period.last : history.last}
       />

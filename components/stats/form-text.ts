@@ -1,11 +1,6 @@
+import { REASON_TITLES } from '@/lib/live/explanations';
 import { formatNumber, formatPercent, plural } from '@/lib/locale/numbers';
 import type { Form, FormChange } from '@/lib/stats/form';
-
-const REASON_TITLES: Record<string, string> = {
-  tooShallow: 'Too shallow',
-  notStraightened: 'Not straightened',
-  tooFast: 'Too fast',
-};
 
 /** Less is within what the camera's frame rate can tell apart. */
 const EVEN_WITHIN = 0.03;
