@@ -1,6 +1,7 @@
 import { curveBasis, line as pathThrough } from 'd3-shape';
 import { Path } from 'react-native-svg';
-import { stretchOf, type DayReps, type StrengthLine } from '@/lib/stats/strength/line';
+import { stretchOf, type StrengthLine } from '@/lib/stats/strength/line';
+import type { DayReps } from '@/lib/stats/strength/training-days';
 import { colors } from '@/lib/theme/colors';
 import { circlePath } from './shapes';
 

@@ -1,14 +1,16 @@
-import { extent, median, quantile } from 'simple-statistics';
+import { extent, median } from 'simple-statistics';
 import type { ExerciseId } from '@/lib/model/exercise-id';
-import { countOf, type Session } from '@/lib/model/session';
-import { dayNumberOf } from '../day-number';
+import type { Session } from '@/lib/model/session';
+import { believedSets, freakFactorOf, usualLevels, type BelievedSet } from './freaks';
 import { fitLegs } from './legs';
-
-/** Reps on a day, which is given by its number. */
-export interface DayReps {
-  at: number;
-  reps: number;
-}
+import {
+  OFFSET_REPS,
+  scaled,
+  stepsOf,
+  trainingDaysOf,
+  windowStart,
+  type DayReps,
+} from './training-days';
 
 /** An exercise's typical best set through time. Every list is oldest first. */
 export interface StrengthLine {
@@ -22,21 +24,6 @@ export interface StrengthLine {
   breaks: { left: number; back: number }[];
 }
 
-interface TrainingDay extends DayReps {
-  sets: number[];
-}
-
-// Good and bad days differ by a share of the count, so days are compared on a logarithmic scale.
-// The offset keeps one rep from looking like a leap to someone who does two.
-const OFFSET_REPS = 3;
-const scaled = (reps: number) => Math.log(reps + OFFSET_REPS);
-
-/** A set is a freak this many standard deviations from the usual, within these factors. */
-const FREAK = { deviations: 5, minFactor: 1.35, maxFactor: 2.5 };
-/** A third of the gaps between normal values are under 0.61 standard deviations. */
-const SMALL_GAP = { share: 1 / 3, deviations: 0.61 };
-/** The usual level is the third best of seven days: easy days are commoner than freak highs. */
-const USUAL = { days: 7, rank: 2 / 3 };
 /** Noise is measured on this many days around each, since habits change over the years. */
 const NOISE_DAYS = 80;
 /** Someone who always stops at 20 shows no noise, yet a set of 21 is no news. */
@@ -47,66 +34,12 @@ const SLOPE_COST = 9;
 /** Times the logarithm of the days, as a longer history offers chance more places for a bend. */
 const BEND_COST = 2;
 const MAX_BEND_COST = 11;
-/** A turn must have lasted this long. An easy week is not one. */
+/** A turn must have lasted this long. */
 const MIN_TURN = { days: 12, trainingDays: 3 };
+/** A pointed corner stays within the counts of this many training days around it. */
+const NEAR_DAYS = 7;
 /** A break is at least this long, and this many times the usual gap. */
 const MIN_BREAK = { days: 28, gaps: 4 };
-
-function trainingDaysOf(sessions: readonly Session[], exercise: ExerciseId): TrainingDay[] {
-  const days: TrainingDay[] = [];
-  let day;
-  for (let index = sessions.length - 1; index >= 0; index--) {
-    const session = sessions[index];
-    const reps = session.exercise === exercise ? countOf(session) : 0;
-    if (reps === 0) continue;
-    if (session.day !== day) days.push({ at: dayNumberOf((day = session.day)), reps, sets: [] });
-    const latest = days[days.length - 1];
-    latest.sets.push(reps);
-    if (reps > latest.reps) latest.reps = reps;
-  }
-  return days;
-}
-
-const stepsOf = (values: number[]) => values.slice(1).map((value, index) => value - values[index]);
-
-/** Where `size` days around `index` start. Near an end they lie more to the other side. */
-const windowStart = (index: number, size: number, length: number) =>
-  Math.max(0, Math.min(index - (size >> 1), length - size));
-
-/** It slides one sorted window along, since a fresh sort for each day is slow on a phone. */
-function usualLevels(values: number[]): number[] {
-  const sorted = values.slice(0, USUAL.days).sort((a, b) => a - b);
-  let start = 0;
-  return values.map((_, index) => {
-    if (windowStart(index, USUAL.days, values.length) > start) {
-      const added = values[start + USUAL.days];
-      let at = sorted.indexOf(values[start++]);
-      for (; at > 0 && sorted[at - 1] > added; at--) sorted[at] = sorted[at - 1];
-      for (; at < USUAL.days - 1 && sorted[at + 1] < added; at++) sorted[at] = sorted[at + 1];
-      sorted[at] = added;
-    }
-    return sorted[Math.floor((sorted.length - 1) * USUAL.rank)];
-  });
-}
-
-interface BelievedSet extends DayReps {
-  expected: number;
-}
-
-/** Each day's best set among those within `factor` of what was expected, if it has one. */
-function believedSets(days: TrainingDay[], expected: number[], factor: number): BelievedSet[] {
-  const believed: BelievedSet[] = [];
-  for (let index = 0; index < days.length; index++) {
-    const { at, reps: best, sets } = days[index];
-    const level = expected[index] + OFFSET_REPS;
-    const ceiling = level * factor - OFFSET_REPS;
-    const reps = best <= ceiling ? best : Math.max(0, ...sets.filter((set) => set <= ceiling));
-    if (reps > 0 && reps >= level / factor - OFFSET_REPS) {
-      believed.push({ at, reps, expected: expected[index] });
-    }
-  }
-  return believed;
-}
 
 /** The variance of each value, from the steps between its neighbours, which a trend barely moves. */
 function variancesOf(values: number[]): number[] {
@@ -140,8 +73,8 @@ function cornersThrough(sets: BelievedSet[], breakDays: number): DayReps[] {
   });
   return corners.map(({ index, y, pointed }) => {
     // Straight legs overshoot a round top, and would name a count that was never reached.
-    const start = windowStart(index, USUAL.days, sets.length);
-    const [low, high] = extent(sets.slice(start, start + USUAL.days).map(({ reps }) => reps));
+    const start = windowStart(index, NEAR_DAYS, sets.length);
+    const [low, high] = extent(sets.slice(start, start + NEAR_DAYS).map(({ reps }) => reps));
     return {
       at: sets[index].at,
       reps: pointed ? Math.max(low, Math.min(high, y)) : Math.max(1, y),
@@ -188,14 +121,9 @@ export function strengthLineOf(sessions: readonly Session[], exercise: ExerciseI
     if (gap >= breakDays) breaks.push({ left: days[index], back: days[index + 1] });
   });
 
-  const counts = bests.map(({ reps }) => reps);
-  const steps = stepsOf(counts.map(scaled)).map(Math.abs);
-  const noise = quantile(steps, SMALL_GAP.share) / SMALL_GAP.deviations;
-  const { deviations, minFactor, maxFactor } = FREAK;
-  const factor = Math.max(minFactor, Math.min(maxFactor, Math.exp(deviations * noise)));
-
   // Freaks are first told by their neighbours, then by the line, which knows a slope from a freak.
-  const rough = believedSets(bests, usualLevels(counts), factor);
+  const factor = freakFactorOf(bests);
+  const rough = believedSets(bests, usualLevels(bests), factor);
   const refined = believedSets(bests, heightsOn(cornersThrough(rough, breakDays), days), factor);
   const fitted = refined.length > 0 ? refined : rough;
   return { bests, fitted, corners: cornersThrough(fitted, breakDays), breaks };

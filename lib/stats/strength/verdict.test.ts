@@ -77,6 +77,16 @@ describe('with the luck of each day', () => {
       { days: 730, level: through([730, 2], [0, 6]) },
       /^Getting stronger.* from 2 to 6 over (2\d months|2 years)/,
     ],
+    [
+      'an easy week just now',
+      { ...GAIN, daysAWeek: 6, level: (ago) => GAIN.level(ago) * (ago < 7 ? 0.5 : 1) },
+      /^Getting stronger.* to 4[5-7] over 3 years/,
+    ],
+    [
+      'a lasting drop',
+      { days: 300, daysAWeek: 6, level: (ago) => (ago < 21 ? 15 : 30) },
+      /^Trending down.* from (29|3[01]) to 1[4-6] /,
+    ],
     ['easy days among hard ones', { ...GAIN, easyShare: 0.25 }, /^Getting stronger/],
     [
       'a return from a break',

@@ -1,6 +1,7 @@
 import type { Day } from '@/lib/model/day';
 import { dayNumberOf } from '../day-number';
-import { typicalOn, type DayReps, type StrengthLine } from './line';
+import { typicalOn, type StrengthLine } from './line';
+import type { DayReps } from './training-days';
 
 /** A verdict needs this much training, from the start or since a break. */
 export const MIN_EVIDENCE = { days: 14, trainingDays: 5 };
@@ -90,7 +91,7 @@ function peakOf(corners: DayReps[], now: DayReps): DayReps | undefined {
 }
 
 export function verdictOf(line: StrengthLine, today: Day): Verdict {
-  const { bests, corners, breaks } = line;
+  const { bests, fitted, corners, breaks } = line;
   if (bests.length === 0) return { kind: 'untrained' };
   const on = (at: number) => ({ at, reps: typicalOn(line, at) });
   const to = on(bests[bests.length - 1].at);
@@ -100,14 +101,14 @@ export function verdictOf(line: StrengthLine, today: Day): Verdict {
 
   const lastBreak = lastOf(breaks);
   const resumed = lastBreak?.back ?? bests[0].at;
-  const latest = bests.slice(-MIN_EVIDENCE.days).filter(({ at }) => at >= resumed);
+  const since = (days: DayReps[]) => days.filter(({ at }) => at >= resumed);
   const isEnough =
-    to.at - resumed + 1 >= MIN_EVIDENCE.days && latest.length >= MIN_EVIDENCE.trainingDays;
+    to.at - resumed + 1 >= MIN_EVIDENCE.days && since(fitted).length >= MIN_EVIDENCE.trainingDays;
   const phases = phasesOf(corners);
   const phase = lastOf(phases);
   if (!isEnough || !phase) {
     if (!lastBreak) return { kind: 'early', from: on(resumed), to };
-    const bestSince = Math.max(...latest.map(({ reps }) => reps));
+    const bestSince = Math.max(...since(bests).map(({ reps }) => reps));
     return {
       kind: 'back',
       left: on(lastBreak.left),

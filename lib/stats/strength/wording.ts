@@ -1,7 +1,7 @@
 import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import { dayNumbered } from '../day-number';
-import type { DayReps } from './line';
+import type { DayReps } from './training-days';
 import { MIN_EVIDENCE, type Trend, type Verdict } from './verdict';
 
 const MONTH_DAYS = 30.44;
