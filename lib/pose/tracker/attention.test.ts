@@ -80,6 +80,12 @@ describe('the trainee is held', () => {
     expect(between(9, 21).some(({ landmarks, faint }) => landmarks || faint)).toBe(false);
   });
 
+  test('when they leave by a door beside the screen', async () => {
+    const trainee = sequence(squats(2, LEFT), walk(2, LEFT, RIGHT), away(1));
+    const { frames } = await trackActs([sequence(loiter(7, RIGHT), squats(3, RIGHT)), trainee]);
+    expect(squatsIn(frames)).toBe(2);
+  });
+
   test.each([0.85, 1.3])('when a passer-by of scale %s draws the model off them', async (scale) => {
     const trainee = sequence(squats(2, LEFT), loiter(3, LEFT), squats(3, LEFT));
     const path = [DOOR, { centreX: 0.8 }].map((place) => ({

@@ -32,7 +32,7 @@ export function createScene(image: Image): Scene {
   return {
     width,
     height,
-    clock: { nowMs: 0, gapMs: 0, timestampMs: NaN },
+    clock: { nowMs: 0, gapMs: 0, nextGapMs: 0, timestampMs: NaN },
     glance: createGlance(image),
     outlines: [],
     attention: createAttention(Math.min(width, height)),

@@ -1,7 +1,7 @@
 import { away, loiter, perform, sequence, WORKOUT, WORKOUT_REPS } from '@/scripts/figure/scenes';
 import { countSet } from '@/testing/counting';
 import { trackActs } from '@/testing/ideal-models';
-import { tick } from './schedule';
+import { isDue, tick } from './schedule';
 
 const FPS = 30;
 const pushups = (moves, repSec) => perform({ exercise: 'pushup', repSec, moves });
@@ -29,6 +29,15 @@ test.each([
 test('a slow camera loses no frame of a set', async () => {
   const { frames } = await trackActs([pushups([{ reps: 3 }], 2)], { fps: 15 });
   expect(frames).toHaveLength(6 * 15 + 1);
+});
+
+test('nor does one whose frames come unevenly', () => {
+  const clock = { nowMs: 0, gapMs: 0, timestampMs: 0 };
+  for (const timestampMs of [83, 125, 208, 292, 333]) {
+    const lookedAtMs = clock.nowMs;
+    tick(clock, timestampMs);
+    expect(isDue(clock, lookedAtMs, 100)).toBe(true);
+  }
 });
 
 test('an empty room is reported twice a second, but hardly searched', async () => {

@@ -9,23 +9,27 @@ const SLACK_MS = 5;
 /** The tracker's own time, which goes on when the camera's timestamps restart or stick. */
 export interface Clock {
   nowMs: number;
-  /** Since the frame before: the best guess at when the next will come. */
+  /** Since the frame before. */
   gapMs: number;
+  /** When to expect the next: the longer of the last two gaps, as frames may come unevenly. */
+  nextGapMs: number;
   timestampMs: number;
 }
 
 export function tick(clock: Clock, timestampMs: number): void {
   'worklet';
-  const gapMs = timestampMs - clock.timestampMs;
-  clock.gapMs = gapMs > 0 && gapMs < Infinity ? gapMs : TRACKING.workingMs;
-  clock.nowMs += clock.gapMs;
+  const sinceMs = timestampMs - clock.timestampMs;
+  const gapMs = sinceMs > 0 && sinceMs < Infinity ? sinceMs : TRACKING.workingMs;
+  clock.nextGapMs = Math.max(clock.gapMs, gapMs);
+  clock.gapMs = gapMs;
+  clock.nowMs += gapMs;
   clock.timestampMs = timestampMs;
 }
 
 /** Whether the next frame would come too late. So a slow camera loses none that are needed. */
-export function isDue({ nowMs, gapMs }: Clock, lastMs: number, intervalMs: number): boolean {
+export function isDue({ nowMs, nextGapMs }: Clock, lastMs: number, intervalMs: number): boolean {
   'worklet';
-  return nowMs + gapMs > lastMs + intervalMs + SLACK_MS;
+  return nowMs + nextGapMs > lastMs + intervalMs + SLACK_MS;
 }
 
 function intervalFor({ lost, effort, body }: Person, glance: Glance, nowMs: number): number {

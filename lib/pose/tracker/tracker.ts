@@ -4,22 +4,14 @@
 //   for (let run = beginFrame(tracker, image); run; run = continueFrame(tracker, execute(run)));
 //   if (tracker.frame) deliver(tracker.frame);
 import type { PoseFrame } from '../frame';
-import {
-  awaitedCrop,
-  chooseLeads,
-  dismissFurniture,
-  isCrowded,
-  noteFound,
-  notePerson,
-  type Lead,
-  type Person,
-} from './attention';
+import { isCrowded, notePerson, type Person } from './attention';
 import { readBody } from './body';
 import { TRACKING } from './config';
 import { frameCrop, type Box, type Crop } from './crop';
 import { readDetections } from './detections';
 import { settle } from './glance';
 import type { Image } from './image';
+import { awaitedCrop, chooseLeads, dismissFurniture, noteFound, type Lead } from './leads';
 import {
   DETECTOR_SIDE,
   LANDMARK_SIDE,
