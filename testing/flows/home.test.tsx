@@ -33,15 +33,15 @@ test('Home follows a save, an edit and a delete', async () => {
   expectHome('0', '1-day streak', '28%');
   expect(screen.getByText('Train today to keep it')).toBeVisible();
 
-  const workout = makeSet({ day: TODAY, reps: 30, exercise: 'squat' });
-  await act(() => save(workout));
+  const saved = makeSet({ day: TODAY, reps: 30, exercise: 'squat' });
+  await act(() => save(saved));
   expectHome('30', '2-day streak', '52%');
   expect(screen.getByText('30 today · best set 30')).toBeVisible();
 
-  await act(() => edit(workout.session, { manualAdjust: 120 }));
+  await act(() => edit(saved.session, { manualAdjust: 120 }));
   expectHome('150', '2-day streak', '72%');
 
-  await act(() => remove(workout.session));
+  await act(() => remove(saved.session));
   expectHome('0', '1-day streak', '28%');
 });
 

@@ -72,16 +72,16 @@ test('every figure follows a save, an edit and a delete', async () => {
   };
   expectPushups(12, 12, 1);
 
-  const workout = makeSet({ day: TODAY, reps: 20 });
-  await act(() => save(workout));
+  const saved = makeSet({ day: TODAY, reps: 20 });
+  await act(() => save(saved));
   expectPushups(32, 20, 2);
 
   const measured = screen.getAllByText(/°$/)[0].props.children;
-  await act(() => edit(workout.session, { manualAdjust: -10 }));
+  await act(() => edit(saved.session, { manualAdjust: -10 }));
   expectPushups(22, 12, 2);
   expect(screen.getByText(measured)).toBeVisible();
 
-  await act(() => remove(workout.session));
+  await act(() => remove(saved.session));
   expectPushups(12, 12, 1);
 });
 
