@@ -1,7 +1,5 @@
 import { createRepCounter } from '@/lib/counting/counter';
 import { EXERCISES } from '@/lib/exercises';
-import { mergeSides, profileOf } from '@/lib/counting/profile';
-import { createFigure } from '@/scripts/figure/figure';
 
 /** Runs frames through a fresh counter. */
 export function countSet(exercise, frames) {
@@ -16,15 +14,6 @@ export function countSet(exercise, frames) {
   };
 }
 
-/** The drawn figure, holding its measured joint at one angle. */
-export const frameAtAngle = (exercise, topDeg, options = {}) =>
-  createFigure({ exercise, topDeg, moves: [{ holdSec: 1 }], ...options }).poseAt(0);
-
-export const profileAtAngle = (exercise, angleDeg, options = {}) =>
-  profileOf(
-    mergeSides(frameAtAngle(exercise, angleDeg, options).landmarks, [{ side: 'right', share: 1 }]),
-  );
-
 /** A copy of the frame with `change(landmark, joint)` merged into each landmark. */
 export const alterLandmarks = (frame, change) => ({
   ...frame,
@@ -37,3 +26,12 @@ export const alterLandmarks = (frame, change) => ({
       ]),
     ),
 });
+
+/** The frames as a camera that is turned clockwise by this angle would give them. */
+export function turned(frames, degrees) {
+  const [cos, sin] = [Math.cos, Math.sin].map((f) => f((degrees * Math.PI) / 180));
+  const turn = ({ x, y }) => ({ x: cos * x - sin * y, y: sin * x + cos * y });
+  return frames.map((frame) =>
+    alterLandmarks(frame, (at) => ({ ...turn(at), world: { ...at.world, ...turn(at.world) } })),
+  );
+}

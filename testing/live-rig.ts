@@ -46,7 +46,8 @@ export function createRig() {
     const { of = 'pushup', problem } = scene;
     const inPosition = of === exercise && !problem;
     const reading = { ...AT_TOP, usable: !problem, atTop: inPosition, inPosition, events: [] };
-    return of === exercise ? { ...reading, ...scene } : reading;
+    const seen = of === exercise ? { ...reading, ...scene } : reading;
+    return { ...seen, holding: seen.atTop && exercise === 'pushup' };
   }
 
   const flow = createLiveFlow({

@@ -1,40 +1,40 @@
 import type { Exercise } from '@/lib/exercises';
-import { angleAt, distance } from './geometry';
-import type { Moment, Profile } from './profile';
+import { along, angleAt, distance, minus, mix } from './geometry';
+import { hasLeftTop, type Movement, type Step } from './movement';
+import { TUNING } from './tuning';
 
-/** Knees bent further than this are on the floor, and the body line ends at them. */
-const KNEELING_BELOW_DEG = 145;
-/** Seen from the head or the feet, the body is shorter than this many arms, and its line is unknown. */
-const MIN_SIDE_ON_LENGTH = 1.35;
-/** The cue comes quickly and goes slowly, so that it never flickers. */
-const SHOW_AFTER_MS = 400;
-const HIDE_AFTER_MS = 900;
-
-function isOutOfLine(pose: Profile, atTop: boolean, limitDeg: number): boolean {
-  const { Shoulder, Elbow, Wrist, Hip, Knee, Ankle } = pose;
-  const armLength = distance(Shoulder, Elbow) + distance(Elbow, Wrist);
-  const bodyLength = distance(Shoulder, Hip) + distance(Hip, Knee);
-  if (bodyLength < MIN_SIDE_ON_LENGTH * armLength) return false;
-  const kneeling = angleAt(Knee, Hip, Ankle) < KNEELING_BELOW_DEG;
-  // On all fours with straight arms is a rest, or the way down to the floor.
-  if (kneeling && atTop) return false;
-  return angleAt(Hip, Shoulder, kneeling ? Knee : Ankle) <= limitDeg;
+/** How the hips are out of line, if they are. From the front that is unknown. */
+function faultOf({ pose, length }: Step, { up }: Movement, limitDeg: number) {
+  const { Shoulder, Hip, Knee, Ankle } = pose;
+  if (distance(Shoulder, Hip) + distance(Hip, Knee) < TUNING.minSideOnLength * length) return null;
+  const kneeling = angleAt(Knee, Hip, Ankle) < TUNING.foldedBelowDeg;
+  const foot = kneeling ? Knee : Ankle;
+  if (angleAt(Hip, Shoulder, foot) > limitDeg) return null;
+  const share = along(minus(Hip, Shoulder), minus(foot, Shoulder));
+  const onLine = { x: mix(Shoulder.x, foot.x, share), y: mix(Shoulder.y, foot.y, share) };
+  return along(minus(Hip, onLine), up) < 0 && !kneeling ? 'sagging' : 'raised';
 }
 
-/** Whether to show "Keep hips level". The moment is null while nobody is doing the exercise. */
+/** Whether to show "Keep hips level". The movement is null while nobody is doing the exercise. */
 export function createBodyLineWatch({ bodyLineAboveDeg, upAboveDeg }: Exercise) {
   let showing = false;
-  let disagreedMs = 0;
+  let agreedAtMs = 0;
+  let loweredAtMs = -Infinity;
 
-  return function watch(now: Moment | null, elapsedMs: number): boolean {
+  return function watch(now: Step, movement: Movement | null): boolean {
     if (bodyLineAboveDeg === undefined) return false;
-    const outOfLine =
-      now !== null && isOutOfLine(now.pose, now.angleDeg > upAboveDeg, bodyLineAboveDeg);
-    disagreedMs = outOfLine === showing ? 0 : disagreedMs + elapsedMs;
-    if (disagreedMs >= (showing ? HIDE_AFTER_MS : SHOW_AFTER_MS)) {
+    const fault = movement && faultOf(now, movement, bodyLineAboveDeg);
+    const lowering = movement?.bottom === now && hasLeftTop(movement) && now.angleDeg < upAboveDeg;
+    if (lowering && fault) loweredAtMs = now.timeMs;
+    // Raised hips are also how one gets up, gets down and rests, so only a rep made so is a fault.
+    const inRep = showing ? now.timeMs - loweredAtMs < TUNING.patienceMs / 2 : lowering;
+    const outOfLine = fault === 'sagging' || (fault === 'raised' && inRep);
+    if (
+      outOfLine !== showing &&
+      now.timeMs - agreedAtMs >= (showing ? TUNING.cueLingerMs : TUNING.blinkMs)
+    )
       showing = outOfLine;
-      disagreedMs = 0;
-    }
+    if (outOfLine === showing) agreedAtMs = now.timeMs;
     return showing;
   };
 }

@@ -1,74 +1,55 @@
-import type { Landmarks } from '@/lib/pose/frame';
-import { createBodyLineWatch } from './body-line';
 import type { Exercise } from '@/lib/exercises';
+import type { PoseFrame } from '@/lib/pose/frame';
+import { createBodyLineWatch } from './body-line';
 import { countEachPerson } from './each-person';
-import { createLimbGauge } from './limb-gauge';
-import { createLockoutCorrection } from './lockout';
-import { mergeSides, profileOf, sideShares, splayOf, type Moment } from './profile';
-import type { CounterEvent, Reading, RepCounter } from './reading';
-import { createRepMachine } from './rep-machine';
-import { createSmoother } from './smoother';
+import { framingProblem } from './framing';
+import { createMomentStream } from './moments';
+import { createMovementFinder } from './movement-finder';
+import { attemptOf, isAtTop, progressOf } from './progress';
+import type { CounterEvent, Reading, RepCounter, Verdict } from './reading';
+import { judge } from './verdict';
 
-/** Landmarks to angle, angle to reps. Frames come in with the time since the one before. */
+const MIN_REP_GAP_MS = 600;
+
+/** Frames to moments, moments to movements, movements to verdicts. */
 function createPipeline(exercise: Exercise) {
-  const { downBelowDeg, upAboveDeg } = exercise;
-  const gauge = createLimbGauge(exercise);
-  const smooth = createSmoother();
-  const correct = createLockoutCorrection(exercise);
-  const machine = createRepMachine(exercise);
+  const momentsOf = createMomentStream(exercise);
+  const finder = createMovementFinder(exercise);
   const watchBodyLine = createBodyLineWatch(exercise);
-  let clockMs = 0;
-  let latest: Moment | null = null;
+  let ready = false;
+  let countedAtMs = -Infinity;
+  let hipsOutOfLine = false;
 
-  /** The merged joints, the angle and the splay, or null when the frame is not usable. */
-  function measure(landmarks: Landmarks, elapsedMs: number): number[] | null {
-    const shares = sideShares(landmarks, exercise);
-    if (shares.length === 0) return null;
-    const values = mergeSides(landmarks, shares);
-    values.push(gauge(landmarks, shares, elapsedMs), splayOf(landmarks, shares, exercise));
-    return values.every(Number.isFinite) ? values : null;
+  function paced(verdict: Verdict, timeMs: number): Verdict {
+    if (verdict.type !== 'rep') return verdict;
+    if (timeMs - countedAtMs < MIN_REP_GAP_MS)
+      return { ...verdict, type: 'partial', reason: 'tooFast' };
+    countedAtMs = timeMs;
+    return verdict;
   }
 
-  return function read(landmarks: Landmarks | null, elapsedMs: number): Reading {
-    clockMs += elapsedMs;
-    const measured = landmarks && measure(landmarks, elapsedMs);
+  return function read(frame: PoseFrame): Reading {
     const events: CounterEvent[] = [];
-    const samples = measured ? smooth({ timeMs: clockMs, values: measured }) : [];
-    for (const { timeMs, values } of samples) {
-      const [angleDeg, splayDeg] = values.slice(-2);
-      latest = { timeMs, angleDeg: correct(angleDeg, timeMs), splayDeg, pose: profileOf(values) };
-      const event = machine.step(latest);
-      if (event) events.push(event);
+    for (const moment of momentsOf(frame)) {
+      const { now, ended } = finder.step(moment);
+      const verdict = ended && judge(ended, exercise, ready);
+      if (verdict) events.push(paced(verdict, now.timeMs));
+      hipsOutOfLine = watchBodyLine(now, attemptOf(finder.current(), exercise));
+      if (!ready && isAtTop(now, exercise)) {
+        ready = true;
+        events.push({ type: 'ready' });
+      }
     }
-
-    const now = measured && latest;
-    const exercising = machine.inPosition() ? now : null;
-    const descentDeg = exercising ? upAboveDeg - exercising.angleDeg : 0;
-    return {
-      usable: now !== null,
-      atTop: descentDeg < 0,
-      inPosition: exercising !== null,
-      stalled: false,
-      phase: machine.phase(),
-      angleDeg: now && now.angleDeg,
-      depth: Math.max(0, descentDeg) / (upAboveDeg - downBelowDeg),
-      hipsOutOfLine: watchBodyLine(exercising, elapsedMs),
-      events,
-    };
+    const usable = framingProblem(frame, exercise) === null;
+    const progress = progressOf(finder.current(), finder.latest(), usable, exercise);
+    return { ...progress, hipsOutOfLine: hipsOutOfLine && progress.usable, events };
   };
 }
 
 function createPersonCounter(exercise: Exercise): RepCounter {
   let pipeline = createPipeline(exercise);
-  let previousMs = NaN;
-
   return {
-    read({ landmarks, timestampMs }) {
-      // A timestamp that repeats, goes back or is no number lets no time pass.
-      const elapsedMs = timestampMs - previousMs;
-      previousMs = timestampMs;
-      return pipeline(landmarks, Number.isFinite(elapsedMs) ? Math.max(0, elapsedMs) : 0);
-    },
+    read: (frame) => pipeline(frame),
     restart() {
       pipeline = createPipeline(exercise);
     },

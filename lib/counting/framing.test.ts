@@ -1,10 +1,12 @@
-import { alterLandmarks, frameAtAngle } from '@/testing/counting';
+import { createFigure } from '@/scripts/figure/figure';
+import { alterLandmarks } from '@/testing/counting';
 import { EXERCISES } from '@/lib/exercises';
 import { framingProblem } from './framing';
 
 function problemWith(exercise, joints, confidence, extra = {}) {
-  const frame = alterLandmarks(frameAtAngle(exercise, 170), (_, joint) =>
-    joints.test(joint) ? { confidence } : {},
+  const frame = alterLandmarks(
+    createFigure({ exercise, moves: [{ holdSec: 1 }] }).poseAt(0),
+    (_, joint) => (joints.test(joint) ? { confidence } : {}),
   );
   return framingProblem({ ...frame, ...extra }, EXERCISES[exercise]);
 }

@@ -1,9 +1,15 @@
-import type { Landmark, Landmarks, LimbJoint, PoseFrame, Side } from '@/lib/pose/frame';
+import {
+  SIDES,
+  type Landmark,
+  type Landmarks,
+  type LimbJoint,
+  type PoseFrame,
+  type Side,
+} from '@/lib/pose/frame';
 import type { Exercise } from '@/lib/exercises';
 
 export type FramingProblem = 'tooDark' | 'tooFar' | 'nobody' | 'feetOut' | 'handsOut' | 'bodyOut';
 
-const SIDES: readonly Side[] = ['left', 'right'];
 const MIN_CONFIDENCE = 0.5;
 const DARK_BELOW = 0.1;
 

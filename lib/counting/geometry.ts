@@ -10,9 +10,12 @@ const DEGREES_PER_RADIAN = 180 / Math.PI;
 export const minus = (a: Vector, b: Vector): Vector => ({ x: a.x - b.x, y: a.y - b.y });
 export const dot = (a: Vector, b: Vector): number => a.x * b.x + a.y * b.y;
 export const cross = (a: Vector, b: Vector): number => a.x * b.y - a.y * b.x;
+/** How far `v` goes in the direction of `unit`, in lengths of `unit`. */
+export const along = (v: Vector, unit: Vector): number => dot(v, unit) / dot(unit, unit);
+export const minus3 = (a: Point3, b: Point3): Point3 => ({ ...minus(a, b), z: a.z - b.z });
 export const lengthOf = ({ x, y }: Vector): number => Math.hypot(x, y);
 export const distance = (a: Vector, b: Vector): number => Math.hypot(a.x - b.x, a.y - b.y);
-const distance3 = (a: Point3, b: Point3) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
+export const distance3 = (a: Point3, b: Point3) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
 export const mix = (from: number, to: number, share: number) => from + share * (to - from);

@@ -1,61 +1,80 @@
-// Tells the exercise from other movements that bend the same joint. Everything is measured along
-// the limb and in limb lengths, so it holds at any distance and whichever way up the phone is.
-import type { LimbJoint } from '@/lib/pose/frame';
 import type { Exercise } from '@/lib/exercises';
-import { cross, distance, dot, lengthOf, minus } from './geometry';
-import type { Moment, Profile } from './profile';
+import type { LimbJoint } from '@/lib/pose/frame';
+import { distance, lengthOf, type Vector } from './geometry';
+import type { Moment } from './moments';
+import { TUNING } from './tuning';
 
-/** Shares of the body's descent by which a planted hand or foot may seem to sink, and to slip. */
-const PLANTED_SHARE = 0.7;
-const SLIP_SHARE = 1.2;
-/** A carried joint sinks at least this share of the way that the limb's root does. */
-const CARRIED_SHARE = 0.4;
-/** Limb lengths from the body's line, beyond which a hand is not merely hanging beside it. */
-const PROP_REACH = 0.3;
-/** Limb lengths between where a rep starts and where it ends. */
-const MAX_DRIFT = 0.7;
-
-/** The limb from tip to root: "up", at the top of a rep. */
-const upOf = (pose: Profile, { limb: [root, , tip] }: Exercise) => minus(pose[root], pose[tip]);
-
-export function isStartPosture(pose: Profile, exercise: Exercise): boolean {
-  const up = upOf(pose, exercise);
-  return exercise.startPosture.every(({ joint, minHeight, maxHeight = Infinity }) => {
-    const height = dot(minus(pose[joint], pose[exercise.limb[2]]), up) / dot(up, up);
-    return height > minHeight && height < maxHeight;
-  });
+export interface Step extends Moment {
+  angleDeg: number;
+  /** How far the shoulders are below where the movement began. */
+  drop: number;
+  /** The body lies as it does at the top of this exercise, whatever the joint's angle. */
+  inPosture: boolean;
 }
 
-/** Whether the body at the second moment is lowered from the first onto planted hands or feet. */
-export function isLowered(
-  { pose: top }: Moment,
-  { pose: low, splayDeg }: Moment,
-  exercise: Exercise,
-): boolean {
-  const { limb, maxTipLift, carriedJoint, freeJoint, maxSplayDeg = 180 } = exercise;
-  const [root, , tip] = limb;
-  const up = upOf(top, exercise);
-  const sink = (joint: LimbJoint) => dot(minus(top[joint], low[joint]), up) / lengthOf(up);
-  const sank = sink(root);
-  const isPlanted = (joint: LimbJoint) =>
-    sink(joint) < PLANTED_SHARE * sank &&
-    -sink(joint) < maxTipLift * sank &&
-    distance(top[joint], low[joint]) < SLIP_SHARE * sank;
-  // Sinking back from a plank onto the knees is a squat on its side, but for the propping hands.
-  const liesAcrossFrame = Math.abs(up.x) > Math.abs(up.y);
-  const isProp = (joint: LimbJoint) =>
-    isPlanted(joint) && Math.abs(cross(minus(top[joint], top[tip]), up)) > PROP_REACH * dot(up, up);
-
-  return (
-    isPlanted(tip) &&
-    splayDeg <= maxSplayDeg &&
-    !(carriedJoint && sink(carriedJoint) < CARRIED_SHARE * sank) &&
-    !(freeJoint && liesAcrossFrame && isProp(freeJoint))
-  );
+/** One down-and-up, however deep or high, or as much of it as has happened. */
+export interface Movement {
+  /** One limb length upwards, in pixels. Every length of the movement is in this unit. */
+  up: Vector;
+  steps: Step[];
+  start: Step;
+  /** Where the shoulders are lowest. */
+  bottom: Step;
+  /** The highest step in posture since then. */
+  end: Step;
+  /** Where the body last got clearly lower, or clearly higher on its way back. */
+  progress: Step;
+  minAngleDeg: number;
+  /** The first usable step past the lower threshold: from it on, the state is Down. */
+  down: Step | null;
+  /** The picture has moved since the start, so places in it cannot be compared. */
+  shaken: boolean;
 }
 
-export function isBackAtStart(start: Profile, end: Profile, exercise: Exercise): boolean {
-  const [root, , tip] = exercise.limb;
-  const drift = Math.max(distance(start[root], end[root]), distance(start[tip], end[tip]));
-  return drift < MAX_DRIFT * lengthOf(upOf(start, exercise)) && isStartPosture(end, exercise);
+/** Most of the frames behind this step had every needed joint. */
+export const isUsable = ({ usable }: Moment): boolean => usable > 0.5;
+
+export const isClear = ({ clarity }: Moment): boolean => clarity > TUNING.minClarity;
+
+export function beginMovement(start: Step, up: Vector): Movement {
+  const minAngleDeg = start.angleDeg;
+  return {
+    up,
+    steps: [start],
+    start,
+    bottom: start,
+    end: start,
+    progress: start,
+    minAngleDeg,
+    down: null,
+    shaken: false,
+  };
 }
+
+export function extendMovement(movement: Movement, now: Step, { downBelowDeg }: Exercise): void {
+  movement.steps.push(now);
+  movement.shaken ||= now.shaken;
+  movement.minAngleDeg = Math.min(movement.minAngleDeg, now.angleDeg);
+  if (now.angleDeg < downBelowDeg && isUsable(now)) movement.down ??= now;
+  if (now.drop > movement.bottom.drop) movement.bottom = movement.end = now;
+  else if (now.inPosture && now.drop < movement.end.drop) movement.end = now;
+  const gained = Math.abs(movement.end.drop - movement.progress.drop);
+  if (gained > TUNING.minSwing / 3) movement.progress = now;
+}
+
+export const hasLeftTop = ({ bottom }: Movement): boolean => bottom.drop >= TUNING.minSwing;
+
+export const isHalfwayBack = ({ bottom }: Movement, { drop }: Step): boolean =>
+  drop <= bottom.drop / 2;
+
+export const lastStepOf = ({ steps }: Movement): Step => steps[steps.length - 1];
+
+export const stillMsOf = (movement: Movement): number =>
+  lastStepOf(movement).seenMs - movement.progress.seenMs;
+
+/** How far a joint is from where it was at the start. */
+export const travelOf = ({ start, up }: Movement, joint: LimbJoint, { pose }: Step): number =>
+  distance(start.pose[joint], pose[joint]) / lengthOf(up);
+
+export const lowStepsOf = ({ steps, bottom }: Movement): Step[] =>
+  steps.filter(({ drop }) => drop >= TUNING.lowShare * bottom.drop);

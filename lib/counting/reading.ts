@@ -4,12 +4,13 @@ import type { PoseFrame } from '@/lib/pose/frame';
 /** What kept a rep out of view. `picture`: the phone itself moved. */
 export type Hidden = 'feet' | 'hands' | 'body' | 'picture';
 
-/** A movement gets one `rep` or `partial` event at most. */
-export type CounterEvent =
-  /** The top position was seen, so counting has begun. */
-  | { type: 'ready' }
-  | { type: 'rep'; minAngle: number; durationSec: number }
-  | { type: 'partial'; reason: PartialReason; minAngle: number; hidden?: Hidden };
+/** What one movement was. It gets one verdict at most. */
+export type Verdict = { minAngle: number; durationSec: number } & (
+  { type: 'rep' } | { type: 'partial'; reason: PartialReason; hidden?: Hidden }
+);
+
+/** `ready`: the top position was seen, so counting has begun. */
+export type CounterEvent = Verdict | { type: 'ready' };
 
 export type Phase = 'up' | 'down';
 
@@ -21,6 +22,8 @@ export interface Reading {
   atTop: boolean;
   /** The body is in the exercise's posture, at the top or part of the way through a rep. */
   inPosition: boolean;
+  /** The top is being held as work, as a plank is, and not as a rest on all fours. */
+  holding: boolean;
   /** A deep rep has stopped short of the top. Straightening now still counts it. */
   stalled: boolean;
   phase: Phase;

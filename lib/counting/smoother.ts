@@ -1,8 +1,9 @@
+import { TUNING } from './tuning';
+
 /** The five frames of the moving average are those of a 30 Hz camera. */
 const STEP_MS = 1000 / 30;
 const WINDOW = 5;
-/** Frames further apart than this say nothing of what happened between them. */
-const MAX_GAP_MS = 500;
+
 const ROUNDING_MS = 1e-3;
 
 export interface Sample {
@@ -28,7 +29,7 @@ export function createSmoother() {
   return function smooth(frame: Sample): Sample[] {
     const from = previous;
     previous = frame;
-    if (!from || frame.timeMs - from.timeMs > MAX_GAP_MS) {
+    if (!from || frame.timeMs - from.timeMs > TUNING.maxGapMs) {
       sampledAtMs = frame.timeMs;
       recent = [frame.values];
       return [frame];

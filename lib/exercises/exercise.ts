@@ -1,3 +1,4 @@
+import type { Shape } from '@/lib/counting/shape';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { LimbJoint } from '@/lib/pose/frame';
 
@@ -22,6 +23,14 @@ export interface Drawings {
   pictogram: { head: readonly [x: number, y: number]; trunk: string; limbs: string };
 }
 
+export interface ShapeLimit {
+  measure: keyof Shape;
+  min?: number;
+  max?: number;
+  /** It only applies when the body stays low for this long. */
+  afterSec?: number;
+}
+
 export interface Exercise {
   id: ExerciseId;
   /** "Push-ups" */
@@ -36,18 +45,15 @@ export interface Exercise {
   limb: readonly [root: LimbJoint, hinge: LimbJoint, tip: LimbJoint];
   downBelowDeg: number;
   upAboveDeg: number;
-  /** The model's 3D angle understates this joint's bend, so reach alone says how bent it is. */
-  timidIn3D: boolean;
+  /**
+   * For a joint whose bend the model understates: the limb's shortening is believed more and more
+   * from the first angle down, and alone below the second.
+   */
+  reachTrust?: { fromDeg: number; wholeDeg: number };
   /** At the top, these joints are between these heights above the limb's tip, in limb lengths. */
   startPosture: readonly { joint: LimbJoint; minHeight: number; maxHeight?: number }[];
-  /** A planted tip may seem to lift by this share of the body's descent. Wrists are the vaguer. */
-  maxTipLift: number;
-  /** A joint that the limb carries down and up with it. */
-  carriedJoint?: LimbJoint;
-  /** The exercise is done standing, so this joint does not rest on the floor. */
-  freeJoint?: LimbJoint;
-  /** Both limbs work alike: their outer halves point within this angle of each other. */
-  maxSplayDeg?: number;
+  /** A movement outside these limits is something else. Those on the `limb` need it in view. */
+  shape: Record<'body' | 'limb', readonly ShapeLimit[]>;
   /** The hips must stay straighter than this, or a cue shows. */
   bodyLineAboveDeg?: number;
 }

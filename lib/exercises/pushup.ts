@@ -17,12 +17,33 @@ export const pushup: Exercise = {
   limb: ['Shoulder', 'Elbow', 'Wrist'],
   downBelowDeg: 90,
   upAboveDeg: 155,
-  timidIn3D: true,
-  // Standing or dipping, the hips are level with the hands; hanging, the knees are far "above".
+  reachTrust: { fromDeg: 125, wholeDeg: 65 },
   startPosture: [
-    { joint: 'Hip', minHeight: 0.2 },
+    // Standing, the hips are below the hands.
+    { joint: 'Hip', minHeight: 0 },
+    // So are the knees, standing and hanging from a bar.
     { joint: 'Knee', minHeight: -0.25, maxHeight: 2 },
   ],
-  maxTipLift: 0.7,
+  shape: {
+    body: [
+      // Push-ups against a wall.
+      { measure: 'wallGap', max: 1 },
+      // A downward dog.
+      { measure: 'pike', max: 0.5 },
+      // Lying down after a failed rep, then getting up on all fours or from the knees.
+      { measure: 'hipFoldDeg', max: 30, afterSec: 0.6 },
+      { measure: 'kneeDrop', max: 0.12, afterSec: 2.5 },
+    ],
+    limb: [
+      // The arms go down with the body, or stay straight, or never straighten.
+      { measure: 'tipSink', max: 0.7 },
+      { measure: 'bendDeg', min: 15 },
+      { measure: 'topDeg', min: 110 },
+      // Dips keep the arms beside the torso.
+      { measure: 'shoulderDeg', min: 30 },
+      // A plank on the elbows.
+      { measure: 'propped', max: 0.35, afterSec: 0.6 },
+    ],
+  },
   bodyLineAboveDeg: 150,
 };

@@ -16,15 +16,28 @@ export const squat: Exercise = {
   limb: ['Hip', 'Knee', 'Ankle'],
   downBelowDeg: 100,
   upAboveDeg: 160,
-  timidIn3D: false,
-  // The torso continues the line of legs at full length, and the hands are off the floor.
-  startPosture: [
-    { joint: 'Shoulder', minHeight: 1.2, maxHeight: 2.3 },
-    { joint: 'Wrist', minHeight: 0.4 },
-  ],
-  maxTipLift: 0.3,
-  carriedJoint: 'Shoulder',
-  freeJoint: 'Wrist',
-  // A wide squat's shins are up to 45° apart, and a lunge's about 90°.
-  maxSplayDeg: 60,
+  // The torso continues the line of legs at full length.
+  startPosture: [{ joint: 'Shoulder', minHeight: 1.2, maxHeight: 2.3 }],
+  shape: {
+    body: [
+      // Push-ups move the shoulders across the line of the legs.
+      { measure: 'sway', max: 1 },
+      // Burpees, and getting down to the floor and up again.
+      { measure: 'handHeight', min: 0 },
+      { measure: 'torsoHeight', min: 0.3 },
+    ],
+    limb: [
+      // Knee tucks, jumping, running and stepping.
+      { measure: 'tipSink', min: -0.35, max: 0.4 },
+      { measure: 'tipSlip', max: 0.7 },
+      { measure: 'bendDeg', min: 5 },
+      // Lunges: forwards or back, and sideways. True squats reach 22° and 41°.
+      { measure: 'slopeGapDeg', max: 28 },
+      { measure: 'bendGapDeg', max: 60 },
+      // Kneeling.
+      { measure: 'hingeHeight', min: 0.12 },
+      // Nobody stays this far behind their feet without a seat.
+      { measure: 'balance', min: -0.2, afterSec: 1.2 },
+    ],
+  },
 };

@@ -1,5 +1,4 @@
 import type { Reading } from '@/lib/counting/reading';
-import type { Exercise } from '@/lib/exercises';
 import type { Clock } from './stopwatch';
 
 /** Less than this is someone standing at ease. */
@@ -11,9 +10,9 @@ const LONGEST_REP_MS = 8000;
 export function createEffortWatch(now: Clock) {
   let lastAtTopMs = -Infinity;
 
-  return function isAtWork({ atTop, inPosition, depth }: Reading, exercise: Exercise): boolean {
+  return function isAtWork({ atTop, holding, inPosition, depth }: Reading): boolean {
     if (!atTop) return inPosition && depth > MIN_DEPTH && now() - lastAtTopMs < LONGEST_REP_MS;
     lastAtTopMs = now();
-    return exercise.topIsEffort;
+    return holding;
   };
 }

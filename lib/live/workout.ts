@@ -1,5 +1,4 @@
 import type { Phase, Reading, RepCounter } from '@/lib/counting/reading';
-import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 import { isFull } from './attempt';
@@ -126,7 +125,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
     else if (reading.usable && reached === 'nothing') reached = 'body';
     if (reading.events.some(({ type }) => type === 'ready') && manner() !== 'silent')
       emit({ type: 'ready' });
-    if (isAtWork(reading, EXERCISES[currentExercise()])) log.noteEffort();
+    if (isAtWork(reading)) log.noteEffort();
     coach.observe(reading, frame.crowded ?? false);
     coach.update(manner());
   }

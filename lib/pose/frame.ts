@@ -1,4 +1,5 @@
-export type Side = 'left' | 'right';
+export const SIDES = ['left', 'right'] as const;
+export type Side = (typeof SIDES)[number];
 export type LimbJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
 export type Joint = 'nose' | `${Side}${LimbJoint}`;
 

@@ -1,0 +1,154 @@
+import { EXERCISES } from '@/lib/exercises';
+import { alterLandmarks, countSet } from '@/testing/counting';
+import { bend, perform, poseAt } from '@/testing/puppet';
+
+/** Frames of a joint that passes through these angles, staying at each for a moment. */
+function through(exercise, [first, ...angles], { moveSec = 0.8, holdSec = 0.3, ...options } = {}) {
+  const keys = angles.flatMap((angleDeg, index) => [
+    ...bend(exercise, angles[index - 1] ?? first, angleDeg, moveSec),
+    [holdSec, poseAt(exercise, angleDeg)],
+  ]);
+  return perform(poseAt(exercise, first), keys, { fps: 30, ...options });
+}
+
+const namesOf = (exercise, frames) =>
+  countSet(exercise, frames).events.map(({ type, reason, hidden }) => hidden ?? reason ?? type);
+
+const hide = (frames, joints, change) =>
+  frames.map((frame) => alterLandmarks(frame, (_, joint) => (joints.test(joint) ? change : {})));
+
+describe.each(Object.values(EXERCISES))(
+  '$name',
+  ({ id, limb, downBelowDeg: down, upAboveDeg: up }) => {
+    const outcome = (angles, options) => namesOf(id, through(id, angles, options));
+    const lowY = poseAt(id, 120).rightShoulder[1];
+    const isLow = ({ landmarks }) => -landmarks.rightShoulder.world.y < lowY;
+
+    test(`go Down below ${down}°`, () => {
+      expect(outcome([180, down + 1, 180])).toEqual(['ready', 'tooShallow']);
+      expect(outcome([180, down - 1, 180])).toEqual(['ready', 'rep']);
+    });
+
+    test(`count above ${up}°, for someone whose straight limb reads straight`, () => {
+      expect(outcome([180, 70, up - 1, 70])).toEqual(['ready', 'notStraightened']);
+      expect(outcome([180, 70, up + 1, 70])).toEqual(['ready', 'rep']);
+    });
+
+    test('allow 11° at the top from the side, and no more, where a held limb reads as bent', () => {
+      expect(outcome([up - 10, 70, up - 10])).toEqual(['ready', 'rep']);
+      expect(outcome([up - 12, 70, up - 12, 70])).toEqual(['notStraightened']);
+    });
+
+    test.each([0, 90])('never count 15° short of the top, at a yaw of %d°', (yawDeg) => {
+      const soft = [70, up - 15, 70, up - 15, 70];
+      const twice = ['notStraightened', 'notStraightened'];
+      expect(outcome([175, ...soft], { yawDeg })).toEqual(['ready', ...twice]);
+      expect(outcome([up - 15, ...soft], { yawDeg })).toEqual(twice);
+    });
+
+    test('count nothing before the top has been seen', () => {
+      expect(outcome([70, 175, 70, 175])).toEqual(['ready', 'rep']);
+    });
+
+    test('are measured from where the descent began', () => {
+      const [, rep] = countSet(id, through(id, [175, 70, 175])).events;
+      expect(rep.minAngle).toBeCloseTo(70, 0);
+      expect(Math.abs(rep.durationSec - 1.75)).toBeLessThan(0.15);
+    });
+
+    test('count at most once in 0.6 s, from the last that counted', () => {
+      const angles = [180, 50, 180, 50, 180, 50, 180];
+      expect(outcome(angles, { moveSec: 0.15, holdSec: 0.12 })).toEqual([
+        'ready',
+        'rep',
+        'tooFast',
+        'rep',
+      ]);
+      expect(outcome(angles, { moveSec: 0.2, holdSec: 0.12 })).toEqual([
+        'ready',
+        'rep',
+        'rep',
+        'rep',
+      ]);
+    });
+
+    test('that stall are cued, and get one verdict either way', () => {
+      const stall = (...more) => countSet(id, through(id, [180, 70, 135, 135, 135, ...more]));
+      expect(stall().readings.at(-1)).toMatchObject({ stalled: true, phase: 'down' });
+      expect(stall(180)).toMatchObject({ reps: 1, partials: [] });
+      expect(stall(135, 135, 180)).toMatchObject({ reps: 0, partials: ['notStraightened'] });
+    });
+
+    test('that wobble at either end are one rep', () => {
+      expect(outcome([175, up + 2, 175, 70, 85, 70, 175])).toEqual(['ready', 'rep']);
+    });
+
+    test.each([0, 90])('that are very shallow are explained, at a yaw of %d°', (yawDeg) => {
+      expect(outcome([175, 130, 175, 130, 175], { yawDeg })).toEqual([
+        'ready',
+        'tooShallow',
+        'tooShallow',
+      ]);
+    });
+
+    test('with the feet outside the picture are out of view, and no form advice is given', () => {
+      const frames = through(id, [175, 70, 175, 70, 140, 70, 175]);
+      expect(namesOf(id, hide(frames, /Ankle/, { confidence: 0.2 }))).toEqual([
+        'feet',
+        'feet',
+        'feet',
+      ]);
+    });
+
+    test('that sink out of the picture are out of view, not shallow', () => {
+      const frames = through(id, [175, 70, 175]).map((frame) =>
+        isLow(frame) ? { ...frame, landmarks: null } : frame,
+      );
+      expect(namesOf(id, frames)).toEqual(['ready', 'body']);
+    });
+
+    test('are found from the shoulders when the limb is behind something', () => {
+      const frames = through(id, [175, 70, 175]).map((frame) => {
+        const root = frame.landmarks[`right${limb[0]}`];
+        // The model hangs a straight limb from the last joint that it sees.
+        return alterLandmarks(frame, (_, joint) => {
+          const place = limb.findIndex((name) => joint.endsWith(name));
+          return place > 0
+            ? { x: root.x, y: root.y + 70 * place, world: undefined, visibility: 0.05 }
+            : {};
+        });
+      });
+      expect(namesOf(id, frames).slice(1)).toEqual([id === 'pushup' ? 'hands' : 'feet']);
+    });
+
+    test('blame a phone that slips on the picture, and count on afterwards', () => {
+      const frames = through(id, [175, 70, 175, 70, 175]).map((frame, index) => ({
+        ...alterLandmarks(frame, ({ x }) => ({ x: index > 58 ? x + 150 : x })),
+        shaken: index > 58 && index < 70,
+      }));
+      expect(namesOf(id, frames)).toEqual(['ready', 'picture', 'rep']);
+    });
+
+    test('count after the body has settled somewhere lower in the picture', () => {
+      const frames = through(id, [175, 175, 175, 70, 175]).map((frame, index) =>
+        alterLandmarks(frame, ({ y }) => ({ y: y + 2 * Math.min(index, 90) })),
+      );
+      expect(namesOf(id, frames)).toEqual(['ready', 'rep']);
+    });
+  },
+);
+
+test('shallow push-ups are called shallow even with the feet outside the picture', () => {
+  const frames = hide(through('pushup', [175, 120, 175]), /Ankle/, { confidence: 0.2 });
+  expect(namesOf('pushup', frames)).toEqual(['tooShallow']);
+});
+
+test('a push-up whose hands the model loses at the bottom is out of view', () => {
+  const frames = through('pushup', [175, 70, 175]).map((frame) => {
+    const { y } = frame.landmarks.rightShoulder;
+    return y > 350
+      ? alterLandmarks(frame, (_, joint) => (/Wrist/.test(joint) ? { y: y - 60 } : {}))
+      : frame;
+  });
+  expect(namesOf('pushup', frames)).toEqual(['ready', 'hands']);
+});
