@@ -1,12 +1,16 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { createFigure } from '@/scripts/figure/figure';
 import { writeFigureVideo } from '@/scripts/figure/video';
 
 const TSX = path.resolve('node_modules/tsx/dist/cli.mjs');
-const NONE = { reps: 0, partial: 0 };
+const NONE = {
+  reps: 0,
+  partial: 0,
+  reasons: { tooShallow: 0, notStraightened: 0, tooFast: 0, outOfView: 0 },
+};
 
 function count(args, env = {}) {
   const { status, stdout, stderr } = spawnSync(
@@ -32,19 +36,23 @@ test('counts every video that it can read, and names what is wrong with the rest
   ffmpeg('-i plain.mp4 -vf transpose=clock,scale=960:1280 side.mp4');
   ffmpeg('-i side.mp4 -c copy -metadata:s:v rotate=90 rotated.mov');
   ffmpeg('-i plain.mp4 -vf scale=320:480,setsar=2 squeezed.mp4');
+  ffmpeg('-i plain.mp4 -f lavfi -i sine=d=9 -c:v copy long-sound.mkv');
+  ffmpeg('-f lavfi -i color=gray:d=8 -movflags faststart room.mp4');
+  const room = readFileSync(inFolder('room.mp4'));
+  writeFileSync(inFolder('cut.mp4'), room.subarray(0, -(room.length - room.indexOf('mdat')) / 3));
   ffmpeg('-i plain.mp4 -frames:v 1 photo.png');
   writeFileSync(inFolder('empty.mp4'), '');
   writeFileSync(inFolder('notes.txt'), 'three sets of ten\n'.repeat(200));
   mkdirSync(inFolder('clips'));
 
-  const bad = ['missing.mp4', 'empty.mp4', 'notes.txt', 'photo.png', 'clips'];
-  const good = ['plain.mp4', oddName, 'rotated.mov', 'squeezed.mp4'];
+  const bad = ['missing.mp4', 'empty.mp4', 'notes.txt', 'photo.png', 'clips', 'cut.mp4'];
+  const good = ['plain.mp4', oddName, 'rotated.mov', 'squeezed.mp4', 'long-sound.mkv'];
   const { status, out, errors } = count(['--json', '--fps', '6', ...bad, ...good], {
     INIT_CWD: folder,
   });
 
   expect(out).toEqual(
-    good.map((file) => JSON.stringify({ file, pushup: NONE, squat: { reps: 2, partial: 0 } })),
+    good.map((file) => JSON.stringify({ file, pushup: NONE, squat: { ...NONE, reps: 2 } })),
   );
   expect(errors).toEqual([
     'missing.mp4: no such file',
@@ -52,8 +60,12 @@ test('counts every video that it can read, and names what is wrong with the rest
     'notes.txt: not a video that ffmpeg can read',
     'photo.png: not a video that ffmpeg can read',
     'clips: a folder, not a video',
+    expect.stringMatching(/^cut.mp4: the video is cut off at \d.\d s of 8.0 s$/),
   ]);
   expect(status).toBe(1);
+  expect(count(['--fps', '2', 'room.mp4'], { INIT_CWD: folder }).out).toEqual([
+    'room.mp4: Push-ups 0, Squats 0 (nobody was seen)',
+  ]);
 });
 
 test('without ffmpeg, counts a drawn set and says what videos need', () => {

@@ -1,7 +1,9 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { EXERCISES } from '@/lib/exercises';
+import { REASON_TITLES } from '@/lib/live/explanations';
 import { EXERCISE_IDS } from '@/lib/model/exercise-id';
+import { PARTIAL_REASONS } from '@/lib/model/session';
 import type { ModelRunner } from '@/lib/pose/litert-runner';
 import { createFigure } from '../figure/figure';
 import { loadNodeRunner } from '../models/node-runner';
@@ -41,7 +43,7 @@ function showProgress(text: string): void {
 /** A name with a line break or a terminal escape in it is quoted, so that it stays plain text. */
 const printable = (name: string) => (/\p{Cc}/u.test(name) ? JSON.stringify(name) : name);
 
-function count(file: string | null, name: string, fps: number, execute: ModelRunner) {
+async function count(file: string | null, name: string, fps: number, execute: ModelRunner) {
   let totalSec = file === null ? DRAWN_SET.durationSec : 0;
   const images =
     file === null
@@ -51,17 +53,24 @@ function count(file: string | null, name: string, fps: number, execute: ModelRun
           onDuration: (seconds) => (totalSec = seconds),
         });
   const frames = trackVideo(images, execute, () => 1000 / fps);
-  return tallyFrames(frames, ({ timestampMs }) => {
+  let sawSomeone = false;
+  const tally = await tallyFrames(frames, ({ timestampMs, landmarks }) => {
+    sawSomeone ||= landmarks !== null;
     const total = totalSec > 0 ? ` of ${Math.ceil(totalSec)}` : '';
     showProgress(`${Math.floor(timestampMs / 1000)}${total} s  ${printable(name)}`);
   }).finally(() => showProgress(''));
+  return sawSomeone ? tally : { ...tally, nobodySeen: true };
 }
 
-function inWords(tally: Tally): string {
-  return EXERCISE_IDS.map((id) => {
-    const { reps, partial } = tally[id];
-    return `${EXERCISES[id].name} ${reps}${partial > 0 ? ` (and ${partial} partial)` : ''}`;
+function inWords(tally: Tally & { nobodySeen?: boolean }): string {
+  const counts = EXERCISE_IDS.map((id) => {
+    const { reps, partial, reasons } = tally[id];
+    const why = PARTIAL_REASONS.filter((reason) => reasons[reason] > 0).map(
+      (reason) => `${reasons[reason]} ${REASON_TITLES[reason].toLowerCase()}`,
+    );
+    return `${EXERCISES[id].name} ${reps}${partial > 0 ? ` (and ${partial} partial: ${why.join(', ')})` : ''}`;
   }).join(', ');
+  return tally.nobodySeen ? `${counts} (nobody was seen)` : counts;
 }
 
 function fail(message: string): void {

@@ -1,9 +1,13 @@
 import { createRepCounter } from '@/lib/counting/counter';
 import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import { noPartials, type Session } from '@/lib/model/session';
 import type { PoseFrame } from '@/lib/pose/frame';
 
-export type Tally = Record<ExerciseId, { reps: number; partial: number }>;
+export type Tally = Record<
+  ExerciseId,
+  { reps: number; partial: number; reasons: Session['partials'] }
+>;
 
 /** Counts the frames as a set of every exercise at once. */
 export async function tallyFrames(
@@ -13,14 +17,16 @@ export async function tallyFrames(
   const sets = EXERCISE_IDS.map((id) => ({
     id,
     counter: createRepCounter(EXERCISES[id]),
-    totals: { reps: 0, partial: 0 },
+    totals: { reps: 0, partial: 0, reasons: noPartials() },
   }));
   for await (const frame of frames) {
     onFrame?.(frame);
     for (const { counter, totals } of sets) {
-      for (const { type } of counter.read(frame).events) {
-        if (type === 'rep') totals.reps++;
-        if (type === 'partial') totals.partial++;
+      for (const event of counter.read(frame).events) {
+        if (event.type === 'rep') totals.reps++;
+        if (event.type !== 'partial') continue;
+        totals.partial++;
+        totals.reasons[event.reason]++;
       }
     }
   }

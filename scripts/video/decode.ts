@@ -76,7 +76,9 @@ export async function* decodeVideo(file: string, options: DecodeOptions = {}) {
     const [exitCode] = await exited;
     if (exitCode !== 0) throw new Error('the video is damaged');
     if (statedSec - endSec > Math.max(SHORTFALL.sec, SHORTFALL.share * statedSec)) {
-      throw new Error(`the video is cut off at ${endSec.toFixed(1)} s of ${statedSec.toFixed(1)} s`);
+      throw new Error(
+        `the video is cut off at ${endSec.toFixed(1)} s of ${statedSec.toFixed(1)} s`,
+      );
     }
   } finally {
     ffmpeg.kill('SIGKILL');

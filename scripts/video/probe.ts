@@ -19,7 +19,12 @@ const reportSchema = z.object({
 });
 
 /** The name is always a local file, whatever it looks like and whatever it refers to. */
-export const inputArguments = (file: string) => ['-protocol_whitelist', 'file', '-i', `file:${file}`];
+export const inputArguments = (file: string) => [
+  '-protocol_whitelist',
+  'file',
+  '-i',
+  `file:${file}`,
+];
 
 /** Throws unless the file is a video. Gives its picture's stated length in seconds, or 0. */
 export async function probeVideo(file: string): Promise<number> {
