@@ -88,7 +88,7 @@ export function createRig() {
     view: flow.view,
     rep: (of?: ExerciseId) => happen({ type: 'rep', minAngle: 80, durationSec: 1.5 }, { of }),
     partial: (reason, more?, seen?: Scene) =>
-      happen({ type: 'partial', reason, minAngle: 120, ...more }, seen),
+      happen({ type: 'partial', reason, minAngle: 120, durationSec: 1.5, ...more }, seen),
     correct: (by: 1 | -1) => flow.correct(lastId(), by),
     addPartials: () => flow.addPartials(lastId()),
     /** The sets as they would be saved now. */

@@ -1,8 +1,8 @@
-import type { CounterEvent } from '@/lib/counting/reading';
+import type { Verdict } from '@/lib/counting/reading';
 import type { Moment } from './stopwatch';
 
 /** One movement, with the counter's verdict and the moment at which it ended. */
-export type Attempt = Exclude<CounterEvent, { type: 'ready' }> & {
+export type Attempt = Verdict & {
   at: Moment;
   /** A partial rep that the trainee added, by a tap or through Lenient count. */
   added?: boolean;
@@ -15,6 +15,6 @@ export const isPartial = (attempt: Attempt) => attempt.type === 'partial';
 export const counts = (attempt: Attempt): boolean => isFull(attempt) || attempt.added === true;
 
 export function startOf(attempt: Attempt): Moment {
-  const lengthMs = isFull(attempt) ? 1000 * attempt.durationSec : 0;
+  const lengthMs = 1000 * attempt.durationSec;
   return { activeMs: attempt.at.activeMs - lengthMs, wallMs: attempt.at.wallMs - lengthMs };
 }
