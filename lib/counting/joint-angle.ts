@@ -5,6 +5,7 @@
 //          plane, but is vague near straight.
 import type { Exercise } from '@/lib/exercises';
 import { angleOfSides, clamp, mix } from './geometry';
+import type { Moment } from './moments';
 import type { Sighting } from './sighting';
 import { TUNING } from './tuning';
 
@@ -27,8 +28,10 @@ function straightLengthAt({ length, reach, worldDeg }: Sighting): number {
 /** Estimates one person's working joint, against what their start position has shown. */
 export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exercise) {
   let straightLength = 0;
-  /** The straightest that the joint has read while the start position was held. */
-  let heldDeg = 0;
+  /** The straightest that the joint has lately read while the start position was held. */
+  let held = { angleDeg: 0, timeMs: 0 };
+  const heldDegAt = (timeMs: number) =>
+    held.angleDeg - (TUNING.forgetDegPerSec * (timeMs - held.timeMs)) / 1000;
 
   function measure(now: Sighting): number {
     const { flatDeg, worldDeg, frontness } = now;
@@ -50,21 +53,21 @@ export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exerc
     },
 
     /** One moment may be a glitch, so a held position is worth more than the top of a movement. */
-    learnHeld(held: Sighting) {
-      straightLength = mix(straightLength, straightLengthAt(held), HELD_SHARE);
-      heldDeg = Math.max(heldDeg, measure(held));
+    learnHeld(now: Moment) {
+      straightLength = mix(straightLength, straightLengthAt(now), HELD_SHARE);
+      held = { angleDeg: Math.max(heldDegAt(now.timeMs), measure(now)), timeMs: now.timeMs };
     },
 
     /** The person has left the position, and may come back elsewhere or turned. */
     forget() {
-      straightLength = heldDeg = 0;
+      straightLength = held.angleDeg = 0;
     },
 
     /** The top is raised by what the held limb lacks of straight. The bottom stays as measured. */
-    read(now: Sighting): number {
+    read(now: Moment): number {
       const angleDeg = measure(now);
       const mostDeg = mix(TUNING.maxSideCorrectionDeg, TUNING.maxCorrectionDeg, now.frontness);
-      const correctionDeg = Math.min(mostDeg, LOCKED_DEG - heldDeg);
+      const correctionDeg = Math.min(mostDeg, LOCKED_DEG - heldDegAt(now.timeMs));
       const height = (angleDeg - downBelowDeg) / (upAboveDeg - correctionDeg - downBelowDeg);
       return Math.min(LOCKED_DEG, angleDeg + correctionDeg * clamp(height, 0, 1));
     },

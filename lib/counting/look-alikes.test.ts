@@ -75,6 +75,9 @@ const SPRAWL = pose(
 const KNEELING = pose({ ...upright(0.35, 0.5), Knee: [0.37, 0.07] }, STAND);
 const SEATED = pose({ ...upright(-0.45, 0.5), Knee: [-0.02, 0.51] }, STAND);
 
+const LEANING = pose({ Shoulder: [-0.08, 0.84], Elbow: [0, 0.6], Wrist: [0.1, 0.55] }, SEATED);
+const sit = (seconds) => thereAndBack(STAND, [1, LEANING], [0.5, SEATED], [seconds / 2, SEATED]);
+
 const ON_ELBOWS = pose(
   { Elbow: [0.2, 0.05], Shoulder: [0.25, 0.35], Hip: [-0.2, 0.3], Knee: [-0.5, 0.24] },
   PLANK,
@@ -141,8 +144,8 @@ describe.each([
     [0, 45, 90],
     thereAndBack(STAND, [1, poseAt('squat', 90)], [0.5, KNEELING], [1, KNEELING]),
   ],
-  ['squat', 'a short sit on a chair', [0, 45], thereAndBack(STAND, [1, SEATED], [1, SEATED])],
-  ['squat', 'a long sit on a chair', [0, 45, 90], thereAndBack(STAND, [1, SEATED], [4, SEATED])],
+  ['squat', 'a short sit on a chair', [0, 45], sit(2)],
+  ['squat', 'a long sit on a chair', [0, 45, 90], sit(7)],
   ['squat', 'a push-up', [0, 45, 90], [PLANK, pushup]],
   ['pushup', 'a squat', [0, 45, 90], [STAND, squat()]],
   [

@@ -2,7 +2,7 @@
 import type { Exercise } from '@/lib/exercises';
 import { along, minus } from './geometry';
 import { createJointGauge } from './joint-angle';
-import type { Moment } from './moments';
+import { unseenMsBetween, type Moment } from './moments';
 import {
   beginMovement,
   extendMovement,
@@ -82,8 +82,14 @@ export function createMovementFinder(exercise: Exercise) {
 
   /** `ended` is the movement that this moment ends, if any. */
   function step(moment: Moment): { now: Step; ended: Movement | null } {
-    const [current, previous] = [movement, latest];
+    const previous = latest;
     const now = (latest = stepOf(moment));
+    // Whoever was lost at the top and is found at the top starts afresh, wherever they now are.
+    const found =
+      previous &&
+      unseenMsBetween(previous, now) > TUNING.maxGapMs &&
+      now.angleDeg > exercise.upAboveDeg;
+    const current = found && movement && !hasLeftTop(movement) ? null : movement;
     if (current) extendMovement(current, now, exercise);
     if (current && previous && !hasLeftTop(current)) {
       waitAtTop(current, previous, now);

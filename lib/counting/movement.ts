@@ -1,6 +1,7 @@
+import { max } from 'simple-statistics';
 import type { Exercise } from '@/lib/exercises';
 import type { LimbJoint } from '@/lib/pose/frame';
-import { distance, lengthOf, type Vector } from './geometry';
+import { along, distance, lengthOf, minus, type Vector } from './geometry';
 import type { Moment } from './moments';
 import { TUNING } from './tuning';
 
@@ -76,5 +77,9 @@ export const stillMsOf = (movement: Movement): number =>
 export const travelOf = ({ start, up }: Movement, joint: LimbJoint, { pose }: Step): number =>
   distance(start.pose[joint], pose[joint]) / lengthOf(up);
 
-export const lowStepsOf = ({ steps, bottom }: Movement): Step[] =>
-  steps.filter(({ drop }) => drop >= TUNING.lowShare * bottom.drop);
+/** The lowest part, by the limb's root: someone who sits down raises their shoulders again. */
+export function lowStepsOf({ steps, start, up }: Movement, { limb: [root] }: Exercise): Step[] {
+  const sinks = steps.map(({ pose }) => along(minus(start.pose[root], pose[root]), up));
+  const lowFrom = TUNING.lowShare * max(sinks);
+  return steps.filter((_, index) => sinks[index] >= lowFrom);
+}

@@ -15,9 +15,10 @@ const boneOf = ({ landmarks }: Step, side: Side, from: LimbJoint, to: LimbJoint)
 
 export type Shape = ReturnType<typeof shapeOf>;
 
-export function shapeOf(movement: Movement, { limb: [root, hinge, tip] }: Exercise) {
+export function shapeOf(movement: Movement, exercise: Exercise) {
+  const [root, hinge, tip] = exercise.limb;
   const { start, bottom, end, up } = movement;
-  const low = lowStepsOf(movement);
+  const low = lowStepsOf(movement, exercise);
   const whileLow = (measure: (step: Step) => number) => median(low.map(measure));
   const betweenSides = (measure: (step: Step, side: Side) => number) =>
     mix(TUNING.farSideTrust, 1, start.frontness) *
@@ -35,7 +36,6 @@ export function shapeOf(movement: Movement, { limb: [root, hinge, tip] }: Exerci
     isUsable(start) && isUsable(end)
       ? Math.min(aboveFloor(start.pose.Ankle), aboveFloor(start.pose.Knee))
       : Infinity;
-  const topDeg = Math.max(start.angleDeg, end.angleDeg);
 
   return {
     lowSec: (low[low.length - 1].seenMs - low[0].seenMs) / 1000,
@@ -43,9 +43,8 @@ export function shapeOf(movement: Movement, { limb: [root, hinge, tip] }: Exerci
     sink,
     /** How far its root or tip ends from where it began. */
     drift: Math.max(travelOf(movement, root, end), travelOf(movement, tip, end)),
-    /** The working joint at its straightest, and how far it bends from there. */
-    topDeg,
-    bendDeg: topDeg - movement.minAngleDeg,
+    /** How far the working joint bends from its straightest. */
+    bendDeg: Math.max(start.angleDeg, end.angleDeg) - movement.minAngleDeg,
 
     /** How far the tips go down with the body, and how far they move at all, against `sink`. */
     tipSink: -whileLow(({ pose }) => aboveFloor(pose[tip])) / sink,

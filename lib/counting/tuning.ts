@@ -10,7 +10,7 @@ export const TUNING = {
   /** How long a deep rep may hang short of the top, or be lost from view, and still be judged. */
   patienceMs: 4000,
   /** Staying down for longer than this is a rest. */
-  maxBottomMs: 6500,
+  maxBottomMs: 7000,
 
   /** The shoulders sink at least this far in an attempt at a rep. A third of it is progress. */
   minSwing: 0.06,
@@ -18,6 +18,8 @@ export const TUNING = {
   turnShare: 0.25,
   /** The lowest part of a movement begins at this share of its depth. */
   lowShare: 0.8,
+  /** Even a soft top is this much straighter than the lower threshold. */
+  minTopAboveDownDeg: 20,
   /** A rep ends this close to where it began. */
   maxDrift: 0.5,
 
@@ -25,6 +27,8 @@ export const TUNING = {
   maxCorrectionDeg: 12,
   /** From the side it may also read 2° too straight, and a top that is 15° short must not count. */
   maxSideCorrectionDeg: 11,
+  /** How a limb reads changes with place and light, so a straight reading is forgotten. */
+  forgetDegPerSec: 0.5,
   /** Two readings of one joint position may differ by this much. */
   jitterDeg: 6,
   /** A limb this close to its full length may be straight: lengths jitter, most of all there. */

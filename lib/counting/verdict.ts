@@ -2,10 +2,34 @@ import type { Exercise, ShapeLimit } from '@/lib/exercises/exercise';
 import type { PartialReason } from '@/lib/model/session';
 import { trackedSides } from './framing';
 import { unseenMsBetween } from './moments';
-import { isClear, isHalfwayBack, isUsable, lowStepsOf, type Movement } from './movement';
+import { isClear, isHalfwayBack, isUsable, lowStepsOf, type Movement, type Step } from './movement';
 import type { Hidden, Verdict } from './reading';
 import { breaks, shapeOf } from './shape';
 import { TUNING } from './tuning';
+
+/** How well a movement fits the exercise, and how much of that could really be seen. */
+function examine(movement: Movement, exercise: Exercise) {
+  const { start, end } = movement;
+  const shape = shapeOf(movement, exercise);
+  const fits = (limits: readonly ShapeLimit[]) => !limits.some((limit) => breaks(shape, limit));
+  const bodyFits =
+    shape.sink > TUNING.minSwing / 2 &&
+    shape.drift <= TUNING.maxDrift &&
+    1000 * shape.lowSec < TUNING.maxBottomMs + TUNING.patienceMs &&
+    fits(exercise.shape.body);
+  const tipMistaken = shape.tipSink < -TUNING.maxTipLift;
+  const fromTop = start.angleDeg > exercise.downBelowDeg + TUNING.minTopAboveDownDeg;
+  const unfolded = Math.max(start.hipDeg, end.hipDeg) > TUNING.foldedBelowDeg;
+  const low = lowStepsOf(movement, exercise);
+  return {
+    isExercise: bodyFits && fromTop && !tipMistaken && fits(exercise.shape.limb),
+    /** Judged without the limb, which takes a movement as large as a rep's. */
+    looksLikeRep: bodyFits && unfolded && shape.sink > TUNING.minUnseenSink,
+    limbClear: !tipMistaken && isClear(end) && low.filter(isClear).length > low.length / 2,
+  };
+}
+
+const lacksFeet = ({ landmarks }: Step) => trackedSides(landmarks, ['Ankle']).length === 0;
 
 /** What a movement was, or null if it was not this exercise. `ready`: the top has been seen. */
 export function judge(movement: Movement, exercise: Exercise, ready: boolean): Verdict | null {
@@ -24,29 +48,18 @@ export function judge(movement: Movement, exercise: Exercise, ready: boolean): V
     ...measured,
   });
 
-  const shape = shapeOf(movement, exercise);
-  const fits = (limits: readonly ShapeLimit[]) => !limits.some((limit) => breaks(shape, limit));
-  const inPlace = shape.drift <= TUNING.maxDrift && fits(exercise.shape.body);
-  const tipMistaken = shape.tipSink < -TUNING.maxTipLift;
-  const isExercise = inPlace && !tipMistaken && fits(exercise.shape.limb);
-  const wentDown = down !== null && unseenMsBetween(start, down) < TUNING.maxGapMs;
-  if (isExercise && ready && wentDown && straightened && isUsable(end))
-    return { type: 'rep', ...measured };
-
+  const { isExercise, looksLikeRep, limbClear } = examine(movement, exercise);
+  const tracked = down !== null && unseenMsBetween(start, down) < TUNING.maxGapMs && isUsable(end);
+  if (isExercise && ready && tracked && straightened) return { type: 'rep', ...measured };
   if (shaken && deep && straightened && isClear(bottom)) return outOfView('picture');
+
   const unseenMs = unseenMsBetween(start, end);
-  const low = lowStepsOf(movement);
-  const limbClear = !tipMistaken && isClear(end) && low.filter(isClear).length > low.length / 2;
+  if (!(limbClear ? isExercise : looksLikeRep) || unseenMs > TUNING.patienceMs) return null;
   // Where the joint's angle is a guess, there is no advice to give on it.
-  const likely = limbClear ? isExercise : inPlace && shape.sink > TUNING.minUnseenSink;
-  if (!likely || unseenMs > TUNING.patienceMs) return null;
   if (unseenMs > TUNING.blinkMs) return outOfView('body');
   if (!limbClear) return outOfView(exercise.limb[2] === 'Wrist' ? 'hands' : 'feet');
 
   if (!deep) return partial('tooShallow');
-  if (wentDown && isUsable(end) && (ready || isUsable(start))) return partial('notStraightened');
-  const feetOut = [start, bottom, end].some(
-    ({ landmarks }) => trackedSides(landmarks, ['Ankle']).length === 0,
-  );
-  return outOfView(feetOut ? 'feet' : 'body');
+  if (tracked && (ready || isUsable(start))) return partial('notStraightened');
+  return outOfView([start, bottom, end].some(lacksFeet) ? 'feet' : 'body');
 }

@@ -32,13 +32,13 @@ export const pushup: Exercise = {
       { measure: 'pike', max: 0.5 },
       // Lying down after a failed rep, then getting up on all fours or from the knees.
       { measure: 'hipFoldDeg', max: 30, afterSec: 0.6 },
-      { measure: 'kneeDrop', max: 0.12, afterSec: 2.5 },
+      { measure: 'kneeDrop', max: 0.25, afterSec: 2.5 },
     ],
     limb: [
-      // The arms go down with the body, or stay straight, or never straighten.
+      // The hands go along with the body, or the arms stay straight.
       { measure: 'tipSink', max: 0.7 },
+      { measure: 'tipSlip', max: 1.5 },
       { measure: 'bendDeg', min: 15 },
-      { measure: 'topDeg', min: 110 },
       // Dips keep the arms beside the torso.
       { measure: 'shoulderDeg', min: 30 },
       // A plank on the elbows.
