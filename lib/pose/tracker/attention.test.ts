@@ -1,6 +1,8 @@
 import { away, loiter, perform, sequence, walk } from '@/scripts/figure/scenes';
 import { countSet } from '@/testing/counting';
 import { trackActs } from '@/testing/ideal-models';
+import { createAttention, isCrowded } from './attention';
+import { dismissFurniture, noteFound } from './leads';
 
 const LEFT = { centreX: 0.25, scale: 0.85 };
 const RIGHT = { centreX: 0.75, scale: 0.85 };
@@ -48,6 +50,22 @@ describe('before the first rep', () => {
     const { frames } = await trackActs([squats(4, SCREEN), loiter(1, LEFT)]);
     expect(sidesShown(frames)).toEqual(['left']);
     expect(idsOf(frames)).toHaveLength(1);
+  });
+
+  test('a clear person is shown before something that only passed for one', () => {
+    const attention = createAttention(480);
+    const [coat, person] = [LEFT, RIGHT].map((place) => {
+      const { landmarks } = loiter(1, place)[1](0)[0].poseAt(0);
+      return { landmarks, crop: landmarks.leftHip, size: 300, sure: true };
+    });
+    noteFound(attention, coat, { clear: false }, 0);
+    noteFound(attention, person, { clear: true }, 0);
+    expect(attention.people.map(({ body }) => body)).toEqual([person, coat]);
+    expect(isCrowded(attention)).toBe(false);
+
+    coat.sure = false;
+    dismissFurniture(attention, [], 4000);
+    expect(attention.people.map(({ body }) => body)).toEqual([person]);
   });
 
   test('two who squat together count as one', async () => {

@@ -132,9 +132,7 @@ export function see(attention: Attention, person: Person, body: Body, nowMs: num
 export function notePerson(attention: Attention, person: Person, body: Body | null, nowMs: number) {
   'worklet';
   // When someone leaves, the model may slide onto whoever was behind them.
-  const isThem =
-    body && !isBehind(body, person.body, attention.shortSide) && !bystanderLike(attention, body);
-  if (isThem) return see(attention, person, body, nowMs);
+  if (body && !bystanderLike(attention, body)) return see(attention, person, body, nowMs);
   person.lookedAtMs = nowMs;
   person.lost = true;
   narrow(attention, nowMs);

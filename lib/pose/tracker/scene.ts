@@ -18,7 +18,7 @@ export interface Scene {
   /** The last movement in an otherwise empty picture. */
   stir: Box | null;
   stirredAtMs: number;
-  /** When someone was last refused as too far away to be the trainee. */
+  /** When a clear person was last refused as too far away to be the trainee. */
   farAtMs: number;
   shifted: boolean;
   shakenAtMs: number;

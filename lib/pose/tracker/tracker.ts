@@ -168,7 +168,7 @@ function afterLandmarks(tracker: Tracker, scene: Scene, outputs: ArrayBuffer[]):
   if (tracker.search) {
     const lead = tracker.search.leads.shift()!;
     const isTooFar = body && noteFound(attention, body, lead, clock.nowMs);
-    if (isTooFar && attention.people.length === 0) scene.farAtMs = clock.nowMs;
+    if (isTooFar && lead.clear && attention.people.length === 0) scene.farAtMs = clock.nowMs;
     return continueSearch(tracker, scene, tracker.search);
   }
   const person = tracker.person!;
