@@ -30,7 +30,7 @@ export const squat: Exercise = {
       // Knee tucks, jumping, running and stepping.
       { measure: 'tipSink', min: -0.35, max: 0.4 },
       { measure: 'tipSlip', max: 0.7 },
-      { measure: 'bendDeg', min: 5 },
+      { measure: 'bendDeg', min: 3 },
       // Lunges: forwards or back, and sideways. True squats reach 22° and 41°.
       { measure: 'slopeGapDeg', max: 28 },
       { measure: 'bendGapDeg', max: 60 },
