@@ -62,7 +62,7 @@ export function DepthGauge() {
       accessible
       role="img"
       aria-label={needsTop ? 'Depth: come all the way up' : 'Depth: go down'}
-      className="absolute bottom-3 right-3 top-[30%] w-10 overflow-hidden rounded-full border border-border bg-background/80"
+      className="absolute bottom-3 right-3 top-[34%] w-10 overflow-hidden rounded-full border border-border bg-background/80"
     >
       <Animated.View testID="depth-fill" style={[{ backgroundColor: color }, fill]} />
       <End side="top" isNext={needsTop} />

@@ -41,6 +41,7 @@ export function Summary() {
         {/* The actions below clear the home bar. */}
         <Page inTabs>
           {!canSave && <NothingCounted set={last} />}
+          <LenientHint sets={sets} />
           {isOneSet ? (
             <SetFigures {...storedForm(last)}>{canSave && <Corrections set={last} />}</SetFigures>
           ) : (
@@ -48,7 +49,6 @@ export function Summary() {
           )}
           <RecordCards sets={counted} />
           {isOneSet && <PartialReps session={storedForm(last).session} hidden={hiddenIn(last)} />}
-          <LenientHint sets={sets} />
           <DayComparison sets={counted} />
           <ChallengeGains sets={counted} />
           {isOneSet && canSave && <RepByRep set={last} />}
