@@ -16,10 +16,10 @@ export default function SettingsRoute() {
       <Page>
         <SettingsCards />
         <BackupCard />
-        <DataCard />
         <Card title="Help">
           <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
         </Card>
+        <DataCard />
       </Page>
     </>
   );
