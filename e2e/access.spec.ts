@@ -4,7 +4,7 @@ import { accessFaults, expectAccessible } from './support/access';
 import { seedStore } from '@/testing/browser/seed';
 
 const TODAY = '2027-01-21';
-const workouts = generateHistory({ sessions: 150, lastDay: TODAY });
+const sets = generateHistory({ sessions: 150, lastDay: TODAY });
 
 // The smallest phone, where targets are tightest.
 test.use({ viewport: { width: 360, height: 640 } });
@@ -31,7 +31,7 @@ test('the tabs of a fresh install are accessible', async ({ page }) => {
 });
 
 test('the tabs are accessible with a history', async ({ page }) => {
-  await seedStore(page, { workouts });
+  await seedStore(page, { sets });
   await checkAt(page, '/');
   await checkAfter(page, 'tab', 'History');
   await page.getByRole('tab', { name: 'Stats' }).click();
@@ -42,8 +42,8 @@ test('the tabs are accessible with a history', async ({ page }) => {
 });
 
 test('Session Detail, Settings and their dialogs are accessible', async ({ page }) => {
-  await seedStore(page, { workouts });
-  await checkAt(page, `/session/${workouts[0].session.id}`);
+  await seedStore(page, { sets });
+  await checkAt(page, `/session/${sets[0].session.id}`);
   for (const dialog of ['Correct rep count', 'Edit note', 'Delete set']) {
     await checkAfter(page, 'button', dialog);
     await page.getByRole('button', { name: 'Cancel' }).click();
@@ -53,7 +53,7 @@ test('Session Detail, Settings and their dialogs are accessible', async ({ page 
 });
 
 test('the offer to save an unfinished session is accessible', async ({ page }) => {
-  await seedStore(page, { more: (store) => store.saveDraft(workouts[0]) });
+  await seedStore(page, { more: (store) => store.saveDraft(sets[0]) });
   await page.goto('/');
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);

@@ -24,9 +24,9 @@ test('a year goes from one browser to another through a backup, and out as CSV',
   page,
   browser,
 }) => {
-  const workouts = generateHistory({ sessions: 1100, lastDay: dayOf(new Date()) });
-  workouts[0].session.note = '=très bien 💪';
-  await seedStore(page, { workouts, settings: { hapticsOn: false } });
+  const sets = generateHistory({ sessions: 1100, lastDay: dayOf(new Date()) });
+  sets[0].session.note = '=très bien 💪';
+  await seedStore(page, { sets, settings: { hapticsOn: false } });
   await page.goto('/settings');
   const backup = await download(page, 'Export backup');
   await expect(message(page)).toContainText('holds 1,100 sets');

@@ -11,7 +11,7 @@ const pushupChallenge = (page: Page) => page.getByTestId('challenge-pushup-reps'
 test('acceptance 9: deleting a session lowers totals, best set and challenge progress', async ({
   page,
 }) => {
-  await seedStore(page, { workouts: [12, 20].map((reps) => makeSet({ day: today, reps })) });
+  await seedStore(page, { sets: [12, 20].map((reps) => makeSet({ day: today, reps })) });
 
   async function expectFigures(total: number, best: number) {
     await openTab(page, 'Stats');
@@ -42,7 +42,7 @@ test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async 
     moves: [{ holdSec: 8 }, { reps: 10 }, { holdSec: 8 }],
   });
   await seedStore(page, {
-    workouts: [makeSet({ day: today, reps: 45 })],
+    sets: [makeSet({ day: today, reps: 45 })],
     settings: { countdownSec: 0 },
   });
   await page.goto('/challenges');
@@ -88,9 +88,9 @@ test('two tabs that save in turn keep both sessions', async ({ page, context }) 
 });
 
 test('History draws only the rows in view, and reaches the oldest', async ({ page }) => {
-  const workouts = generateHistory({ sessions: 1100, lastDay: today, withRepEvents: 0 });
-  workouts[1099].session.note = 'The very first';
-  await seedStore(page, { workouts });
+  const sets = generateHistory({ sessions: 1100, lastDay: today, withRepEvents: 0 });
+  sets[1099].session.note = 'The very first';
+  await seedStore(page, { sets });
   await page.goto('/history');
 
   await expect(async () => {
@@ -101,9 +101,9 @@ test('History draws only the rows in view, and reaches the oldest', async ({ pag
 });
 
 test('History returns to where it was after a set is opened', async ({ page }) => {
-  const workouts = generateHistory({ sessions: 300, lastDay: today, withRepEvents: 0 });
-  workouts[100].session.note = 'Far down';
-  await seedStore(page, { workouts });
+  const sets = generateHistory({ sessions: 300, lastDay: today, withRepEvents: 0 });
+  sets[100].session.note = 'Far down';
+  await seedStore(page, { sets });
   await page.goto('/history');
   const row = button(page, /reps, /).filter({ hasText: 'Far down' });
   await expect(async () => {
@@ -141,7 +141,7 @@ test('a double tap acts once, and shields only its own spot', async ({ page }) =
 });
 
 test('the browser’s Back button does not lose a typed note', async ({ page }) => {
-  await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
+  await seedStore(page, { sets: [makeSet({ day: today, reps: 20 })] });
   await page.goto('/history');
   await tap(page, /^Push-ups, 20 reps/);
   await tap(page, 'Edit note');
@@ -158,7 +158,7 @@ test('the browser’s Back button does not lose a typed note', async ({ page }) 
 });
 
 test('a screen that crashes every time still has a way back', async ({ page }) => {
-  await seedStore(page, { workouts: [makeSet({ day: today, reps: 20 })] });
+  await seedStore(page, { sets: [makeSet({ day: today, reps: 20 })] });
   // History's rows show the time of day, and Home does not.
   await page.addInitScript(() => {
     Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {

@@ -49,7 +49,7 @@ test('acceptance 2: a fresh install has an empty History, and Stats of 0', async
 });
 
 test('acceptance 8: sets of 12 and 20 push-ups total 32, best 20, on 1 day', async ({ page }) => {
-  await seedStore(page, { workouts: [12, 20].map((reps) => makeSet({ day: TODAY, reps })) });
+  await seedStore(page, { sets: [12, 20].map((reps) => makeSet({ day: TODAY, reps })) });
   await openHistory(page);
   await page.getByRole('tab', { name: 'Stats' }).click();
   await expectFigures(page, {
@@ -66,11 +66,11 @@ test('the first screenful holds both verdicts, lines, totals and best sets', asy
     { exercise: 'pushup', level: through([365, 12], [0, 46]) },
     { exercise: 'squat', level: through([365, 13], [180, 50], [0, 30]) },
   ] as const;
-  const workouts = trainees.flatMap(({ exercise, level }) =>
+  const sets = trainees.flatMap(({ exercise, level }) =>
     simulate({ days: 365, level }).map(({ day, reps }) => makeSet({ day, reps, exercise })),
   );
   await page.clock.setSystemTime(`${SIMULATED_TODAY}T18:00:00`);
-  await seedStore(page, { workouts });
+  await seedStore(page, { sets });
   await page.goto('/history/stats');
   await expect(page.getByTestId(/^verdict-/)).toHaveText([/^Getting stronger/, /^Trending down/]);
 
@@ -86,11 +86,11 @@ test.describe('in German', () => {
   test.use({ locale: 'de-DE', hasTouch: true });
 
   test('a tap on a bar shows its week and value in the locale', async ({ page }) => {
-    const workouts = [
+    const sets = [
       makeSet({ day: '2026-12-08', reps: 20, manualAdjust: 1200 }),
       makeSet({ day: TODAY, reps: 30 }),
     ];
-    await seedStore(page, { workouts });
+    await seedStore(page, { sets });
     await page.goto('/history/stats');
     await expect(page.getByText('30 reps this week')).toBeVisible();
 
@@ -107,7 +107,7 @@ test.describe('in German', () => {
 test('Home needs no scrolling on a small phone, a large one or one on its side', async ({
   page,
 }) => {
-  await seedStore(page, { workouts: [makeSet({ day: TODAY, reps: 120 })] });
+  await seedStore(page, { sets: [makeSet({ day: TODAY, reps: 120 })] });
   await page.goto('/');
   for (const [width, height] of SCREENS) {
     await page.setViewportSize({ width, height });

@@ -19,14 +19,14 @@ export async function relaunchApp(url = '/') {
 
 interface Options {
   url?: string;
-  workouts?: SessionWithReps[];
+  sets?: SessionWithReps[];
   settings?: Partial<Settings>;
 }
 
 /** Launches the real routes on a fresh install that holds only what is given. */
-export async function renderApp({ url, workouts = [], settings }: Options = {}) {
+export async function renderApp({ url, sets = [], settings }: Options = {}) {
   await AsyncStorage.clear();
-  for (const workout of workouts) await sessionStore.saveSession(workout);
+  await sessionStore.saveSessions(sets);
   if (settings) await sessionStore.setSettings(settings);
   return relaunchApp(url);
 }

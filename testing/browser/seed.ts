@@ -5,15 +5,15 @@ import type { Settings } from '@/lib/model/settings';
 import type { SessionStore } from '@/lib/storage/session-store';
 
 interface Seed {
-  workouts?: SessionWithReps[];
+  sets?: SessionWithReps[];
   settings?: Partial<Settings>;
   /** Anything else, such as challenges or a draft. */
   more?: (store: SessionStore) => Promise<unknown>;
 }
 
 /** Fills the browser's store before the page's first load. A reload keeps what the app changed. */
-export async function seedStore(page: Page, { workouts = [], settings, more }: Seed) {
-  const entries = await storedEntries(workouts, async (store) => {
+export async function seedStore(page: Page, { sets = [], settings, more }: Seed) {
+  const entries = await storedEntries(sets, async (store) => {
     if (settings) await store.setSettings(settings);
     await more?.(store);
   });

@@ -32,7 +32,7 @@ describe('the second tap of a double tap', () => {
   });
 
   test('does not change the week start after Delete all data', async () => {
-    await renderApp({ url: '/settings', workouts: sets });
+    await renderApp({ url: '/settings', sets });
     await tap('Delete all data');
     fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
     await touch('Delete everything');
@@ -48,7 +48,7 @@ describe('the second tap of a double tap', () => {
   });
 
   test('does not open another set after a delete', async () => {
-    const app = await renderApp({ url: '/history', workouts: sets });
+    const app = await renderApp({ url: '/history', sets });
     await tap(/^Push-ups, 20 reps/);
     await tap('Delete set');
     await touch('Delete');

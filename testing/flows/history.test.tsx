@@ -32,7 +32,7 @@ describe('History', () => {
   });
 
   test('groups by day, filters, and opens a session', async () => {
-    await renderApp({ url: '/history', workouts: [squats, pushups] });
+    await renderApp({ url: '/history', sets: [squats, pushups] });
     const lines = () =>
       screen.getAllByText(/^(Today|Yesterday|\d+ reps)$/).map((line) => line.props.children);
     expect(lines()).toEqual(['Today', '20 reps', 'Yesterday', '12 reps']);
@@ -45,13 +45,13 @@ describe('History', () => {
   });
 
   test('totals each day under the filter, and marks the sets that were records', async () => {
-    const workouts = [
+    const sets = [
       thisMorning(7, { reps: 15 }),
       thisMorning(8, { reps: 13, manualAdjust: 2 }),
       thisMorning(9, { reps: 30, exercise: 'squat' }),
       pushups,
     ];
-    await renderApp({ url: '/history', workouts });
+    await renderApp({ url: '/history', sets });
     shows('Push-ups 50 · Squats 30 · 4 sets');
     await press('Push-ups', 'radio');
     shows('Push-ups 50 · 3 sets');
@@ -70,13 +70,13 @@ describe('History', () => {
 describe('Session Detail', () => {
   test('shows partial reps, and the best that a record beat', async () => {
     const set = thisMorning(13, { reps: 22, partials: { ...noPartials(), tooShallow: 3 } });
-    await renderApp({ url: `/session/${set.session.id}`, workouts: [pushups, set] });
+    await renderApp({ url: `/session/${set.session.id}`, sets: [pushups, set] });
     shows(/^3 partial reps/);
     shows('A record: the best until then was 20 reps');
   });
 
   test('a slow delete cannot be cancelled, and goes back no further than History', async () => {
-    const app = await renderApp({ url: '/history', workouts: [pushups, squats] });
+    const app = await renderApp({ url: '/history', sets: [pushups, squats] });
     const { remove } = useHistory.getState();
     let letThrough;
     const slowStorage = new Promise((resolve) => (letThrough = resolve));
@@ -98,7 +98,7 @@ describe('Session Detail', () => {
   });
 
   test('keeps a note through a refusal, a cancel and a failed save', async () => {
-    await renderApp({ url: detailUrl, workouts: [pushups] });
+    await renderApp({ url: detailUrl, sets: [pushups] });
     await press('Edit note');
     typeInto('Note', '💪'.repeat(203));
     await press('Save');
@@ -118,7 +118,7 @@ describe('Session Detail', () => {
   });
 
   test('a corrected count moves the challenge', async () => {
-    await renderApp({ url: detailUrl, workouts: [pushups] });
+    await renderApp({ url: detailUrl, sets: [pushups] });
     await press('Correct rep count');
     typeInto('Reps', ' 55 ');
     await press('Save');
@@ -128,7 +128,7 @@ describe('Session Detail', () => {
   });
 
   test('deletes only after a confirmation, and returns to the list', async () => {
-    await renderApp({ url: '/history', workouts: [pushups, squats] });
+    await renderApp({ url: '/history', sets: [pushups, squats] });
     await press(/^Push-ups, 20 reps/);
     await press('Delete set');
     await press('Cancel');

@@ -27,7 +27,7 @@ test('a fresh install shows zeros, and Home leads everywhere', async () => {
 });
 
 test('Home follows a save, an edit and a delete', async () => {
-  await renderApp({ workouts: [makeSet({ day: '2027-01-05', reps: 25 })] });
+  await renderApp({ sets: [makeSet({ day: '2027-01-05', reps: 25 })] });
   const { save, edit, remove } = useHistory.getState();
   // Half of 50 push-ups, none of 75 squats, one of three days.
   expectHome('0', '1-day streak', '28%');
@@ -48,7 +48,7 @@ test('Home follows a save, an edit and a delete', async () => {
 test('the week streak leads for someone who takes rest days', async () => {
   const days = ['2026-12-21', '2026-12-23', '2026-12-28', '2027-01-01'];
   await renderApp({
-    workouts: days.map((day) => makeSet({ day, reps: 5 })),
+    sets: days.map((day) => makeSet({ day, reps: 5 })),
     settings: { weekStartsOn: 1 },
   });
   expect(screen.getAllByText(/streak$/).map(({ props }) => props.children)).toEqual([
@@ -62,7 +62,7 @@ test.each([
   ['keeps a streak that reached today', TODAY, '1-day streak'],
   ['ends a streak that stopped yesterday', '2027-01-05', '0-day streak'],
 ])('midnight %s', async (_, day, streakAfter) => {
-  await renderApp({ workouts: [makeSet({ day, reps: 25 })] });
+  await renderApp({ sets: [makeSet({ day, reps: 25 })] });
   expectHome(day === TODAY ? '25' : '0', '1-day streak', '28%');
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expectHome('0', streakAfter, '28%');

@@ -45,7 +45,7 @@ describe('Challenges', () => {
     jest.setSystemTime(new Date(2027, 0, 9, 23, 59, 58));
     await renderApp({
       url: '/challenges',
-      workouts: [makeSet({ day: '2027-01-05', reps: 60 })],
+      sets: [makeSet({ day: '2027-01-05', reps: 60 })],
     });
     shows('1 day remaining');
 
@@ -61,7 +61,7 @@ describe('Challenges', () => {
 
   test('roll over on return to the foreground, and a past week follows a delete', async () => {
     const done = makeSet({ day: '2027-01-05', reps: 60 });
-    await renderApp({ url: '/challenges', workouts: [done] });
+    await renderApp({ url: '/challenges', sets: [done] });
 
     jest.setSystemTime(new Date(2027, 0, 12, 8));
     await setAppState('active');
@@ -97,7 +97,7 @@ describe('Settings', () => {
   });
 
   test('delete all data needs the word, in any case', async () => {
-    await renderApp({ url: '/settings', workouts: [pushups], settings: { hapticsOn: false } });
+    await renderApp({ url: '/settings', sets: [pushups], settings: { hapticsOn: false } });
     await press('Delete all data');
     typeInto('Type DELETE to confirm', 'DELET');
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
@@ -115,7 +115,7 @@ describe('Settings', () => {
   });
 
   test('a delete that is under way cannot be cancelled', async () => {
-    await renderApp({ url: '/settings', workouts: [pushups] });
+    await renderApp({ url: '/settings', sets: [pushups] });
     await press('Delete all data');
     typeInto('Type DELETE to confirm', 'DELETE');
     const slowly = () => new Promise((resolve) => setTimeout(resolve, 2000));
@@ -129,7 +129,7 @@ describe('Settings', () => {
   test('a backup goes to the share sheet, leaves no copy after a wipe, and comes back', async () => {
     await renderApp({
       url: '/settings',
-      workouts: [pushups, squats],
+      sets: [pushups, squats],
       settings: { hapticsOn: false },
     });
     await press('Export CSV');
@@ -154,7 +154,7 @@ describe('Settings', () => {
   });
 
   test('an export that lacks something is shared only on request', async () => {
-    await renderApp({ url: '/settings', workouts: [pushups] });
+    await renderApp({ url: '/settings', sets: [pushups] });
     await AsyncStorage.setItem('repcounter:sessions:2026-12', '{"format":99}');
     await press('Export backup');
     await press('OK');
@@ -216,13 +216,13 @@ describe('a launch', () => {
 
   test('that gets no answer from storage says so after a few seconds', async () => {
     jest.mocked(AsyncStorage.getAllKeys).mockReturnValueOnce(new Promise(() => {}));
-    await renderApp({ workouts: [pushups] });
+    await renderApp({ sets: [pushups] });
     await pass(4);
     shows(/your sets could not be read/);
   });
 
   test('that cannot read a past week does not call it missed', async () => {
-    await renderApp({ workouts: [pushups] });
+    await renderApp({ sets: [pushups] });
     await AsyncStorage.setItem('repcounter:sessions:2027-01', '{"format":99}');
     jest.setSystemTime(new Date(2027, 0, 12));
     await restart('/challenges');
@@ -274,7 +274,7 @@ describe('a launch', () => {
 });
 
 test('a crash in a screen shows a way back, and a running session is offered', async () => {
-  await renderApp({ workouts: [pushups] });
+  await renderApp({ sets: [pushups] });
   await sessionStore.saveDraft(squats);
   const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
   const broken = jest.spyOn(RepChartModule, 'RepChart').mockImplementation(() => {

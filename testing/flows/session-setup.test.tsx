@@ -103,12 +103,12 @@ test('the target is checked, survives tips and Cancel, and is kept for its exerc
 
 test('Setup shows the last training day, and one tap takes its suggestion', async () => {
   replayAsCamera(setOf(0));
-  const workouts = [
+  const sets = [
     makeSet({ day: '2020-03-01', reps: 20, manualAdjust: 2 }),
     makeSet({ day: '2020-03-02', reps: 12 }),
     makeSet({ day: '2020-03-03', reps: 40, exercise: 'squat' }),
   ];
-  await openSetup({ workouts });
+  await openSetup({ sets });
   expect(screen.getByTestId('last-day')).toHaveTextContent(/2020: 12$/);
   expect(screen.getByTestId('best-set')).toHaveTextContent('22');
   await tap('Aim for 12');

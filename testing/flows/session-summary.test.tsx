@@ -47,7 +47,7 @@ test.each([
   [2, true],
   [3, false],
 ])('after a best set of %i, three reps are a record: %s', async (reps, isRecord) => {
-  await finishSet(3, { workouts: [makeSet({ day: '2020-03-01', reps })] });
+  await finishSet(3, { sets: [makeSet({ day: '2020-03-01', reps })] });
   expect(screen.queryByText(`Previous best: ${reps} reps`) !== null).toBe(isRecord);
   expect(screen.queryByText('New best set') !== null).toBe(isRecord);
 });
@@ -118,7 +118,7 @@ test('while storage stays full, Summary says that the set lasts only while the a
 
 test('a history that was not read whole earns no chime and no "New best set"', async () => {
   replayAsCamera(setOf(3));
-  await openSetup({ workouts: [makeSet({ day: '2020-03-01', reps: 2 })] });
+  await openSetup({ sets: [makeSet({ day: '2020-03-01', reps: 2 })] });
   act(() => useHistory.setState({ whole: false }));
   await tap('Start');
   await pass(9);
@@ -139,7 +139,7 @@ test('Summary corrects the count, but never to zero', async () => {
 });
 
 test('Summary compares with the last training day', async () => {
-  await finishSet(3, { workouts: [makeSet({ day: '2020-03-01', reps: 2 })] });
+  await finishSet(3, { sets: [makeSet({ day: '2020-03-01', reps: 2 })] });
   expect(screen.getByTestId('comparison-pushup')).toHaveTextContent(/1 rep ahead of.*Today: 3/);
   expect(playedSounds.slice(-2)).toEqual(['rep', 'best']);
 });

@@ -12,10 +12,10 @@ const TODAY = '2027-01-31';
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 31, 23, 59) }));
 
 async function openStats(sets = []) {
-  const workouts = sets.map((fields) => makeSet(fields));
-  await renderApp({ url: '/history/stats', workouts, settings: { weekStartsOn: 1 } });
+  const saved = sets.map((fields) => makeSet(fields));
+  await renderApp({ url: '/history/stats', sets: saved, settings: { weekStartsOn: 1 } });
   await settle();
-  return workouts.map(({ session }) => session);
+  return saved.map(({ session }) => session);
 }
 
 function expectFigures(figures) {
@@ -251,8 +251,8 @@ test('a tap on a bar shows its value', async () => {
 });
 
 test('launch reads no rep events, and Stats reads at most 30 sets’ a period, once', async () => {
-  const workouts = Array.from({ length: 33 }, () => makeSet({ day: TODAY, reps: 8 }));
-  (await renderApp({ workouts })).unmount();
+  const sets = Array.from({ length: 33 }, () => makeSet({ day: TODAY, reps: 8 }));
+  (await renderApp({ sets })).unmount();
   const getItem = jest.mocked(AsyncStorage.getItem).mockClear();
   const repReads = () => getItem.mock.calls.filter(([key]) => key.startsWith(repsKey(''))).length;
 
