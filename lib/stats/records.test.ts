@@ -31,3 +31,12 @@ test('the sets of a workout are measured against each other, saved or not', () =
   expect(figures(recordsAmong(sets, [five]))).toEqual(expected);
   expect(figures(recordsAmong(sets, [...sets, five].sort(newestFirst)))).toEqual(expected);
 });
+
+test('a set that was a record before a flight west stays one, though a better set is dated earlier', () => {
+  const history = [five, nineInTokyo, { ...sevenInLosAngeles, reps: 12 }].sort(newestFirst);
+  expect(figures(recordsOf(history))).toEqual([
+    [12, 9],
+    [9, 5],
+    [5, 0],
+  ]);
+});

@@ -13,11 +13,25 @@ export interface SetRecord {
 const earliestFirst = (a: Session, b: Session) =>
   a.startedAt < b.startedAt ? -1 : a.startedAt > b.startedAt ? 1 : 0;
 
+/** The few sets that may be records, so that a whole history need not be sorted. */
+function contendersIn(sessions: readonly Session[]): Session[] {
+  const leaders: Partial<Record<ExerciseId, Session>> = {};
+  const contenders: Session[] = [];
+  for (let index = sessions.length - 1; index >= 0; index--) {
+    const session = sessions[index];
+    const leader = leaders[session.exercise];
+    if (!leader || countOf(session) > countOf(leader)) leaders[session.exercise] = session;
+    else if (leader.startedAt <= session.startedAt) continue;
+    contenders.push(session);
+  }
+  return contenders;
+}
+
 /** Latest first. Sets are ordered by instant, since after a flight west the day can go back. */
 export function recordsOf(sessions: readonly Session[]): SetRecord[] {
   const best: Partial<Record<ExerciseId, number>> = {};
   const records: SetRecord[] = [];
-  for (const session of sessions.slice().reverse().sort(earliestFirst)) {
+  for (const session of contendersIn(sessions).sort(earliestFirst)) {
     const reps = countOf(session);
     const previous = best[session.exercise] ?? 0;
     if (reps > previous) {
