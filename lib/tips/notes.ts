@@ -36,7 +36,7 @@ The rep counts as you reach the top. One that falls short is a **partial rep**, 
 - Tighten your stomach and squeeze your glutes before the first rep.
 - Look at the floor a little ahead of your hands.
 
-${quoted('hipsLevel')} shows when your hips sag or rise. The rep still counts, but it is a good moment to rest.`,
+When the camera sees you from the side, ${quoted('hipsLevel')} shows if your hips sag or rise. The rep still counts, but it is a good moment to rest.`,
   },
   {
     id: 'pushup-arms',
@@ -50,7 +50,7 @@ Let your elbows travel back at about 45° to your body, so that from above you l
     id: 'pushup-knees',
     exercise: 'pushup',
     title: 'Start from your knees',
-    body: `If you cannot reach full depth yet, put your knees down. **Knee push-ups count.**
+    body: `If you cannot reach full depth yet, put your knees down. **Knee push-ups count**, and so do push-ups against a bench. Those against a wall do not.
 
 Keep a straight line from shoulders to knees, and lower your chest just as far. The camera still needs to see your feet. Once 15 feel easy, begin each set with a few full push-ups.`,
   },
@@ -60,12 +60,12 @@ Keep a straight line from shoulders to knees, and lower your chest just as far. 
     title: 'What makes a squat count',
     body: `Start standing tall.
 
-1. Sit down until your knees bend to **about a right angle** (under ${squat.downBelowDeg}°).
+1. Lower your hips until your knees bend to **about a right angle** (under ${squat.downBelowDeg}°).
 2. Stand until your legs are **nearly straight** (over ${squat.upAboveDeg}°).
 
 The rep counts as you stand. One that falls short is a **partial rep**, and the screen says why: ${quoted('tooShallow')} or ${quoted('notStraightened', squat)}.
 
-Lunges, kneeling and sitting down do not count.`,
+Lunges, kneeling and sitting on a chair are not squats. The camera tells them apart best from the side.`,
   },
   {
     id: 'squat-stance',
