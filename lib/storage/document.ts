@@ -9,8 +9,6 @@ const withRows = z.object({ rows: z.custom<unknown[]>(Array.isArray) });
 interface Document<Item> {
   state: 'whole' | 'damaged' | 'newer';
   items: Item[];
-  /** Counted from 1. */
-  firstBadRow?: number;
 }
 
 /** Undefined for text that is not JSON. */
@@ -22,38 +20,39 @@ export function parseJson(text: string): unknown {
   }
 }
 
-function readRows<Item>(rows: unknown[], format: number, kind: Kind<Item>): Document<Item> {
-  const read = rows.map((row) => kind.fromRow(row, format));
-  const firstBadRow = read.indexOf(undefined) + 1;
-  const items = read.filter((item) => item !== undefined);
-  return firstBadRow ? { state: 'damaged', items, firstBadRow } : { state: 'whole', items };
-}
-
-/** The records of a document in any format up to the current one. */
-export function readDocument<Item>(json: unknown, kind: Kind<Item>): Document<Item> {
+/** A document's rows, not yet checked, if its format is the current one or an older one. */
+export function rowsOf(json: unknown, kind: Kind<unknown>) {
   const format = versioned.safeParse(json).data?.format;
-  if (format && format > kind.format) return { state: 'newer', items: [] };
-  if (!format || !z.validate(withRows, json)) return { state: 'damaged', items: [] };
-  return readRows(json.rows, format, kind);
+  if (format && format > kind.format) return 'newer';
+  return format && z.validate(withRows, json) ? { format, rows: json.rows } : 'damaged';
 }
 
-/** As `readDocument`, and rescues the whole lines of broken text. */
+const validItems = <Item>(rows: unknown[], format: number, kind: Kind<Item>): Item[] =>
+  rows.map((row) => kind.fromRow(row, format)).filter((item) => item !== undefined);
+
+/** The records of a document. Of broken text, it rescues the whole lines. */
 export function parseDocument<Item>(text: string, kind: Kind<Item>): Document<Item> {
-  const document = readDocument(parseJson(text), kind);
-  if (document.state !== 'damaged' || document.items.length > 0) return document;
-  if (Number(/^\{"format":(\d+)/.exec(text)?.[1]) > kind.format)
+  const found = rowsOf(parseJson(text), kind);
+  if (typeof found === 'object') {
+    const items = validItems(found.rows, found.format, kind);
+    if (items.length === found.rows.length) return { state: 'whole', items };
+    if (items.length > 0) return { state: 'damaged', items };
+  }
+  if (found === 'newer' || Number(/^\{"format":(\d+)/.exec(text)?.[1]) > kind.format) {
     return { state: 'newer', items: [] };
+  }
 
   // The heading cannot be trusted, so the format is the latest one that the rows fit.
   const rows = text.split('\n').map((line) => parseJson(line.replace(/,$/, '')));
   let items: Item[] = [];
   for (let format = kind.format; format > 0 && items.length === 0; format--) {
-    items = readRows(rows, format, kind).items;
+    items = validItems(rows, format, kind);
   }
   return { state: 'damaged', items };
 }
 
-export function printDocument<Item>(items: readonly Item[], kind: Kind<Item>): string {
-  const lines = items.map((item) => JSON.stringify(kind.toRow(item)));
-  return `{"format":${kind.format},"rows":[\n${lines.join(',\n')}\n]}`;
-}
+export const linesOf = <Item>(items: readonly Item[], kind: Kind<Item>): string[] =>
+  items.map((item) => JSON.stringify(kind.toRow(item)));
+
+export const printDocument = (lines: readonly string[], { format }: Kind<unknown>): string =>
+  `{"format":${format},"rows":[\n${lines.join(',\n')}\n]}`;

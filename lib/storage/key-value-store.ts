@@ -18,11 +18,10 @@ import { byMonth, dropSession, findSession, openMonth, putSessions, sessionsIn }
 import type { StorageProblem } from './problems';
 import type { KeyValueStorage, SessionStore, StoredData } from './session-store';
 import { createShelf, itemsOf, valueOf, type Slot } from './shelf';
+import { SilenceError } from './silence';
+import { inSlices } from './slices';
 import { storableSet } from './storable';
 import { createTurns } from './turns';
-
-/** Enough to keep storage busy, and few enough for the screen to draw in between. */
-const READS_AT_ONCE = 200;
 
 interface Options {
   /** The locale's, used until the user chooses. */
@@ -94,7 +93,9 @@ export function createSessionStore(
         sets.map(({ session }) => session),
       );
     } catch (error) {
-      await Promise.allSettled([dropStrayEvents(month, sets)]);
+      // An unanswered write may yet store the sessions, which then need their events.
+      if (!(error instanceof SilenceError))
+        await Promise.allSettled([dropStrayEvents(month, sets)]);
       throw error;
     }
   }
@@ -156,11 +157,9 @@ export function createSessionStore(
     }),
 
     withReps: inTurn(async (sessions) => {
-      const slots = [];
-      for (let start = 0; start < sessions.length; start += READS_AT_ONCE) {
-        const batch = sessions.slice(start, start + READS_AT_ONCE);
-        slots.push(...(await Promise.all(batch.map(({ id }) => shelf.open(repsKey(id), repKind)))));
-      }
+      const slots = await inSlices(sessions, (slice) =>
+        Promise.all(slice.map(({ id }) => shelf.open(repsKey(id), repKind))),
+      );
       const sets = slots.map(({ items }, index) => ({ session: sessions[index], reps: items }));
       return { sets, problems: problemsOf(slots) };
     }),

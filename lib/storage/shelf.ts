@@ -1,4 +1,4 @@
-import { parseDocument, printDocument } from './document';
+import { linesOf, parseDocument, printDocument } from './document';
 import { asideKey, placeOf } from './keys';
 import type { Kind } from './kind';
 import { UnreadError, type StorageProblem } from './problems';
@@ -23,7 +23,7 @@ export type Shelf = ReturnType<typeof createShelf>;
 
 /** The text to store for these records. Throws if it could not be read back. */
 export function valueOf<Item>(items: readonly Item[], kind: Kind<Item>): string {
-  const text = printDocument(items, kind);
+  const text = printDocument(linesOf(items, kind), kind);
   if (text.length > SAFE_LENGTH && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
     throw new Error('The value is too large to store.');
   }

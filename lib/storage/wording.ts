@@ -2,6 +2,7 @@ import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { daySchema } from '@/lib/model/day';
 import { UnreadError, type Place, type StorageProblem } from './problems';
+import { SilenceError } from './silence';
 
 /** Past this many, months are counted and not named. */
 const MAX_NAMED_MONTHS = 3;
@@ -73,6 +74,7 @@ export function describeProblems(problems: readonly StorageProblem[]): string {
 
 /** What to do about a change that storage rejected with `error`. */
 export function saveRemedy(error: unknown): string {
+  if (error instanceof SilenceError) return 'Storage is not answering. Wait a moment and retry.';
   if (!(error instanceof UnreadError)) return 'Free some storage and retry.';
   return error.problem.fault === 'newer'
     ? 'A newer version of this app wrote the stored data. Update the app.'

@@ -10,6 +10,7 @@ import {
 } from '@/testing/history-generator';
 import { readSets } from '@/testing/read-sessions';
 import { createSessionStore } from '../key-value-store';
+import { memoryStorage } from '../memory-storage';
 import { printCsv } from './csv';
 import { exportBackup, exportCsv } from './export';
 import { readBackup } from './file';
@@ -148,7 +149,7 @@ describe('a file', () => {
     ['newer version', () => text.replace('"version":1', '"version":2')],
     ['newer version', () => text.replace(/"sets":\{"format":\d+/, '"sets":{"format":99')],
   ])('is refused as "%s" (%#)', async (cause, content) => {
-    expect(await read(content()).catch(describeImportFailure)).toContain(cause);
+    expect(await read(await content()).catch(describeImportFailure)).toContain(cause);
   });
 
   test('over 50 MB is refused unread', async () => {
@@ -210,16 +211,16 @@ describe('CSV', () => {
     partials: { tooShallow: 1, notStraightened: 2, tooFast: 3, outOfView: 4 },
     note: 'Très "dur", 💪',
   }).session;
-  const rowsOf = (sessions) =>
-    Papa.parse(printCsv(sessions), { header: true, skipEmptyLines: true }).data;
+  const rowsOf = async (sessions) =>
+    Papa.parse(await printCsv(sessions), { header: true, skipEmptyLines: true }).data;
 
-  test('has a row a set at its own clock time, and marks itself as UTF-8', () => {
-    expect(printCsv([inTokyo]).split('\r\n')).toEqual([
+  test('has a row a set at its own clock time, and marks itself as UTF-8', async () => {
+    expect((await printCsv([inTokyo])).split('\r\n')).toEqual([
       '\uFEFFDate,Time,Exercise,Reps,Counted by camera,Correction,Duration (s),Target,Partial: too shallow,Partial: not straightened,Partial: too fast,Partial: out of view,Started (UTC),Note',
       '2027-02-01,07:30:00,Push-ups,10,12,-2,40,,1,2,3,4,2027-01-31T22:30:00.000Z,"Très ""dur"", 💪"',
       '',
     ]);
-    expect(rowsOf([inTokyo, sets[0].session]).map((row) => row.Date)).toEqual([
+    expect((await rowsOf([inTokyo, sets[0].session])).map((row) => row.Date)).toEqual([
       TODAY,
       '2027-02-01',
     ]);
@@ -227,8 +228,36 @@ describe('CSV', () => {
 
   test.each(['=1+1', '+1', '-1', '@A1', '\t=1', '=1+1\nand more'])(
     'keeps the note %j as text',
-    (note) => {
-      expect(rowsOf([{ ...inTokyo, note }])[0].Note).toBe(`'${note}`);
+    async (note) => {
+      expect((await rowsOf([{ ...inTokyo, note }]))[0].Note).toBe(`'${note}`);
     },
   );
+});
+
+describe('a long history', () => {
+  const many = generateHistory({ sessions: 450, lastDay: TODAY });
+  afterEach(() => jest.restoreAllMocks());
+
+  /** How many turns the screen gets during `work`, on a phone where every step is slow. */
+  async function turnsDuring(work) {
+    let clock = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (clock += 100));
+    const timer = jest.spyOn(globalThis, 'setTimeout').mockClear();
+    return [await work(), timer.mock.calls.length];
+  }
+
+  test('goes out and comes back in slices, between which the screen draws', async () => {
+    const store = createSessionStore(memoryStorage(new Map(await storedEntries(many))));
+    const fresh = createSessionStore(memoryStorage());
+    const [csv, csvTurns] = await turnsDuring(() => exportCsv(store, NOW));
+    const [{ file }, exportTurns] = await turnsDuring(() => exportBackup(store, NOW));
+    const [contents, readTurns] = await turnsDuring(() => read(file.text));
+    const [, restoreTurns] = await turnsDuring(() => restoreBackup(fresh, contents, TODAY));
+
+    expect(Math.min(csvTurns, exportTurns / 2, readTurns, restoreTurns)).toBeGreaterThanOrEqual(5);
+    expect(csv.file.text.split('\r\n')).toHaveLength(452);
+    expect(await readSets(fresh)).toEqual(many);
+    const broken = file.text.replace(`"${many[333].session.id}"`, 'null');
+    expect(await read(broken).catch(describeImportFailure)).toContain('row 334 of its sets');
+  });
 });

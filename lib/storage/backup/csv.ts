@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { startClockOf } from '@/lib/calendar/days';
 import { EXERCISES } from '@/lib/exercises';
 import { countOf, PARTIAL_REASONS, type Session } from '@/lib/model/session';
+import { inSlices } from '../slices';
 
 /** Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -29,9 +30,12 @@ const COLUMNS: Column[] = [
   ['Note', ({ note }) => note],
 ];
 
+const printRows = (rows: unknown[][]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+
 /** A row a set, oldest first, from sessions that are newest first. */
-export function printCsv(sessions: readonly Session[]): string {
-  const rows = sessions.map((session) => COLUMNS.map(([, cell]) => cell(session))).reverse();
-  const headings = COLUMNS.map(([heading]) => heading);
-  return `${BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], { escapeFormulae: FORMULA })}\r\n`;
+export async function printCsv(sessions: readonly Session[]): Promise<string> {
+  const body = await inSlices([...sessions].reverse(), (slice) => [
+    printRows(slice.map((session) => COLUMNS.map(([, cell]) => cell(session)))),
+  ]);
+  return BYTE_ORDER_MARK + printRows([COLUMNS.map(([heading]) => heading)]) + body.join('');
 }

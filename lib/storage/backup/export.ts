@@ -21,7 +21,7 @@ export async function exportBackup(store: SessionStore, now: Date): Promise<Expo
   const { sessions, challenges, settings, hasSetAside, ...stored } = await store.inspect();
   const { sets, ...reps } = await store.withReps(sessions);
   const problems = [...stored.problems, ...reps.problems].filter(({ part }) => part !== 'drafts');
-  const text = printBackup({
+  const text = await printBackup({
     exportedAt: now.toISOString(),
     whole: problems.length === 0,
     sets,
@@ -42,6 +42,6 @@ export async function exportCsv(store: SessionStore, now: Date): Promise<Export>
   const { sessions, hasSetAside, ...stored } = await store.inspect();
   const problems = stored.problems.filter(({ part }) => part === 'sessions');
   const name = nameOf('sets', now, problems, 'csv');
-  const file = { name, mimeType: 'text/csv', text: printCsv(sessions) };
+  const file = { name, mimeType: 'text/csv', text: await printCsv(sessions) };
   return { file, sets: sessions.length, problems, hasSetAside };
 }

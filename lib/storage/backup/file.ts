@@ -3,9 +3,10 @@ import * as z from 'zod';
 import type { Challenge } from '@/lib/model/challenge';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
-import { parseJson, printDocument, readDocument } from '../document';
+import { linesOf, parseJson, printDocument, rowsOf } from '../document';
 import type { Kind } from '../kind';
 import { challengeKind, setKind, settingKind, settingRowsOf } from '../kinds';
+import { inSlices } from '../slices';
 
 const APP = 'push-up-rep-counter';
 /** Of what surrounds the documents. */
@@ -42,12 +43,17 @@ const heading = z.object({
   whole: z.boolean(),
 });
 
-export const printBackup = ({ exportedAt, whole, sets, challenges, settings }: Backup): string =>
-  `${OPENING},"version":${VERSION},"exportedAt":"${exportedAt}","whole":${whole},
-"settings":${printDocument(settingRowsOf(settings), settingKind)},
-"challenges":${printDocument(challenges, challengeKind)},
-"sets":${printDocument(sets, setKind)}}
+async function printPart<Item>(items: readonly Item[], kind: Kind<Item>): Promise<string> {
+  return printDocument(await inSlices(items, (slice) => linesOf(slice, kind)), kind);
+}
+
+export async function printBackup({ exportedAt, whole, sets, challenges, settings }: Backup) {
+  return `${OPENING},"version":${VERSION},"exportedAt":"${exportedAt}","whole":${whole},
+"settings":${await printPart(settingRowsOf(settings), settingKind)},
+"challenges":${await printPart(challenges, challengeKind)},
+"sets":${await printPart(sets, setKind)}}
 `;
+}
 
 function whyNotJson(text: string): Refusal {
   if (text === '') return 'empty';
@@ -55,7 +61,7 @@ function whyNotJson(text: string): Refusal {
   return start.startsWith(OPENING) || OPENING.startsWith(start) ? 'cutOff' : 'notABackup';
 }
 
-function parseBackup(text: string): Backup {
+async function parseBackup(text: string): Promise<Backup> {
   const json = parseJson(text);
   if (json === undefined) throw new RefusedFile(whyNotJson(text));
   const file = ours.safeParse(json).data;
@@ -65,18 +71,22 @@ function parseBackup(text: string): Backup {
   const about = heading.safeParse(file).data;
   if (!about) throw new RefusedFile('damaged', 'its first line');
 
-  function read<Item>(name: string, kind: Kind<Item>): Item[] {
-    const { state, items, firstBadRow } = readDocument(file?.[name], kind);
-    if (state === 'whole') return items;
-    throw new RefusedFile(state, firstBadRow ? `row ${firstBadRow} of its ${name}` : `its ${name}`);
+  async function read<Item>(name: string, kind: Kind<Item>): Promise<Item[]> {
+    const found = rowsOf(file?.[name], kind);
+    if (typeof found === 'string') throw new RefusedFile(found, `its ${name}`);
+    const items = await inSlices(found.rows, (rows) =>
+      rows.map((row) => kind.fromRow(row, found.format)),
+    );
+    if (items.every((item) => item !== undefined)) return items;
+    throw new RefusedFile('damaged', `row ${items.indexOf(undefined) + 1} of its ${name}`);
   }
 
   return {
     exportedAt: about.exportedAt,
     whole: about.whole,
-    sets: read('sets', setKind),
-    challenges: read('challenges', challengeKind),
-    settings: Object.assign({}, ...read('settings', settingKind)),
+    sets: await read('sets', setKind),
+    challenges: await read('challenges', challengeKind),
+    settings: Object.assign({}, ...(await read('settings', settingKind))),
   };
 }
 

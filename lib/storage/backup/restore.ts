@@ -6,6 +6,7 @@ import type { SessionWithReps } from '@/lib/model/session';
 import { byMonth } from '../months';
 import { isUnread, UnreadError } from '../problems';
 import type { SessionStore, StoredData } from '../session-store';
+import { createYielder } from '../slices';
 import type { Backup } from './file';
 
 export interface Restored {
@@ -43,11 +44,13 @@ export async function restoreBackup(
   const byId = new Map(backup.sets.map((set) => [set.session.id, set]));
   const known = stored.sessions.filter(({ id }) => byId.delete(id)).length;
   const missing = [...byId.values()].sort((a, b) => newestFirst(a.session, b.session));
+  const yieldIfDue = createYielder();
   let added = 0;
   try {
     // The latest months first, in case not all of them fit.
     for (const sets of byMonth(missing).values()) {
       added += (await store.saveSessions(sets.reverse())).length;
+      await yieldIfDue();
     }
     await store.saveChallenges(challengesAfter(stored, backup, missing, today));
     await store.fillSettings(backup.settings);
