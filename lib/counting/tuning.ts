@@ -21,7 +21,7 @@ export const TUNING = {
   /** Even a soft top is this much straighter than the lower threshold. */
   minTopAboveDownDeg: 20,
   /** A rep ends this close to where it began. */
-  maxDrift: 0.5,
+  maxDrift: 0.6,
 
   /** The most that is added where the model reads a straight limb as bent. */
   maxCorrectionDeg: 12,

@@ -17,7 +17,7 @@ export const pushup: Exercise = {
   limb: ['Shoulder', 'Elbow', 'Wrist'],
   downBelowDeg: 90,
   upAboveDeg: 155,
-  reachTrust: { fromDeg: 125, wholeDeg: 65 },
+  reachTrust: { fromDeg: 110, wholeDeg: 75 },
   startPosture: [
     // Standing, the hips are below the hands.
     { joint: 'Hip', minHeight: 0 },
@@ -29,7 +29,7 @@ export const pushup: Exercise = {
       // Push-ups against a wall.
       { measure: 'wallGap', max: 1 },
       // A downward dog.
-      { measure: 'pike', max: 0.5 },
+      { measure: 'pike', max: 0.6 },
       // Lying down after a failed rep, then getting up on all fours or from the knees.
       { measure: 'hipFoldDeg', max: 30, afterSec: 0.6 },
       { measure: 'kneeDrop', max: 0.25, afterSec: 2.5 },

@@ -28,7 +28,7 @@ export const squat: Exercise = {
     ],
     limb: [
       // Knee tucks, jumping, running and stepping.
-      { measure: 'tipSink', min: -0.35, max: 0.4 },
+      { measure: 'tipSink', min: -0.35, max: 0.45 },
       { measure: 'tipSlip', max: 0.7 },
       { measure: 'bendDeg', min: 3 },
       // Lunges: forwards or back, and sideways. True squats reach 22° and 41°.

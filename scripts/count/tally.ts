@@ -1,4 +1,5 @@
 import { createRepCounter } from '@/lib/counting/counter';
+import { TUNING } from '@/lib/counting/tuning';
 import { EXERCISES } from '@/lib/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import { noPartials, type Session } from '@/lib/model/session';
@@ -8,6 +9,8 @@ export type Tally = Record<
   ExerciseId,
   { reps: number; partial: number; reasons: Session['partials'] }
 >;
+
+const WAIT_STEP_MS = 250;
 
 /** Counts the frames as a set of every exercise at once. */
 export async function tallyFrames(
@@ -19,8 +22,7 @@ export async function tallyFrames(
     counter: createRepCounter(EXERCISES[id]),
     totals: { reps: 0, partial: 0, reasons: noPartials() },
   }));
-  for await (const frame of frames) {
-    onFrame?.(frame);
+  function count(frame: PoseFrame) {
     for (const { counter, totals } of sets) {
       for (const event of counter.read(frame).events) {
         if (event.type === 'rep') totals.reps++;
@@ -29,6 +31,20 @@ export async function tallyFrames(
         totals.reasons[event.reason]++;
       }
     }
+  }
+
+  let last: PoseFrame | undefined;
+  for await (last of frames) {
+    onFrame?.(last);
+    count(last);
+  }
+  // A last rep that stops short of the top gets its verdict once the counter has waited for it.
+  for (
+    let waitedMs = WAIT_STEP_MS;
+    last && waitedMs <= TUNING.patienceMs;
+    waitedMs += WAIT_STEP_MS
+  ) {
+    count({ ...last, timestampMs: last.timestampMs + waitedMs });
   }
   return Object.fromEntries(sets.map(({ id, totals }) => [id, totals])) as Tally;
 }
