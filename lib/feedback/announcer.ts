@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
-import { announcementFor, type FeedbackSettings } from './announcement';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import type { Signal } from '@/lib/live/signals';
+import { announcementFor, type FeedbackSettings } from './announcement';
 import { loadSounds } from './sounds';
 import { createVoice } from './voice';
 
@@ -27,7 +28,9 @@ export function createAnnouncer(initial: FeedbackSettings) {
     announce(signal: Signal) {
       const { sounds, haptic, words } = announcementFor(signal, settings);
       // A busy speaker or a phone without a motor must never stop the count.
-      void Promise.allSettled([...sounds.map(play), haptic && HAPTICS[haptic]()]);
+      Promise.all([...sounds.map(play), haptic && HAPTICS[haptic]()]).catch((error) =>
+        noteFault('feedback', error),
+      );
       if (words) say?.(words);
     },
   };

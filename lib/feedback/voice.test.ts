@@ -1,5 +1,6 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { lastFault } from '@/lib/diagnostics/last-fault';
 import { createVoice } from './voice';
 
 jest.mock('react-native', () => ({ Platform: {} }));
@@ -56,4 +57,11 @@ test('a new number cuts off the one before, so none waits in the queue', async (
   Speech.stop.mockImplementation(() => (queue = []));
   ['1', '2', '3'].forEach(say);
   expect(queue).toEqual(['3']);
+});
+
+test('a speech engine that fails leaves its cause for Diagnostics', async () => {
+  Speech.getAvailableVoicesAsync.mockRejectedValueOnce(new Error('No engine'));
+  (await voiceOn('android', []))('3');
+  expect(Speech.speak).not.toHaveBeenCalled();
+  expect(lastFault()).toBe('voice: Error: No engine');
 });

@@ -1,5 +1,6 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 
 type ListedVoice = Speech.Voice & Partial<Pick<Speech.WebVoice, 'localService' | 'isDefault'>>;
 
@@ -27,7 +28,7 @@ export function createVoice() {
   let options: Speech.SpeechOptions | null = null;
   chooseVoice().then(
     (chosen) => (options = chosen),
-    () => {},
+    (error) => noteFault('voice', error),
   );
 
   return function say(words: string) {
