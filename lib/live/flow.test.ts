@@ -147,6 +147,18 @@ describe('camera', () => {
     expect(view().camera).toBe('starting');
   });
 
+  test.each(['interrupted', 'no-frames'])(
+    'leaving while it opens, which ends in %s, is not shown as a fault on return',
+    (fault) => {
+      const { flow, view } = createRig();
+      flow.restartCamera();
+      flow.leaveApp();
+      flow.report(fault);
+      flow.returnToApp();
+      expect(view().camera).toBe('starting');
+    },
+  );
+
   test.each([
     ['background', (flow) => flow.leaveApp()],
     ['camera', (flow) => flow.report('interrupted')],

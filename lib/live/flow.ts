@@ -23,6 +23,8 @@ import {
 const IDLE_AFTER_MS = 5 * 60_000;
 /** After so long a rest, the idle minutes begin. */
 const LONGEST_REST_SEC = 10 * 60;
+/** What becomes of a camera that was allowed, but opened after the app was left. None is a fault. */
+const OPENED_UNSEEN: SourceStatus[] = ['running', 'interrupted', 'no-frames'];
 
 export type Stage = 'setup' | 'countdown' | 'live' | 'summary';
 
@@ -184,7 +186,7 @@ export function createLiveFlow(options: Options) {
     report(status: SourceStatus, cause?: string) {
       camera.report(status, cause);
       if (isCameraFault(camera.state())) interrupt('camera');
-      else if (away && status === 'running') {
+      if (away && OPENED_UNSEEN.includes(status)) {
         restartOnReturn = true;
         camera.turnOff();
       }
