@@ -47,7 +47,7 @@ function End({ side, isNext }: { side: 'top' | 'bottom'; isNext: boolean }) {
 export function DepthGauge() {
   const deepEnough = useLive((state) => state.phase === 'down');
   const shortOfTop = useLive((state) => state.cue === 'notStraightened');
-  const percent = useSharedValue(0);
+  const percent = useSharedValue(percentAt(liveDepth.getState()));
   const fill = useAnimatedStyle(() => ({ height: `${percent.get()}%` }));
   const needsTop = deepEnough || shortOfTop;
   const color = shortOfTop ? colors.amber : deepEnough ? colors.success : colors.accent;

@@ -85,7 +85,7 @@ export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
       }
       crowded = isCrowded;
       if (!crowded) lastAloneMs = now();
-      ready ||= reading.events.length > 0;
+      ready ||= reading.atTop || reading.events.length > 0;
       formCue = reading.stalled ? 'notStraightened' : reading.hipsOutOfLine ? 'hipsLevel' : null;
       // "Go lower" has been obeyed, and would now contradict the gauge.
       if (lastFault?.reason === 'tooShallow' && reading.depth > 1) lastFault = null;

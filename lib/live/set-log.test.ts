@@ -138,6 +138,33 @@ describe('resting', () => {
   });
 });
 
+test.each(['pushup', 'squat'])(
+  'jumping jacks after a set of %s neither hold it open nor make a set',
+  (exercise) => {
+    const { reps, partial, watch, sets, signals } = createWorkoutRig({ exercise });
+    reps(10, exercise);
+    for (let jump = 0; jump < 30; jump++) {
+      watch(1000, STANDING);
+      partial('tooShallow', { minAngle: 147, durationSec: 0.4 }, STANDING);
+    }
+    reps(8, exercise);
+    expect(sets()).toEqual([`10 ${exercise}`, `8 ${exercise}`]);
+    expect(signals.filter(({ type }) => type === 'warning')).toEqual([]);
+  },
+);
+
+test.each([
+  ['slow', { minAngle: 158, durationSec: 0.8 }],
+  ['deep', { minAngle: 125, durationSec: 0.4 }],
+])('shallow squats too %s for a jump still get their cue in a rest', (_, measured) => {
+  const { partial, watch, view } = createRestingRig();
+  for (let done = 0; done < 3; done++) {
+    watch(1000, STANDING);
+    partial('tooShallow', measured, STANDING);
+  }
+  expect(view()).toMatchObject({ cue: 'tooShallow', partialCount: 3 });
+});
+
 describe('opening', () => {
   test('a full rep opens the next set, counts, and is where the set begins', () => {
     const { reps, view, stored, signals } = createRestingRig({ targets: { pushup: 1 } });
@@ -162,6 +189,24 @@ describe('opening', () => {
     expect(sets()).toEqual(['12 pushup', '2 squat']);
     reps(1);
     expect(sets()).toEqual(['12 pushup', '2 squat', '3 pushup']);
+  });
+
+  test('with no rest before it, the other exercise keeps the partial reps that began it', () => {
+    const { reps, partials, sets } = createWorkoutRig({ exercise: 'squat', lenientCount: true });
+    reps(5, 'squat');
+    partials(3, 'notStraightened');
+    reps(2);
+    expect(sets()).toEqual(['5 squat', '5 pushup']);
+  });
+
+  test('a movement that both counters take for a partial rep goes into one set', () => {
+    const { reps, partial, watch, sets } = createWorkoutRig({ lenientCount: true });
+    reps(5);
+    watch(2000);
+    partial('outOfView');
+    partial('outOfView', {}, STANDING);
+    reps(2, 'squat');
+    expect(sets()).toEqual(['6 pushup', '2 squat']);
   });
 
   test('a workout may begin with the other exercise', () => {

@@ -73,10 +73,13 @@ export function createSetLog({ plan, moment, newId, emit }: Options) {
 
   /** Makes a streak the next set. It takes the place of a first set in which nothing happened. */
   function open(exercise: ExerciseId, whole: Streak) {
-    // Each counter may misread the other's exercise. The first full rep says where one ends.
-    const streak = isOpen ? whole.slice(whole.findIndex(isFull)) : whole;
+    // Each counter may misread the other's exercise. What both saw before the streak's first full
+    // rep is the old set's, and from then on the new one's.
+    const firstRepMs = startOf(whole.find(isFull) ?? whole[0]).activeMs;
+    const attempts = latest().attempts.filter(({ at }) => at.activeMs <= firstRepMs);
+    const oldEndMs = attempts.at(-1)?.at.activeMs ?? -Infinity;
+    const streak = whole.filter((attempt) => startOf(attempt).activeMs >= oldEndMs);
     const start = startOf(streak[0]);
-    const attempts = latest().attempts.filter(({ at }) => at.activeMs <= start.activeMs);
     updateOpen({ attempts, endsAtLastRep: true });
     const earlier = sets.filter(isWorthKeeping);
     sets = [...earlier, newSet(exercise, earlier.length > 0 ? start : sets[0].start)];

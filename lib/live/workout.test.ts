@@ -228,6 +228,21 @@ describe('the other exercise', () => {
     ]);
   });
 
+  test('after a switch, someone who stands ready is not told to get into position', () => {
+    const rig = createLiveRig();
+    doSquats(rig, 2);
+    rig.flow.switchExercise();
+    rig.watch(5000, { of: 'squat' });
+    expect(rig.view().cue).toBeNull();
+  });
+
+  test('after a warm-up, the start position still sounds', () => {
+    const rig = createLiveRig();
+    doSquats(rig, 2);
+    rig.happen({ type: 'ready' });
+    expect(rig.signals.at(-1)).toEqual({ type: 'ready' });
+  });
+
   test('switching keeps the reps that the set already had', () => {
     const rig = createLiveRig();
     rig.rep();

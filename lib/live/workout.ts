@@ -3,7 +3,7 @@ import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 import { isFull } from './attempt';
 import { createCoach, type Manner } from './coach';
-import { createEffortWatch } from './effort';
+import { createEffortWatch, isBounce } from './effort';
 import { createHold } from './hold';
 import {
   addableCount,
@@ -111,7 +111,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
 
   function takeAttempts(exercise: ExerciseId, { events }: Reading) {
     for (const event of events) {
-      if (event.type === 'ready') continue;
+      if (event.type === 'ready' || (plan.severalSets && isBounce(event, exercise))) continue;
       const { id } = log.latest();
       const attempt = log.take(exercise, { ...event, at: moment() });
       if (log.latest().id !== id) renewCoach();
@@ -123,7 +123,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
     phase = reading.phase;
     if (reading.events.length > 0) reached = 'startPosition';
     else if (reading.usable && reached === 'nothing') reached = 'body';
-    if (reading.events.some(({ type }) => type === 'ready') && manner() !== 'silent')
+    if (log.isOpen() && reading.events.some(({ type }) => type === 'ready'))
       emit({ type: 'ready' });
     if (isAtWork(reading)) log.noteEffort();
     coach.observe(reading, frame.crowded ?? false);
