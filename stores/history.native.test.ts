@@ -1,10 +1,12 @@
 // The stores on failing storage, across restarts.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { challengesOn } from '@/lib/challenges/progress';
+import { lastFault } from '@/lib/diagnostics/last-fault';
 import { describeProblems, saveRemedy } from '@/lib/storage/wording';
 import { makeSet } from '@/testing/history-generator';
 import { drafts, useDrafts } from './drafts';
 import { useHistory } from './history';
+import { useSettings } from './settings';
 import { sessionStore, useStorageProblems } from './storage';
 
 const MONTH = 'repcounter:sessions:2027-01';
@@ -220,4 +222,21 @@ describe('checkpoints', () => {
     expect(history().sessions).toHaveLength(3);
     expect(await sessionStore.listSessions()).toHaveLength(3);
   });
+});
+
+test('a setting that cannot be stored leaves its cause for Diagnostics', async () => {
+  fail('setItem');
+  await useSettings.getState().update({ soundOn: false });
+  expect(lastFault()).toBe('Settings: Error: Failed');
+});
+
+test('a save that storage never answers ends, and holds up no later one', async () => {
+  const morning = set(4, 8);
+  AsyncStorage.setItem.mockImplementation(() => new Promise(() => {}));
+  const remedy = history().save(morning).catch(saveRemedy);
+  await pass(4);
+  expect(await remedy).toMatch(/not answering/);
+  mend();
+  await history().save(morning);
+  expect(await sessionStore.listSessions()).toEqual([morning.session]);
 });

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { noteFault } from '@/lib/diagnostics/last-fault';
 import { defaultSettings, type Settings } from '@/lib/model/settings';
 import { sessionStore } from './storage';
 
@@ -19,7 +20,8 @@ export const useSettings = create<SettingsState>((set, get) => ({
     set({ settings: { ...get().settings, ...changes }, unsaved: null });
     try {
       await sessionStore.setSettings(toStore);
-    } catch {
+    } catch (error) {
+      noteFault('Settings', error);
       // The values now in effect, since a later change may have overtaken this one.
       const failed = Object.entries(get().settings).filter(([name]) => name in toStore);
       set({ unsaved: { ...get().unsaved, ...Object.fromEntries(failed) } });
