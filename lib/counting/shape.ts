@@ -3,15 +3,21 @@
 import { mean, median } from 'simple-statistics';
 import type { Exercise, ShapeLimit } from '@/lib/exercises/exercise';
 import { SIDES, type LimbJoint, type Side } from '@/lib/pose/frame';
-import { along, angleAt3, cross, dot, minus, minus3, mix, type Vector } from './geometry';
+import { along, angleAt3, cross, distance, dot, minus, minus3, mix, type Vector } from './geometry';
 import { isUsable, lowStepsOf, travelOf, type Movement, type Step } from './movement';
 import { TUNING } from './tuning';
 
+/** Within about 25° of facing the camera. */
+const HEAD_ON = 0.8;
+/** How much smaller a body looks once it has sat back, 2.5 m from the camera. */
+const MAX_RECEDING = 1.15;
 const ORIGIN = { x: 0, y: 0, z: 0 };
 
 /** In 3D. Without 3D points it has no length, and an angle to it is no number. */
 const boneOf = ({ landmarks }: Step, side: Side, from: LimbJoint, to: LimbJoint) =>
   minus3(landmarks[`${side}${to}`].world ?? ORIGIN, landmarks[`${side}${from}`].world ?? ORIGIN);
+
+const widthOf = ({ landmarks }: Step) => distance(landmarks.leftShoulder, landmarks.rightShoulder);
 
 export type Shape = ReturnType<typeof shapeOf>;
 
@@ -30,6 +36,9 @@ export function shapeOf(movement: Movement, exercise: Exercise) {
     Number.EPSILON,
     whileLow(({ pose }) => rise(pose[root], start.pose[root])),
   );
+  const torsoHeight =
+    whileLow(({ pose }) => rise(pose.Hip, pose.Shoulder)) /
+    rise(start.pose.Hip, start.pose.Shoulder);
   const torso = minus(start.pose.Shoulder, start.pose.Hip);
   const standsInPicture = Math.abs(up.x) > Math.abs(up.y) && -torso.y > Math.abs(torso.x);
   const footHeight =
@@ -84,9 +93,12 @@ export function shapeOf(movement: Movement, exercise: Exercise) {
       ({ pose }) => rise(pose[hinge], pose[root]) - Math.abs(rise(pose[tip], pose[hinge])),
     ),
     /** The share of its height at the top that the torso keeps. */
-    torsoHeight:
-      whileLow(({ pose }) => rise(pose.Hip, pose.Shoulder)) /
-      rise(start.pose.Hip, start.pose.Shoulder),
+    torsoHeight,
+    /** The same as seen from the front, allowing for shoulders that come nearer or go further. */
+    uprightness:
+      start.frontness > HEAD_ON
+        ? torsoHeight * Math.min(MAX_RECEDING, widthOf(start) / whileLow(widthOf))
+        : 0,
     /** How far the shoulders are in front of the ankles, the way that the knees point. */
     balance:
       Math.sign(across(bottom.pose.Hip, bottom.pose.Knee)) *

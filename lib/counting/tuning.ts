@@ -18,8 +18,6 @@ export const TUNING = {
   turnShare: 0.25,
   /** The lowest part of a movement begins at this share of its depth. */
   lowShare: 0.8,
-  /** Even a soft top is this much straighter than the lower threshold. */
-  minTopAboveDownDeg: 20,
   /** A rep ends this close to where it began. */
   maxDrift: 0.6,
 

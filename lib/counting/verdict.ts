@@ -18,11 +18,10 @@ function examine(movement: Movement, exercise: Exercise) {
     1000 * shape.lowSec < TUNING.maxBottomMs + TUNING.patienceMs &&
     fits(exercise.shape.body);
   const tipMistaken = shape.tipSink < -TUNING.maxTipLift;
-  const fromTop = start.angleDeg > exercise.downBelowDeg + TUNING.minTopAboveDownDeg;
   const unfolded = Math.max(start.hipDeg, end.hipDeg) > TUNING.foldedBelowDeg;
   const low = lowStepsOf(movement, exercise);
   return {
-    isExercise: bodyFits && fromTop && !tipMistaken && fits(exercise.shape.limb),
+    isExercise: bodyFits && !tipMistaken && fits(exercise.shape.limb),
     /** Judged without the limb, which takes a movement as large as a rep's. */
     looksLikeRep: bodyFits && unfolded && shape.sink > TUNING.minUnseenSink,
     limbClear: !tipMistaken && isClear(end) && low.filter(isClear).length > low.length / 2,

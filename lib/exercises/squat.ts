@@ -36,8 +36,9 @@ export const squat: Exercise = {
       { measure: 'bendGapDeg', max: 60 },
       // Kneeling.
       { measure: 'hingeHeight', min: 0.12 },
-      // Nobody stays this far behind their feet without a seat.
+      // Nobody stays this far behind their feet, or this upright, without a seat.
       { measure: 'balance', min: -0.2, afterSec: 1.2 },
+      { measure: 'uprightness', max: 0.95, afterSec: 1.2 },
     ],
   },
 };
