@@ -28,17 +28,21 @@ function straightLengthAt({ length, reach, worldDeg }: Sighting): number {
 /** Estimates one person's working joint, against what their start position has shown. */
 export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exercise) {
   let straightLength = 0;
+  /** The limb's reach in a held start position that the 3D guess too took for straight. */
+  let provenReach = 0;
   /** The straightest that the joint has lately read while the start position was held. */
   let held = { angleDeg: 0, timeMs: 0 };
   const heldDegAt = (timeMs: number) =>
     held.angleDeg - (TUNING.forgetDegPerSec * (timeMs - held.timeMs)) / 1000;
 
-  function measure(now: Sighting): number {
-    const { flatDeg, worldDeg, frontness } = now;
+  function measure(now: Sighting, atFullReach: boolean): number {
+    const { flatDeg, worldDeg, straighterDeg, frontness } = now;
     const vagueReachDeg = reachDegOf(now, TUNING.lengthTolerance * straightLength);
     const middleDeg = middleOf(flatDeg, worldDeg, vagueReachDeg);
-    // Head on, and hardly before, only the 3D guess can tell a soft top from a straight one.
-    const agreedDeg = mix(middleDeg, Math.min(middleDeg, worldDeg), frontness ** 4);
+    // Head on, and hardly before, a soft top looks straight. The 3D guess tells them apart, but it
+    // bends some straight limbs, so a limb that is as long as when it was held straight overrules it.
+    const doubt = atFullReach ? 0 : frontness ** 4;
+    const agreedDeg = mix(middleDeg, Math.min(middleDeg, straighterDeg), doubt);
     if (!reachTrust) return agreedDeg;
 
     const reachDeg = reachDegOf(now, straightLength);
@@ -55,17 +59,19 @@ export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exerc
     /** One moment may be a glitch, so a held position is worth more than the top of a movement. */
     learnHeld(now: Moment) {
       straightLength = mix(straightLength, straightLengthAt(now), HELD_SHARE);
-      held = { angleDeg: Math.max(heldDegAt(now.timeMs), measure(now)), timeMs: now.timeMs };
+      if (now.straighterDeg + TUNING.maxCorrectionDeg > upAboveDeg)
+        provenReach = Math.max(provenReach, now.reach);
+      held = { angleDeg: Math.max(heldDegAt(now.timeMs), measure(now, false)), timeMs: now.timeMs };
     },
 
     /** The person has left the position, and may come back elsewhere or turned. */
     forget() {
-      straightLength = held.angleDeg = 0;
+      straightLength = provenReach = held.angleDeg = 0;
     },
 
     /** The top is raised by what the held limb lacks of straight. The bottom stays as measured. */
     read(now: Moment): number {
-      const angleDeg = measure(now);
+      const angleDeg = measure(now, provenReach > 0 && now.reach > TUNING.fullReach * provenReach);
       const mostDeg = mix(TUNING.maxSideCorrectionDeg, TUNING.maxCorrectionDeg, now.frontness);
       const correctionDeg = Math.min(mostDeg, LOCKED_DEG - heldDegAt(now.timeMs));
       const height = (angleDeg - downBelowDeg) / (upAboveDeg - correctionDeg - downBelowDeg);

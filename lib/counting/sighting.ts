@@ -23,6 +23,8 @@ export interface Sighting {
   hipDeg: number;
   /** 0 when seen from the side, 1 from the front or the back. */
   frontness: number;
+  /** The 3D angle on the side where it is straighter. */
+  straighterDeg: number;
   /** 1 when the exercise's needed joints are tracked, or else 0. */
   usable: number;
   /** 0 to 1: how plainly the better working limb is seen. */
@@ -42,9 +44,10 @@ function sightSide(landmarks: Landmarks, side: Side, exercise: Exercise) {
   const [root, hinge, tip] = limb;
   const trunk = [landmarks[`${side}Shoulder`], landmarks[`${side}Hip`], landmarks[`${side}Knee`]];
   const flatDeg = angleAt(hinge, root, tip);
+  const worldDeg = worldAngle(limb) ?? flatDeg;
   const row = [
     flatDeg,
-    worldAngle(limb) ?? flatDeg,
+    worldDeg,
     distance(root, tip),
     distance(root, hinge) + distance(hinge, tip),
     worldAngle(trunk) ?? angleAt(trunk[1], trunk[0], trunk[2]),
@@ -58,7 +61,7 @@ function sightSide(landmarks: Landmarks, side: Side, exercise: Exercise) {
     hinge.visibility ?? 1,
     tip.visibility ?? 1,
   );
-  return { row, clarity, weight: clarity ** 2 + MIN_WEIGHT * presence };
+  return { row, worldDeg, clarity, weight: clarity ** 2 + MIN_WEIGHT * presence };
 }
 
 /**
@@ -73,6 +76,7 @@ export function sight(landmarks: Landmarks, exercise: Exercise): number[] | null
   const row = left.row.map((value, index) => value + share * (right.row[index] - value));
   row.push(
     frontnessOf(landmarks),
+    Math.max(left.worldDeg, right.worldDeg),
     Number(isTracked(exercise.neededJoints)),
     Math.max(left.clarity, right.clarity),
   );
@@ -98,6 +102,7 @@ export function sightingOf(row: number[]): Sighting {
       Ankle: point(),
     },
     frontness: next(),
+    straighterDeg: next(),
     usable: next(),
     clarity: next(),
   };

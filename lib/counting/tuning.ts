@@ -31,6 +31,8 @@ export const TUNING = {
   jitterDeg: 6,
   /** A limb this close to its full length may be straight: lengths jitter, most of all there. */
   lengthTolerance: 0.88,
+  /** A limb this close to its held reach is straight. One that is 15° short of the top has 0.954. */
+  fullReach: 0.975,
 
   /** The model guesses at a limb that it sees less plainly than this. */
   minClarity: 0.4,

@@ -46,6 +46,14 @@ describe.each(Object.values(EXERCISES))(
       expect(outcome([up - 15, ...soft], { yawDeg })).toEqual(twice);
     });
 
+    test('count head on at full length, even when the 3D points say that the limb is bent', () => {
+      const bent = through(id, [175, 70, 135, 70, 135], { yawDeg: 90 });
+      const frames = through(id, [175, 70, 175, 70, 175], { yawDeg: 90 }).map((frame, index) =>
+        alterLandmarks(frame, (_, joint) => ({ world: bent[index].landmarks[joint].world })),
+      );
+      expect(namesOf(id, frames)).toEqual(['ready', 'rep', 'rep']);
+    });
+
     test('count nothing before the top has been seen', () => {
       expect(outcome([70, 175, 70, 175])).toEqual(['ready', 'rep']);
     });
