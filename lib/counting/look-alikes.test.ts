@@ -231,6 +231,15 @@ test('walking back in and getting into a plank adds no rep, whichever frames arr
   }
 });
 
+test('a push-up with folded hips counts only when the arms are plainly seen', () => {
+  const legs = { Knee: [-0.1, 0.06], Ankle: [-0.52, 0.1], Hip: [-0.1, 0.48] };
+  const keys = [...bend('pushup', 175, 70, 1, legs), ...bend('pushup', 70, 175, 1, legs)];
+  const frames = perform(pose(legs, PLANK), keys);
+  const guessed = frames.map((frame) => alterLandmarks(frame, () => ({ visibility: 0.2 })));
+  expect(countSet('pushup', frames).reps).toBe(1);
+  expect(countSet('pushup', guessed)).toMatchObject({ reps: 0, partials: [] });
+});
+
 test('getting down and up shows no cue on the hips, and all fours is not a held plank', () => {
   const down = [
     [1.5, CROUCH],

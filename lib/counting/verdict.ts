@@ -19,9 +19,11 @@ function examine(movement: Movement, exercise: Exercise) {
     fits(exercise.shape.body);
   const tipMistaken = shape.tipSink < -TUNING.maxTipLift;
   const unfolded = Math.max(start.hipDeg, end.hipDeg) > TUNING.foldedBelowDeg;
+  // The model folds a whole body into half of one, such as legs that pass close by.
+  const isBody = unfolded || movement.steps.every(isClear);
   const low = lowStepsOf(movement, exercise);
   return {
-    isExercise: bodyFits && !tipMistaken && fits(exercise.shape.limb),
+    isExercise: isBody && bodyFits && !tipMistaken && fits(exercise.shape.limb),
     /** Judged without the limb, which takes a movement as large as a rep's. */
     looksLikeRep: bodyFits && unfolded && shape.sink > TUNING.minUnseenSink,
     limbClear: !tipMistaken && isClear(end) && low.filter(isClear).length > low.length / 2,
