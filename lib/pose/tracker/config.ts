@@ -6,7 +6,7 @@ interface TrackerConfig {
   workingMs: number;
   /** The same for someone who moves in another way. The quickest rep must still be going down. */
   stirringMs: number;
-  /** The same for someone who keeps still. The counter joins frames up to 500 ms apart. */
+  /** The same for someone who keeps still. It stays under the counter's `maxGapMs`. */
   stillMs: number;
   /** How soon the detector is asked about movement that is nobody's, or about a doubtful body. */
   reviewMs: number;
