@@ -1,11 +1,11 @@
 // Stand-ins for the two pose models that answer from a drawn scene's true joints, so that minutes
 // of the tracker's decisions take a moment. Like the real ones, the detector misses small people,
 // and the landmark model takes whoever is in front. The real ones run in tracker.test.ts.
+import { SIDES } from '@/lib/pose/frame';
 import { trackImage } from '@/lib/pose/litert-runner';
 import { createTracker } from '@/lib/pose/tracker/tracker';
 
 const [WIDTH, HEIGHT] = [640, 480];
-const SIDES = ['left', 'right'];
 const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'];
 const FIRST_INDEX = [11, 13, 15, 23, 25, 27];
 const FLAT_HEATMAP = new Float32Array(64 * 64 * 39).fill(-20).buffer;

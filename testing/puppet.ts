@@ -1,4 +1,5 @@
 // A jointed body that is posed key by key, for movements that the drawn figure cannot make.
+import { SIDES } from '@/lib/pose/frame';
 import { POSTURES } from '@/scripts/figure/posture';
 
 const JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'];
@@ -10,7 +11,7 @@ const PIXELS_PER_METRE = 200;
  * and the third number defaults to the body's own width.
  */
 export function pose(points, base = {}) {
-  const entries = ['left', 'right'].flatMap((side) =>
+  const entries = SIDES.flatMap((side) =>
     JOINTS.map((joint, index) => {
       const width = side === 'right' ? HALF_WIDTHS[index] : -HALF_WIDTHS[index];
       const [x, y, z = width] = points[side + joint] ?? points[joint] ?? base[side + joint];

@@ -1,5 +1,5 @@
 import { trackedSides } from '@/lib/counting/framing';
-import type { Joint, PoseFrame } from '@/lib/pose/frame';
+import { SIDES, type Joint, type PoseFrame } from '@/lib/pose/frame';
 
 export interface Size {
   width: number;
@@ -9,7 +9,7 @@ export interface Size {
 const BONES: readonly (readonly [Joint, Joint])[] = [
   ['leftShoulder', 'rightShoulder'],
   ['leftHip', 'rightHip'],
-  ...(['left', 'right'] as const).flatMap(
+  ...SIDES.flatMap(
     (side) =>
       [
         [`${side}Shoulder`, `${side}Elbow`],

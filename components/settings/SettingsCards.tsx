@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { COUNTDOWNS_SEC } from '@/lib/model/settings';
 import { useSettings } from '@/stores/settings';
+import { SpokenCountSwitch } from './SpokenCountSwitch';
 
 const COUNTDOWNS = COUNTDOWNS_SEC.map((value) => ({ value, label: `${value} s` }));
 const CAMERAS = [
@@ -43,12 +44,7 @@ export function SettingsCards() {
           on={settings.soundOn}
           onChange={(soundOn) => update({ soundOn })}
         />
-        <SwitchRow
-          label="Spoken count"
-          hint="Says each number and cue"
-          on={settings.spokenCountOn}
-          onChange={(spokenCountOn) => update({ spokenCountOn })}
-        />
+        <SpokenCountSwitch />
       </Card>
       <Card title="Workout">
         <SwitchRow

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SpokenCountSwitch } from '@/components/settings/SpokenCountSwitch';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSettings } from '@/stores/settings';
 
@@ -12,12 +13,7 @@ export function SetupSwitches() {
         on={settings.severalSets}
         onChange={(severalSets) => update({ severalSets })}
       />
-      <SwitchRow
-        label="Spoken count"
-        hint="Says each number and cue"
-        on={settings.spokenCountOn}
-        onChange={(spokenCountOn) => update({ spokenCountOn })}
-      />
+      <SpokenCountSwitch />
     </View>
   );
 }

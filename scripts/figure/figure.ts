@@ -1,5 +1,11 @@
 import type { ExerciseId } from '@/lib/model/exercise-id';
-import type { Landmark, Landmarks, Point3, PoseFrame } from '@/lib/pose/frame';
+import {
+  SIDES,
+  type Landmark,
+  type Landmarks,
+  type Point3,
+  type PoseFrame,
+} from '@/lib/pose/frame';
 import { bodyCapsules } from './body';
 import { drawCapsules, drawRoom, type Picture, type Rgb } from './canvas';
 import { noseOf, onSide, POSTURES, type Posture } from './posture';
@@ -99,7 +105,7 @@ export function createFigure(choreography: Choreography): Figure {
       };
       return { x, y, confidence, visibility: confidence * (onFarSide ? 0.3 : 1), world };
     };
-    const limbs = (['left', 'right'] as const).flatMap((side) =>
+    const limbs = SIDES.flatMap((side) =>
       LIMB_JOINTS.map((joint) => [side + joint, landmark(onSide(posture, side, joint))]),
     );
     return { nose: landmark(noseOf(posture)), ...Object.fromEntries(limbs) };
