@@ -6,7 +6,7 @@ import { framingProblem } from './framing';
 import { createMomentStream } from './moments';
 import { createMovementFinder } from './movement-finder';
 import { attemptOf, isAtTop, progressOf } from './progress';
-import type { CounterEvent, Reading, RepCounter, Verdict } from './reading';
+import type { CounterEvent, Reading, RepCounter, RepResult } from './reading';
 import { judge } from './verdict';
 
 const MIN_REP_GAP_MS = 600;
@@ -20,7 +20,7 @@ function createPipeline(exercise: Exercise) {
   let countedAtMs = -Infinity;
   let hipsOutOfLine = false;
 
-  function paced(verdict: Verdict, timeMs: number): Verdict {
+  function paced(verdict: RepResult, timeMs: number): RepResult {
     if (verdict.type !== 'rep') return verdict;
     if (timeMs - countedAtMs < MIN_REP_GAP_MS)
       return { ...verdict, type: 'partial', reason: 'tooFast' };

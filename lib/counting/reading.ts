@@ -5,14 +5,17 @@ import type { PoseFrame } from '@/lib/pose/frame';
 export type Hidden = 'feet' | 'hands' | 'body' | 'picture';
 
 /** What one movement was. It gets one verdict at most. */
-export type Verdict = { minAngle: number; durationSec: number } & (
-  { type: 'rep' } | { type: 'partial'; reason: PartialReason; hidden?: Hidden }
-);
+export type RepResult = {
+  minAngle: number;
+  durationSec: number;
+  /** The knees looked to be on the floor. That is often missed, so it can only prompt a question. */
+  kneeling?: boolean;
+} & ({ type: 'rep' } | { type: 'partial'; reason: PartialReason; hidden?: Hidden });
 
 /** `ready`: the top position was seen, so counting has begun. */
-export type CounterEvent = Verdict | { type: 'ready' };
+export type CounterEvent = RepResult | { type: 'ready' };
 
-export type Phase = 'up' | 'down';
+export type RepPhase = 'up' | 'down';
 
 /** What the counter makes of one frame. */
 export interface Reading {
@@ -26,7 +29,7 @@ export interface Reading {
   holding: boolean;
   /** A deep rep has stopped short of the top. Straightening now still counts it. */
   stalled: boolean;
-  phase: Phase;
+  phase: RepPhase;
   /** The smoothed angle that the thresholds apply to, or null when the frame is not usable. */
   angleDeg: number | null;
   /** 0 at the top threshold and 1 at the bottom one; more than 1 is deeper still. */

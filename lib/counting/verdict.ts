@@ -3,7 +3,7 @@ import type { PartialReason } from '@/lib/model/session';
 import { trackedSides } from './framing';
 import { unseenMsBetween } from './moments';
 import { isClear, isHalfwayBack, isUsable, lowStepsOf, type Movement, type Step } from './movement';
-import type { Hidden, Verdict } from './reading';
+import type { Hidden, RepResult } from './reading';
 import { breaks, shapeOf } from './shape';
 import { TUNING } from './tuning';
 
@@ -33,7 +33,7 @@ function examine(movement: Movement, exercise: Exercise) {
 const lacksFeet = ({ landmarks }: Step) => trackedSides(landmarks, ['Ankle']).length === 0;
 
 /** What a movement was, or null if it was not this exercise. `ready`: the top has been seen. */
-export function judge(movement: Movement, exercise: Exercise, ready: boolean): Verdict | null {
+export function judge(movement: Movement, exercise: Exercise, ready: boolean): RepResult | null {
   const { start, bottom, end, down, shaken, minAngleDeg: minAngle } = movement;
   const deep = minAngle < exercise.downBelowDeg;
   const straightened = end.angleDeg > exercise.upAboveDeg;
@@ -41,8 +41,8 @@ export function judge(movement: Movement, exercise: Exercise, ready: boolean): V
   if (!cameBack) return null;
 
   const measured = { minAngle, durationSec: (end.seenMs - start.seenMs) / 1000 };
-  const partial = (reason: PartialReason): Verdict => ({ type: 'partial', reason, ...measured });
-  const outOfView = (hidden: Hidden): Verdict => ({
+  const partial = (reason: PartialReason): RepResult => ({ type: 'partial', reason, ...measured });
+  const outOfView = (hidden: Hidden): RepResult => ({
     type: 'partial',
     reason: 'outOfView',
     hidden,

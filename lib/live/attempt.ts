@@ -1,8 +1,8 @@
-import type { Verdict } from '@/lib/counting/reading';
+import type { RepResult } from '@/lib/counting/reading';
 import type { Moment } from './stopwatch';
 
 /** One movement, with the counter's verdict and the moment at which it ended. */
-export type Attempt = Verdict & {
+export type Attempt = RepResult & {
   at: Moment;
   /** A partial rep that the trainee added, by a tap or through Lenient count. */
   added?: boolean;

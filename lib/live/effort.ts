@@ -1,4 +1,4 @@
-import type { Reading, Verdict } from '@/lib/counting/reading';
+import type { Reading, RepResult } from '@/lib/counting/reading';
 import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Clock } from './stopwatch';
@@ -11,7 +11,7 @@ const LONGEST_REP_MS = 8000;
 const BOUNCE = { maxSec: 0.6, maxDepth: 1 / 3 };
 
 /** Jumping jacks or shaking out the legs, which would otherwise run one set into the next. */
-export function isBounce({ minAngle, durationSec }: Verdict, exercise: ExerciseId): boolean {
+export function isBounce({ minAngle, durationSec }: RepResult, exercise: ExerciseId): boolean {
   const { upAboveDeg, downBelowDeg } = EXERCISES[exercise];
   const depth = (upAboveDeg - minAngle) / (upAboveDeg - downBelowDeg);
   return durationSec < BOUNCE.maxSec && depth < BOUNCE.maxDepth;

@@ -1,4 +1,4 @@
-import type { Phase, Reading, RepCounter } from '@/lib/counting/reading';
+import type { RepPhase, Reading, RepCounter } from '@/lib/counting/reading';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
 import { isFull } from './attempt';
@@ -36,7 +36,7 @@ export interface WorkoutView {
   elapsedSec: number;
   /** The time since the last set's last rep, or null during a set. */
   restSec: number | null;
-  phase: Phase;
+  phase: RepPhase;
   cue: Cue | null;
   paused: PauseReason | null;
   /** What the trainee seems to be doing instead, and how many reps of it. */
@@ -71,7 +71,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
   const isAtWork = createEffortWatch(now);
   let coach = createCoach(plan.exercise, now, emit);
   let reached: WorkoutView['reached'] = 'nothing';
-  let phase: Phase = 'up';
+  let phase: RepPhase = 'up';
   let paused: PauseReason | null = null;
   let isWaitingForFrame = false;
 
