@@ -10,7 +10,16 @@ export type RepResult = {
   durationSec: number;
   /** The knees looked to be on the floor. That is often missed, so it can only prompt a question. */
   kneeling?: boolean;
-} & ({ type: 'rep' } | { type: 'partial'; reason: PartialReason; hidden?: Hidden });
+} & (
+  | { type: 'rep' }
+  | {
+      type: 'partial';
+      reason: PartialReason;
+      hidden?: Hidden;
+      /** It was out of view, and what could be seen did not plainly go deep enough. */
+      mayBeShallow?: boolean;
+    }
+);
 
 /** `ready`: the top position was seen, so counting has begun. */
 export type CounterEvent = RepResult | { type: 'ready' };
