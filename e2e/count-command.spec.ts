@@ -60,7 +60,7 @@ test('counts every video that it can read, and names what is wrong with the rest
     'notes.txt: not a video that ffmpeg can read',
     'photo.png: not a video that ffmpeg can read',
     'clips: a folder, not a video',
-    expect.stringMatching(/^cut.mp4: the video is cut off at \d.\d s of 8.0 s$/),
+    expect.stringMatching(/^cut.mp4: the video is cut off or damaged \(ffmpeg: .+\)$/),
   ]);
   expect(status).toBe(1);
   expect(count(['--fps', '2', 'room.mp4'], { INIT_CWD: folder }).out).toEqual([

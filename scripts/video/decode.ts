@@ -8,9 +8,13 @@ import { inputArguments, NOT_VIDEO, probeVideo } from './probe';
 const MAX_SIDE = 640;
 // Square pixels first, since an angle read on stretched ones is wrong.
 const FIT = `scale=round(iw*sar):ih,setsar=1,scale='min(iw,${MAX_SIDE})':'min(ih,${MAX_SIDE})':force_original_aspect_ratio=decrease`;
-const FRAME_LINE = /^\[Parsed_showinfo\S* @ \S+\] n:.* pts_time:(\S+).* s:(\d+)x(\d+) /;
-/** A whole video may still end this much before its stated length: seconds, or a share of it. */
-const SHORTFALL = { sec: 1, share: 0.05 };
+const FRAME_LINE = /^\[Parsed_showinfo\S* @ \S+\] \[info\] n:.* pts_time:(\S+).* s:(\d+)x(\d+) /;
+/**
+ * How ffmpeg reports missing data, after which it still exits with 0. Whole files draw other
+ * errors from it too, and a stated length proves nothing: it may be absent, or the sound's.
+ */
+const MISSING_DATA_LINE =
+  /^(?:\[[^\]]*\] )*\[(?:warning|error)\] .*(File ended prematurely|partial file|Packet corrupt|corrupt decoded frame)/;
 
 interface DecodeOptions {
   /** An ffmpeg filter to apply last. */
@@ -20,10 +24,12 @@ interface DecodeOptions {
 
 async function startFfmpeg(file: string, filter = 'null') {
   const ffmpeg = spawn('ffmpeg', [
-    ...['-nostdin', '-hide_banner', '-nostats'],
+    ...['-nostdin', '-hide_banner', '-nostats', '-loglevel', 'level+info'],
     ...[...inputArguments(file), '-map', '0:V:0'],
     ...['-vf', `${FIT},${filter},format=rgba,showinfo=checksum=0`, '-vsync', 'passthrough'],
     ...['-f', 'rawvideo', 'pipe:1'],
+    // ffmpeg skips the packets of an unused stream, and would miss a cut that falls in the sound.
+    ...['-map', '0:V:0', '-map', '0:a?', '-c', 'copy', '-f', 'null', '-'],
   ]);
   await once(ffmpeg, 'spawn');
   return ffmpeg;
@@ -53,9 +59,10 @@ export async function* decodeVideo(file: string, options: DecodeOptions = {}) {
   }
 
   let image: Image | undefined;
-  let endSec = 0;
   try {
     for await (const line of createInterface(ffmpeg.stderr)) {
+      const report = MISSING_DATA_LINE.exec(line)?.[1];
+      if (report) throw new Error(`the video is cut off or damaged (ffmpeg: ${report})`);
       const frame = FRAME_LINE.exec(line)?.slice(1).map(Number);
       if (!frame) continue;
       const [seconds, width, height] = frame;
@@ -69,17 +76,11 @@ export async function* decodeVideo(file: string, options: DecodeOptions = {}) {
         timestampMs: 0,
       };
       if (!(await fill(image.pixels))) break;
-      endSec = seconds;
       yield { ...image, timestampMs: 1000 * seconds };
     }
     if (!image) throw new Error(NOT_VIDEO);
     const [exitCode] = await exited;
     if (exitCode !== 0) throw new Error('the video is damaged');
-    if (statedSec - endSec > Math.max(SHORTFALL.sec, SHORTFALL.share * statedSec)) {
-      throw new Error(
-        `the video is cut off at ${endSec.toFixed(1)} s of ${statedSec.toFixed(1)} s`,
-      );
-    }
   } finally {
     ffmpeg.kill('SIGKILL');
   }

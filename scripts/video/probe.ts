@@ -7,15 +7,9 @@ export const NOT_VIDEO = 'not a video that ffmpeg can read';
 /** ffmpeg also "plays" text files and photographs. */
 const NOT_VIDEO_FORMAT = /^(tty|image2|\w+_pipe)$/;
 
-/** Seconds, or hours, minutes and seconds. */
-const length = z
-  .string()
-  .transform((text) => text.split(':').reduce((total, part) => 60 * total + Number(part), 0))
-  .optional();
-
 const reportSchema = z.object({
-  format: z.object({ format_name: z.string(), duration: length }),
-  streams: z.array(z.object({ duration: length, tags: z.object({ DURATION: length }).optional() })),
+  format: z.object({ format_name: z.string(), duration: z.coerce.number().default(0) }),
+  streams: z.array(z.unknown()),
 });
 
 /** The name is always a local file, whatever it looks like and whatever it refers to. */
@@ -26,7 +20,7 @@ export const inputArguments = (file: string) => [
   `file:${file}`,
 ];
 
-/** Throws unless the file is a video. Gives its picture's stated length in seconds, or 0. */
+/** Throws unless the file is a video. Gives its stated length in seconds, or 0. */
 export async function probeVideo(file: string): Promise<number> {
   const stats = statSync(file, { throwIfNoEntry: false });
   if (!stats) throw new Error('no such file');
@@ -42,6 +36,5 @@ export async function probeVideo(file: string): Promise<number> {
   });
   const { format, streams } = reportSchema.parse(JSON.parse(stdout));
   if (streams.length === 0 || NOT_VIDEO_FORMAT.test(format.format_name)) throw new Error(NOT_VIDEO);
-  // The picture's own length comes first, since the sound may run on.
-  return streams[0].duration ?? streams[0].tags?.DURATION ?? format.duration ?? 0;
+  return format.duration;
 }
