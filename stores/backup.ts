@@ -9,8 +9,8 @@ import {
   describeImportFailure,
   describeShortExport,
 } from '@/lib/storage/backup/wording';
-import { useHistory } from './history';
 import { sessionStore } from './storage';
+import { storedData } from './stored-data';
 
 interface BackupState {
   status: 'idle' | 'working' | 'done' | 'failed';
@@ -62,7 +62,7 @@ async function importFile(): Promise<BackupState> {
   // Not earlier, since some browsers never tell that their picker was cancelled.
   startWork('Importing…');
   const contents = await readBackup(file);
-  const restored = await useHistory.getState().restore(contents);
+  const restored = await storedData.restore(contents);
   if (restored.stopped) noteFault('Import', restored.stopped.error);
   return {
     status: restored.stopped ? 'failed' : 'done',

@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { noteFault } from '@/lib/diagnostics/last-fault';
 import { countOf, type Session, type SessionWithReps } from '@/lib/model/session';
-import { createTurns } from '@/lib/storage/turns';
+import { createSerialQueue } from '@/lib/storage/serial-queue';
 import { sessionStore } from './storage';
 
 const RETRY_MS = 3000;
@@ -42,7 +42,7 @@ const isSet = (change: Change) => typeof change === 'object';
 
 let retry: ReturnType<typeof setTimeout> | undefined;
 
-const flush = createTurns()(async () => {
+const flush = createSerialQueue()(async () => {
   clearTimeout(retry);
   const failed: Change[] = [];
   for (const [id, change] of Object.entries(get().unwritten)) {

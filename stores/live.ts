@@ -106,7 +106,7 @@ export const live = {
     const { stage, exercise } = useLive.getState();
     if (stage !== 'setup') return;
     const { settings, update } = useSettings.getState();
-    void update({ targets: { ...settings.targets, [exercise]: target } });
+    void update({ targets: { ...settings.targets, [exercise]: { full: target } } });
     begin();
   },
 

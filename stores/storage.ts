@@ -6,6 +6,7 @@ import { noteFault } from '@/lib/diagnostics/last-fault';
 import { sparingIosManifest } from '@/lib/storage/ios-manifest';
 import { createSessionStore } from '@/lib/storage/key-value-store';
 import type { StorageProblem } from '@/lib/storage/problems';
+import { createSerialQueue } from '@/lib/storage/serial-queue';
 import { givingUpOnSilence } from '@/lib/storage/silence';
 
 interface StorageProblems {
@@ -31,3 +32,6 @@ export const sessionStore = createSessionStore(givingUpOnSilence(storage), {
   weekStartsOn: localeStartsOnSunday() ? 0 : 1,
   onProblem,
 });
+
+/** Shared by all actions that change the saved sets, so that each sees the last one's result. */
+export const queued = createSerialQueue();

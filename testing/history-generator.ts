@@ -55,7 +55,7 @@ export function makeSet(
 ): SessionWithReps {
   const { exercise = 'pushup', startedAt = dateOf(fields.day).toISOString() } = fields;
   const reps = measureReps(fields.reps, exercise, random);
-  const { activeSeconds = Math.ceil(reps.at(-1)?.tSeconds ?? 0) + 4 } = fields;
+  const activeSeconds = fields.activeSeconds ?? Math.ceil(reps.at(-1)?.tSeconds ?? 0) + 4;
   const session: Session = {
     id: randomUuid(random),
     exercise,
@@ -69,6 +69,10 @@ export function makeSet(
     targetReps: null,
     note: '',
     cameraFacing: 'front',
+    variation: 'full',
+    source: 'camera',
+    lenientReps: 0,
+    hasTimeOfDay: true,
     ...fields,
   };
   return { session, reps };

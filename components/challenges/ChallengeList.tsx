@@ -4,7 +4,8 @@ import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { challengesOn } from '@/lib/challenges/progress';
 import { pastWeeks, type PastWeek } from '@/lib/challenges/weeks';
-import { useHistory } from '@/stores/history';
+import { useChallenges } from '@/stores/challenges';
+import { useToday } from '@/stores/now';
 import { PastWeekCard, ThisWeekCard } from './WeekCards';
 
 const renderWeek = ({ item }: { item: PastWeek }) => (
@@ -14,8 +15,8 @@ const renderWeek = ({ item }: { item: PastWeek }) => (
 );
 
 export function ChallengeList() {
-  const challenges = useHistory((state) => state.challenges);
-  const today = useHistory((state) => state.today);
+  const challenges = useChallenges((state) => state.challenges);
+  const today = useToday();
   const weeks = useMemo(() => pastWeeks(challenges, today), [challenges, today]);
 
   return (

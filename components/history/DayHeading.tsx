@@ -6,11 +6,11 @@ import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { Session } from '@/lib/model/session';
 import { tally } from '@/lib/stats/tally';
-import { useHistory } from '@/stores/history';
+import { useToday } from '@/stores/now';
 
 /** A day's name and totals. `sessions` are the sets listed beneath it. */
 export function DayHeading({ sessions }: { sessions: Session[] }) {
-  const today = useHistory((state) => state.today);
+  const today = useToday();
   const [{ day }] = sessions;
   const named = { [today]: 'Today', [shiftDay(today, -1)]: 'Yesterday' };
   const { repsOf } = tally(sessions);

@@ -11,6 +11,7 @@ import { useLowScreen } from '@/components/ui/useLowScreen';
 import { challengesOn } from '@/lib/challenges/progress';
 import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import { challengeFraction, todayOf } from '@/lib/stats/today';
+import { useChallenges } from '@/stores/challenges';
 import { useHistory } from '@/stores/history';
 import { useNow } from '@/stores/now';
 import { ExerciseButton } from './ExerciseButton';
@@ -20,7 +21,7 @@ const ROOMY_HEIGHT = 760;
 
 export function HomeScreen() {
   const sessions = useHistory((state) => state.sessions);
-  const challenges = useHistory((state) => state.challenges);
+  const challenges = useChallenges((state) => state.challenges);
   const now = useNow();
   const figures = useMemo(() => todayOf(sessions, now), [sessions, now]);
   const { height, fontScale } = useWindowDimensions();

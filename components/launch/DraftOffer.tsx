@@ -17,7 +17,7 @@ function SetLine({ session }: { session: Session }) {
     <View accessible>
       <Text className="font-semibold">
         {EXERCISES[session.exercise].name}: {plural(countOf(session), 'rep')} in{' '}
-        {formatClock(session.activeSeconds)}
+        {formatClock(session.activeSeconds ?? 0)}
       </Text>
       <Text kind="caption">
         {formatDay(session.day)}, {formatStartTime(session)}

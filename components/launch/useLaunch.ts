@@ -3,7 +3,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useHistory } from '@/stores/history';
+import { refreshToday } from '@/stores/now';
+import { storedData } from '@/stores/stored-data';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -20,14 +21,13 @@ export function useLaunch(): boolean {
   const [loaded, setLoaded] = useState(false);
 
   useEffect(() => {
-    const { load, refreshDay } = useHistory.getState();
-    void load().then(() => setLoaded(true));
+    void storedData.load().then(() => setLoaded(true));
 
     let timer = setTimeout(lookAtClock, msUntilNextLook());
     function lookAtClock() {
       clearTimeout(timer);
       timer = setTimeout(lookAtClock, msUntilNextLook());
-      void refreshDay();
+      refreshToday();
     }
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') lookAtClock();

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
 import { backup } from '@/stores/backup';
-import { useHistory } from '@/stores/history';
+import { storedData } from '@/stores/stored-data';
 
 const CONFIRMATION = 'DELETE';
 
@@ -37,7 +37,7 @@ function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDelete
         label={failed ? 'Retry' : 'Delete everything'}
         look="destructive"
         disabled={!confirmed}
-        onPress={() => attempt(() => useHistory.getState().deleteAll().then(onDeleted))}
+        onPress={() => attempt(() => storedData.deleteAll().then(onDeleted))}
       />
       <Button label="Cancel" look="outline" onPress={onClose} />
     </Dialog>

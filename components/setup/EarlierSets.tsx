@@ -6,6 +6,7 @@ import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { bestSetOf } from '@/lib/stats/best-set';
 import { useHistory } from '@/stores/history';
+import { useToday } from '@/stores/now';
 
 interface Props {
   exercise: ExerciseId;
@@ -15,7 +16,7 @@ interface Props {
 /** What there is to beat today. */
 export function EarlierSets({ exercise, onTakeTarget }: Props) {
   const sessions = useHistory((state) => state.sessions);
-  const today = useHistory((state) => state.today);
+  const today = useToday();
   const best = useHistory((state) => bestSetOf(state.sessions, exercise));
   const soFar = trainingOn(sessions, exercise, today);
   const last = trainingBefore(sessions, exercise, today);

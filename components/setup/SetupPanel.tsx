@@ -20,7 +20,7 @@ import { useStageMetrics } from '@/components/stage/useStageMetrics';
 export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
   const canStart = useLive(({ camera }) => camera === 'running' || camera === 'resting');
   const faulty = useLive(({ camera }) => isCameraFault(camera));
-  const lastTarget = useSettings((state) => state.settings.targets[exercise]);
+  const lastTarget = useSettings((state) => state.settings.targets[exercise]?.full);
   const [typed, setTyped] = useState(String(lastTarget ?? ''));
   const target = parseTarget(typed);
   const { landscape } = useStageMetrics();

@@ -70,7 +70,7 @@ export function CalendarCard({ sessions, exercise, history, now, opensOn }: Prop
             <SessionLink
               key={session.id}
               session={session}
-              detail={`${formatStartTime(session)} · lasted ${formatClock(session.activeSeconds)}`}
+              detail={`${formatStartTime(session)} · lasted ${formatClock(session.activeSeconds ?? 0)}`}
             />
           ))}
         </View>

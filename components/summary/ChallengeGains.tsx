@@ -6,10 +6,11 @@ import { challengeGains } from '@/lib/challenges/progress';
 import { challengeTitle } from '@/lib/challenges/templates';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { Session } from '@/lib/model/session';
+import { useChallenges } from '@/stores/challenges';
 import { useHistory } from '@/stores/history';
 
 export function ChallengeGains({ sets }: { sets: Session[] }) {
-  const challenges = useHistory((state) => state.challenges);
+  const challenges = useChallenges((state) => state.challenges);
   const sessions = useHistory((state) => state.sessions);
   const gains = challengeGains(challenges, sessions, sets);
   if (gains.length === 0) return null;

@@ -31,7 +31,11 @@ export function SetFigures({ session, reps: measured = [], children }: Props) {
           <Text className="text-xl text-subtle">{count === 1 ? 'rep' : 'reps'}</Text>
         </View>
         <View className="max-w-full flex-row flex-wrap gap-x-6 gap-y-3">
-          <Figure testID="summary-duration" label="Duration" value={formatClock(activeSeconds)} />
+          <Figure
+            testID="summary-duration"
+            label="Duration"
+            value={formatClock(activeSeconds ?? 0)}
+          />
           <Figure
             testID="summary-pace"
             label="Reps per minute"
@@ -48,7 +52,7 @@ export function SetFigures({ session, reps: measured = [], children }: Props) {
           {reps} counted, {Math.abs(manualAdjust)} {manualAdjust > 0 ? 'added' : 'taken off'} by you
         </Text>
       )}
-      {activeSeconds >= MAX_ACTIVE_SECONDS && (
+      {(activeSeconds ?? 0) >= MAX_ACTIVE_SECONDS && (
         <Text kind="caption">A set finishes by itself after 60 minutes.</Text>
       )}
     </Card>

@@ -57,7 +57,7 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
         <View className="flex-1">
           <Text className="font-semibold">{title}</Text>
           <Text kind="caption" tabular>
-            {count === 0 ? 'Not saved while it is at 0' : formatClock(session.activeSeconds)}
+            {count === 0 ? 'Not saved while it is at 0' : formatClock(session.activeSeconds ?? 0)}
             {pace !== null && ` · ${formatNumber(pace, 1)} reps per minute`}
           </Text>
         </View>

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfWeek } from 'date-fns/startOfWeek';
@@ -30,6 +31,15 @@ export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(dateOf(da
 /** Positive when `to` is the later one. */
 export const daysBetween = (from: Day, to: Day): number =>
   differenceInCalendarDays(dateOf(to), dateOf(from));
+
+/** The session on another day, at the same time by the clock that it was done by. */
+export function movedToDay(session: Session, day: Day): Session {
+  const days = daysBetween(session.day, day);
+  // The session keeps its UTC offset, in which every day has 24 hours.
+  const moved = (instant: string) => addHours(instant, 24 * days).toISOString();
+  if (days === 0) return session;
+  return { ...session, day, startedAt: moved(session.startedAt), endedAt: moved(session.endedAt) };
+}
 
 export const weekStartOf = (day: Day, weekStartsOn: Settings['weekStartsOn']): Day =>
   dayOf(startOfWeek(dateOf(day), { weekStartsOn }));

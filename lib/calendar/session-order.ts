@@ -28,11 +28,7 @@ export const sessionsBetween = (sessions: readonly Session[], first: Day, last: 
 
 /** A copy of a newest-first list, with the session in its place or in that of its older version. */
 export function withSession(sessions: readonly Session[], session: Session): Session[] {
-  const next = sessions.slice();
-  const older = sessionsBetween(sessions, session.day, session.day).find(
-    ({ id }) => id === session.id,
-  );
-  if (older) next.splice(next.indexOf(older), 1);
+  const next = sessions.filter(({ id }) => id !== session.id);
   const place = firstIndexWhere(next, (other) => newestFirst(session, other) <= 0);
   next.splice(place, 0, session);
   return next;

@@ -4,6 +4,8 @@ import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 import { countOf, type Session } from '@/lib/model/session';
 
+export type Week = Pick<Challenge, 'weekStart' | 'weekEnd'>;
+
 const METRICS: Record<Challenge['metric'], (sessions: Session[]) => number> = {
   reps: (sessions) => sessions.reduce((sum, session) => sum + countOf(session), 0),
   activeDays: (sessions) => new Set(sessions.map(({ day }) => day)).size,
@@ -19,19 +21,11 @@ export function achieved(
   );
 }
 
-/** A day, a month (`yyyy-MM`), or with the empty text, all time. */
-type Period = string;
+/** The months (`yyyy-MM`) whose sessions could not be read. The empty text stands for all. */
+export type UnreadMonths = readonly string[];
 
-/** Where the sessions at hand are known to be incomplete. */
-export interface Gaps {
-  unread: readonly Period[];
-  unsaved: readonly Day[];
-}
-
-export const NO_GAPS: Gaps = { unread: [], unsaved: [] };
-
-export const touches = (periods: readonly Period[], first: Day, last: Day): boolean =>
-  periods.some((period) => first.slice(0, period.length) <= period && period <= last);
+export const isPartlyUnread = (unread: UnreadMonths, { weekStart, weekEnd }: Week): boolean =>
+  unread.some((month) => weekStart.slice(0, month.length) <= month && month <= weekEnd);
 
 const covers = ({ weekStart, weekEnd }: Challenge, day: Day) => weekStart <= day && day <= weekEnd;
 
@@ -44,30 +38,18 @@ export function scored(
   challenge: Challenge,
   sessions: readonly Session[],
   today: Day,
-  { unread }: Gaps,
+  unread: UnreadMonths,
 ): Challenge {
   const { weekStart, weekEnd, target } = challenge;
   const counted = achieved(challenge, sessionsBetween(sessions, weekStart, weekEnd));
   // Part of a week can show that a target was reached, but never that it was missed.
-  const partly = touches(unread, weekStart, weekEnd);
+  const partly = isPartlyUnread(unread, challenge);
   const progress = partly ? Math.max(counted, challenge.progress) : counted;
   const over = today > weekEnd && (!partly || challenge.status === 'missed');
   const status = progress >= target ? 'completed' : over ? 'missed' : 'active';
   const unchanged = progress === challenge.progress && status === challenge.status;
   return unchanged ? challenge : { ...challenge, progress, status };
 }
-
-/** After a save, edit or delete on `changedDay`: only that week is counted again. */
-export const rescoreWeek = (
-  challenges: readonly Challenge[],
-  sessions: readonly Session[],
-  changedDay: Day,
-  today: Day,
-  gaps = NO_GAPS,
-): Challenge[] =>
-  challenges.map((challenge) =>
-    covers(challenge, changedDay) ? scored(challenge, sessions, today, gaps) : challenge,
-  );
 
 interface ChallengeGain {
   challenge: Challenge;

@@ -4,10 +4,16 @@ import type { Challenge } from '@/lib/model/challenge';
 import type { Day } from '@/lib/model/day';
 import type { Session } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
-import { achieved, challengesOn, NO_GAPS, scored, touches, type Gaps } from './progress';
+import {
+  achieved,
+  challengesOn,
+  isPartlyUnread,
+  scored,
+  type UnreadMonths,
+  type Week,
+} from './progress';
 import { CHALLENGE_TEMPLATES } from './templates';
 
-type Week = Pick<Challenge, 'weekStart' | 'weekEnd'>;
 type WeekStartsOn = Settings['weekStartsOn'];
 
 /** Today included. */
@@ -34,97 +40,64 @@ function weekAround(today: Day, challenges: readonly Challenge[], startsOn: Week
   return { weekStart, weekEnd };
 }
 
-function possibleActiveDays(week: Week, sessions: readonly Session[], today: Day): number {
-  const earlier = sessionsBetween(sessions, week.weekStart, shiftDay(today, -1));
-  return achieved({ exercise: 'any', metric: 'activeDays' }, earlier) + daysRemaining(week, today);
+/** The days of the week that were active before `day`, and those that were still to come. */
+function possibleActiveDays(week: Week, sessions: readonly Session[], day: Day): number {
+  const earlier = sessionsBetween(sessions, week.weekStart, shiftDay(day, -1));
+  return achieved({ exercise: 'any', metric: 'activeDays' }, earlier) + daysRemaining(week, day);
 }
 
-const weekBefore = ({ weekStart }: Week, challenges: readonly Challenge[]): Week | undefined =>
-  challengesOn(challenges, shiftDay(weekStart, -1))[0];
-
-function newChallenges(
-  { weekStart, weekEnd }: Week,
-  lastWeek: Week | undefined,
-  sessions: readonly Session[],
-  today: Day,
-  { unread, unsaved }: Gaps,
-): Challenge[] {
-  const week = { weekStart, weekEnd };
-  const lastSets = lastWeek ? sessionsBetween(sessions, lastWeek.weekStart, lastWeek.weekEnd) : [];
-  const provisional = touches(
-    [...unread, ...unsaved],
-    (lastWeek ?? week).weekStart,
-    shiftDay(today, -1),
-  );
-  return CHALLENGE_TEMPLATES.map(({ id: templateId, exercise, metric, baseTarget }) => {
-    const reached = achieved({ exercise, metric }, lastSets);
-    const grown = Math.min(2 * baseTarget, Math.max(baseTarget, Math.round((reached * 11) / 10)));
-    const reachable = metric === 'activeDays' ? possibleActiveDays(week, sessions, today) : grown;
-    const target = Math.min(grown, reachable);
-    const id = `${weekStart}:${templateId}`;
-    return {
-      id,
-      ...week,
-      templateId,
-      exercise,
-      metric,
-      target,
-      progress: 0,
-      status: 'active',
-      provisional,
-    };
-  });
+/** The stored week that ends as this one begins or, without one, the seven days before. */
+function weekBefore({ weekStart }: Week, challenges: readonly Challenge[]): Week {
+  const weekEnd = shiftDay(weekStart, -1);
+  return challengesOn(challenges, weekEnd)[0] ?? { weekStart: shiftDay(weekStart, -7), weekEnd };
 }
 
-/** Gives today's week each challenge that it lacks, and looks again at provisional targets. */
-export function withThisWeek(
+/** The challenges of today's week, with the targets that last week's sets now call for. */
+function thisWeeksChallenges(
   challenges: readonly Challenge[],
   sessions: readonly Session[],
   today: Day,
   weekStartsOn: WeekStartsOn,
-  gaps = NO_GAPS,
+  unread: UnreadMonths,
 ): Challenge[] {
   const existing = challengesOn(challenges, today);
-  const week = existing[0] ?? weekAround(today, challenges, weekStartsOn);
-  const thisWeek = newChallenges(week, weekBefore(week, challenges), sessions, today, gaps).map(
-    (fresh) => {
-      const old = existing.find(({ templateId }) => templateId === fresh.templateId);
-      if (!old?.provisional) return old ?? fresh;
-      return { ...old, target: Math.max(old.target, fresh.target), provisional: fresh.provisional };
-    },
-  );
-  return [
-    ...challenges.filter(({ weekEnd }) => weekEnd < today),
-    ...thisWeek.map((challenge) => scored(challenge, sessions, today, gaps)),
-    ...challenges.filter(({ weekStart }) => weekStart > today),
-  ];
+  const { weekStart, weekEnd } = existing[0] ?? weekAround(today, challenges, weekStartsOn);
+  const week = { weekStart, weekEnd };
+  const lastWeek = weekBefore(week, challenges);
+  const lastSets = sessionsBetween(sessions, lastWeek.weekStart, lastWeek.weekEnd);
+  const incomplete = isPartlyUnread(unread, { weekStart: lastWeek.weekStart, weekEnd });
+
+  return CHALLENGE_TEMPLATES.map(({ id: templateId, exercise, metric, baseTarget }) => {
+    const old = existing.find((challenge) => challenge.templateId === templateId);
+    const createdOn = old?.createdOn ?? today;
+    const reached = achieved({ exercise, metric }, lastSets);
+    const grown = Math.min(2 * baseTarget, Math.max(baseTarget, Math.round((reached * 11) / 10)));
+    const limit = metric === 'activeDays' ? possibleActiveDays(week, sessions, createdOn) : grown;
+    // Sets that could not be read are no reason to lower a target.
+    const target = Math.max(Math.min(grown, limit), incomplete && old ? old.target : 1);
+    if (old) return target === old.target ? old : { ...old, target };
+    const id = `${weekStart}:${templateId}`;
+    const start = { progress: 0, status: 'active', createdOn } as const;
+    return { id, ...week, templateId, exercise, metric, target, ...start };
+  });
 }
 
-/** All challenges up to date, oldest first, with three that cover today. */
+/**
+ * All challenges up to date, oldest first, with three that cover today. One that has not changed
+ * is the same object.
+ */
 export function rollOver(
   stored: readonly Challenge[],
   sessions: readonly Session[],
   today: Day,
   weekStartsOn: WeekStartsOn,
-  gaps = NO_GAPS,
+  unread: UnreadMonths = [],
 ): Challenge[] {
-  const challenges = stored.map((challenge) => scored(challenge, sessions, today, gaps));
-  return withThisWeek(challenges, sessions, today, weekStartsOn, gaps);
-}
-
-/** Sets that arrive late for last week, unlike edits to it, still count towards this week's targets. */
-export function reopenTargets(
-  challenges: readonly Challenge[],
-  arrived: readonly Session[],
-  today: Day,
-): Challenge[] {
-  const thisWeek = challengesOn(challenges, today);
-  const lastWeek = thisWeek[0] && weekBefore(thisWeek[0], challenges);
-  const days = arrived.map(({ day }) => day);
-  const late = lastWeek && touches(days, lastWeek.weekStart, lastWeek.weekEnd);
-  return challenges.map((challenge) =>
-    late && thisWeek.includes(challenge) ? { ...challenge, provisional: true } : challenge,
-  );
+  return [
+    ...stored.filter(({ weekEnd }) => weekEnd < today),
+    ...thisWeeksChallenges(stored, sessions, today, weekStartsOn, unread),
+    ...stored.filter(({ weekStart }) => weekStart > today),
+  ].map((challenge) => scored(challenge, sessions, today, unread));
 }
 
 /** The week start that the latest challenges were made with, for when the setting is unread. */

@@ -167,7 +167,7 @@ test.each([
 
 describe('opening', () => {
   test('a full rep opens the next set, counts, and is where the set begins', () => {
-    const { reps, view, stored, signals } = createRestingRig({ targets: { pushup: 1 } });
+    const { reps, view, stored, signals } = createRestingRig({ targets: { pushup: { full: 1 } } });
     reps(1);
     expect(view()).toMatchObject({ count: 1, restSec: null, elapsedSec: 1 });
     expect(signals).toEqual([{ type: 'rep', count: 1, reachedTarget: true, passedBest: false }]);

@@ -27,7 +27,7 @@ export function createSetLog({ plan, moment, newId, emit }: Options) {
   const newSet = (exercise: ExerciseId, start: Moment): LiveSet => ({
     id: newId(),
     exercise,
-    targetReps: plan.targets[exercise] ?? null,
+    targetReps: plan.targets[exercise]?.full ?? null,
     start,
     end: moment(),
     endsAtLastRep: plan.severalSets,

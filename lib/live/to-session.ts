@@ -40,6 +40,10 @@ export function toSession(set: LiveSet, cameraFacing: CameraFacing): SessionWith
       note: '',
       cameraFacing,
       createdAt: endedAt.toISOString(),
+      variation: 'full',
+      source: 'camera',
+      lenientReps: 0,
+      hasTimeOfDay: true,
     },
     reps,
   };

@@ -119,7 +119,7 @@ describe('count', () => {
   });
 
   test('the target is announced once, and counting goes on', () => {
-    const { correct, rep, signals } = createLiveRig({ targets: { pushup: 2 } });
+    const { correct, rep, signals } = createLiveRig({ targets: { pushup: { full: 2 } } });
     rep();
     rep();
     correct(-1);
@@ -146,7 +146,7 @@ describe('count', () => {
   });
 
   test('a correction can reach the target', () => {
-    const { correct, signals } = createLiveRig({ targets: { pushup: 1 } });
+    const { correct, signals } = createLiveRig({ targets: { pushup: { full: 1 } } });
     correct(1);
     expect(signals).toEqual([{ type: 'target' }]);
   });
@@ -212,7 +212,7 @@ describe('the other exercise', () => {
   }
 
   test('it is named after two reps, and one tap keeps them all', () => {
-    const rig = createLiveRig({ targets: { squat: 30 } });
+    const rig = createLiveRig({ targets: { squat: { full: 30 } } });
     doSquats(rig, 1);
     expect(rig.view().otherExercise).toBeNull();
     doSquats(rig, 5);

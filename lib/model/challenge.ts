@@ -1,4 +1,4 @@
-// Fields are stored by position. A change here takes an upgrade in lib/storage/kinds.ts.
+// Fields are stored by position. A change here takes an upgrade in lib/storage/formats.ts.
 import * as z from 'zod';
 import { daySchema } from './day';
 import { EXERCISE_IDS } from './exercise-id';
@@ -15,7 +15,7 @@ export const challengeSchema = z.object({
   /** The true figure, which may pass the target. */
   progress: z.int().min(0),
   status: z.enum(['active', 'completed', 'missed']),
-  /** The target was set while some of last week's sets were unread or unsaved, and may rise. */
-  provisional: z.boolean(),
+  /** The day on which the week was made, which limits its target of active days. */
+  createdOn: daySchema,
 });
 export type Challenge = z.infer<typeof challengeSchema>;

@@ -1,8 +1,9 @@
-// Fields are stored by position. A change here takes an upgrade in lib/storage/kinds.ts.
+// Fields are stored by position. A change here takes an upgrade in lib/storage/formats.ts.
 import * as z from 'zod';
 import { CAMERA_FACINGS } from './camera-facing';
 import { daySchema } from './day';
 import { EXERCISE_IDS } from './exercise-id';
+import { VARIATIONS } from './variation';
 
 /** In UTF-16 units. With the longest id, it bounds a stored session to about 5.5 KB. */
 export const MAX_STORED_NOTE_LENGTH = 800;
@@ -34,15 +35,23 @@ export const sessionSchema = z.object({
   startedAt: instant,
   endedAt: instant,
   createdAt: instant,
-  activeSeconds: count,
+  /** Null for a set without the camera, as `cameraFacing` is. */
+  activeSeconds: count.nullable(),
+  /** The camera's count, or the number that was typed or imported. */
   reps: count,
   manualAdjust: z.int(),
   partials: partialsSchema,
   targetReps: count.nullable(),
-  cameraFacing: z.enum(CAMERA_FACINGS),
+  cameraFacing: z.enum(CAMERA_FACINGS).nullable(),
   note: z.string().max(MAX_STORED_NOTE_LENGTH),
   /** Minutes ahead of UTC at the start: 540 in Tokyo. Null for a set from release 1.0.0. */
   utcOffsetMin: z.int().min(-MINUTES_PER_DAY).max(MINUTES_PER_DAY).nullable(),
+  variation: z.enum(VARIATIONS),
+  source: z.enum(['camera', 'manual', 'import']),
+  /** How many reps of `manualAdjust` Lenient count added. */
+  lenientReps: count,
+  /** False if only the day is known. `startedAt` then just orders the sets, and is never shown. */
+  hasTimeOfDay: z.boolean(),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -62,8 +71,15 @@ export const sessionWithRepsSchema = z.object({
   session: sessionSchema,
   reps: z.array(measuredRepSchema).max(MAX_MEASURED_REPS),
 });
-/** A set as it is saved, checkpointed or backed up. */
+/** A set as it is saved or backed up. */
 export type SessionWithReps = z.infer<typeof sessionWithRepsSchema>;
+
+export const draftSchema = sessionWithRepsSchema.extend({
+  /** Why these reps are not saved unless the trainee asks for it. */
+  unconfirmed: z.enum(['otherExercise', 'onlyPartials', 'loneRep']).optional(),
+});
+/** The checkpoint of a set that is neither saved nor discarded yet. */
+export type Draft = z.infer<typeof draftSchema>;
 
 /** The count that is shown and totalled everywhere. */
 export const countOf = ({ reps, manualAdjust }: Pick<Session, 'reps' | 'manualAdjust'>): number =>

@@ -1,9 +1,19 @@
-// A new setting takes an upgrade in lib/storage/kinds.ts.
+// A new setting takes an upgrade in lib/storage/formats.ts.
 import * as z from 'zod';
 import { CAMERA_FACINGS } from './camera-facing';
 import { EXERCISE_IDS } from './exercise-id';
+import { VARIATIONS } from './variation';
 
 export const COUNTDOWNS_SEC = [0, 3, 5, 10] as const;
+/** 0 is a rest that does not count down. */
+export const RESTS_SEC = [0, 60, 90, 120] as const;
+
+const exercise = z.enum(EXERCISE_IDS);
+const variation = z.enum(VARIATIONS);
+
+const goalSchema = z.object({ reps: z.int().min(1), variation, celebrated: z.boolean() });
+/** So many reps in one set. */
+export type Goal = z.infer<typeof goalSchema>;
 
 export const settingsSchema = z.strictObject({
   hapticsOn: z.boolean(),
@@ -15,8 +25,16 @@ export const settingsSchema = z.strictObject({
   countdownSec: z.literal(COUNTDOWNS_SEC),
   weekStartsOn: z.literal([0, 1]),
   cameraFacing: z.enum(CAMERA_FACINGS),
-  /** The target last used for each exercise. */
-  targets: z.partialRecord(z.enum(EXERCISE_IDS), z.int().min(0).nullable()),
+  /** The target last used for each exercise and variation. */
+  targets: z.partialRecord(exercise, z.partialRecord(variation, z.int().min(0).nullable())),
+  /** The push-up variation last chosen. */
+  variation,
+  restSec: z.literal(RESTS_SEC),
+  /** Null where a goal was removed, so that an import does not bring it back. */
+  goals: z.partialRecord(exercise, goalSchema.nullable()),
+  /** `confirmed` is false where the system does not tell whether the file was kept. */
+  lastBackup: z.object({ at: z.iso.datetime(), confirmed: z.boolean() }).nullable(),
+  offlineNoticeShown: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -31,4 +49,9 @@ export const defaultSettings = (weekStartsOn: Settings['weekStartsOn']): Setting
   weekStartsOn,
   cameraFacing: 'front',
   targets: {},
+  variation: 'full',
+  restSec: 0,
+  goals: {},
+  lastBackup: null,
+  offlineNoticeShown: false,
 });

@@ -35,7 +35,7 @@ export function tally(sessions: readonly Session[]): Tally {
     reps += count;
     repsOf[session.exercise] += count;
     if (count > bestOf[session.exercise]) bestOf[session.exercise] = count;
-    activeSeconds += session.activeSeconds;
+    activeSeconds += session.activeSeconds ?? 0;
     if (session.day !== day) activeDays++;
     day = session.day;
   }

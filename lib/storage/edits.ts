@@ -25,11 +25,15 @@ export function checkNote(typed: string): CheckedEdit {
 }
 
 /** The camera's own count is kept; the difference goes into `manualAdjust`. */
-export function checkCount(typed: string, { reps }: Pick<Session, 'reps'>): CheckedEdit {
+export function checkCount(
+  typed: string,
+  { reps, source }: Pick<Session, 'reps' | 'source'>,
+): CheckedEdit {
   const digits = plainDigits(typed);
   const count = /^\d+$/.test(digits) ? Number(digits) : Infinity;
   if (count === 0) return { error: 'A set needs at least 1 rep. To remove it, delete it.' };
   if (count > MAX_CORRECTED_REPS)
     return { error: `Enter a whole number, 1 to ${MAX_CORRECTED_REPS}.` };
+  if (source !== 'camera') return { edit: { reps: count, manualAdjust: 0 } };
   return { edit: { manualAdjust: count - reps } };
 }

@@ -1,4 +1,4 @@
-import { monthOf } from '@/lib/calendar/days';
+import { monthOf, movedToDay } from '@/lib/calendar/days';
 import type { Challenge } from '@/lib/model/challenge';
 import type { SessionWithReps } from '@/lib/model/session';
 import { defaultSettings, type Settings } from '@/lib/model/settings';
@@ -12,16 +12,23 @@ import {
   repsKey,
   SETTINGS_KEY,
 } from './keys';
-import { asStored } from './kind';
-import { challengeKind, repKind, sessionKind, setKind, settingKind, settingRowsOf } from './kinds';
+import { asStored } from './codec';
+import {
+  challengeCodec,
+  draftCodec,
+  repCodec,
+  sessionCodec,
+  settingCodec,
+  settingRowsOf,
+} from './formats';
 import { byMonth, dropSession, findSession, openMonth, putSessions, sessionsIn } from './months';
 import type { StorageProblem } from './problems';
 import type { KeyValueStorage, SessionStore, StoredData } from './session-store';
 import { createShelf, itemsOf, valueOf, type Slot } from './shelf';
 import { SilenceError } from './silence';
-import { inSlices } from './slices';
+import { createYielder, inSlices } from './slices';
 import { storableSet } from './storable';
-import { createTurns } from './turns';
+import { createSerialQueue } from './serial-queue';
 
 interface Options {
   /** The locale's, used until the user chooses. */
@@ -38,11 +45,11 @@ export function createSessionStore(
   { weekStartsOn = 1, onProblem = () => {} }: Options = {},
 ): SessionStore {
   const shelf = createShelf(storage, onProblem);
-  const inTurn = createTurns();
+  const queued = createSerialQueue();
   /** Why the caller has not been given the stored challenges. */
   let challengesLock: unknown;
 
-  const openChallenges = () => shelf.open(CHALLENGES_KEY, challengeKind);
+  const openChallenges = () => shelf.open(CHALLENGES_KEY, challengeCodec);
 
   async function takeChallenges() {
     const slot = await openChallenges();
@@ -50,13 +57,13 @@ export function createSessionStore(
     return slot;
   }
 
-  const openSettings = () => shelf.open(SETTINGS_KEY, settingKind);
+  const openSettings = () => shelf.open(SETTINGS_KEY, settingCodec);
   const settingsFrom = (chosen: Partial<Settings>[]): Settings =>
     Object.assign(defaultSettings(weekStartsOn), ...chosen);
 
   async function changeSettings(change: (chosen: Partial<Settings>) => Partial<Settings>) {
     const slot = await openSettings();
-    const chosen = asStored(change(Object.assign({}, ...slot.items)), settingKind);
+    const chosen = asStored(change(Object.assign({}, ...slot.items)), settingCodec);
     await slot.write(settingRowsOf(chosen));
   }
 
@@ -67,8 +74,8 @@ export function createSessionStore(
       openSettings(),
     ]);
     const [months, drafts] = await Promise.all([
-      shelf.openAll(listing.keys, MONTH_PREFIX, sessionKind),
-      shelf.openAll(listing.keys, DRAFT_PREFIX, setKind),
+      shelf.openAll(listing.keys, MONTH_PREFIX, sessionCodec),
+      shelf.openAll(listing.keys, DRAFT_PREFIX, draftCodec),
     ]);
     return {
       sessions: sessionsIn(months),
@@ -84,7 +91,7 @@ export function createSessionStore(
     const slots = await openMonth(shelf, month, sets.length);
     const events = sets
       .filter(({ reps }) => reps.length > 0)
-      .map(({ session, reps }): [string, string] => [repsKey(session.id), valueOf(reps, repKind)]);
+      .map(({ session, reps }): [string, string] => [repsKey(session.id), valueOf(reps, repCodec)]);
     try {
       // The events first and the month last, so that a cut-off save leaves no half session.
       if (events.length > 0) await storage.multiSet(events);
@@ -109,32 +116,52 @@ export function createSessionStore(
 
   async function saveSessions(sets: readonly SessionWithReps[]) {
     const storable = sets.map(storableSet);
-    for (const [month, itsSets] of byMonth(storable)) await saveInMonth(month, itsSets);
+    for (const [month, itsSets] of byMonth(storable, ({ session }) => session.day))
+      await saveInMonth(month, itsSets);
     return storable.map(({ session }) => session);
   }
 
   return {
-    load: inTurn(() => readAll(takeChallenges())),
-    inspect: inTurn(() => readAll(openChallenges())),
+    load: queued(() => readAll(takeChallenges())),
+    inspect: queued(() => readAll(openChallenges())),
 
-    listSessions: inTurn(async () => {
+    listSessions: queued(async () => {
       const { keys } = await shelf.listKeys();
-      return sessionsIn(await shelf.openAll(keys, MONTH_PREFIX, sessionKind));
+      return sessionsIn(await shelf.openAll(keys, MONTH_PREFIX, sessionCodec));
     }),
 
-    saveSession: inTurn(async (set) => (await saveSessions([set]))[0]),
-    saveSessions: inTurn(saveSessions),
+    saveSession: queued(async (set) => (await saveSessions([set]))[0]),
+    saveSessions: queued(saveSessions),
 
-    updateSession: inTurn(async ({ id, day }, edit) => {
+    updateSession: queued(async ({ id, day }, edit) => {
       const month = await openMonth(shelf, monthOf(day));
       const before = findSession(month, id);
       if (!before) throw new Error('The session is not stored.');
-      const session = asStored({ ...before, ...edit }, sessionKind);
-      await putSessions(month, [session]);
+      const session = asStored({ ...movedToDay(before, edit.day ?? day), ...edit }, sessionCodec);
+      if (monthOf(session.day) === monthOf(day)) {
+        await putSessions(month, [session]);
+      } else {
+        // Added before it is removed, so that a cut-off move loses nothing.
+        await putSessions(await openMonth(shelf, monthOf(session.day), 1), [session]);
+        await dropSession(month, id);
+      }
       return session;
     }),
 
-    deleteSession: inTurn(async ({ id, day }) => {
+    setVariation: queued(async (sessions, variation) => {
+      const yieldIfDue = createYielder();
+      for (const [name, refs] of byMonth(sessions, ({ day }) => day)) {
+        const month = await openMonth(shelf, name);
+        const stored = refs.flatMap(({ id }) => findSession(month, id) ?? []);
+        await putSessions(
+          month,
+          stored.map((session) => ({ ...session, variation })),
+        );
+        await yieldIfDue();
+      }
+    }),
+
+    deleteSession: queued(async ({ id, day }) => {
       // A leftover draft would offer the session again at the next launch.
       await storage.multiRemove([draftKey(id)]);
       await dropSession(await openMonth(shelf, monthOf(day)), id);
@@ -142,7 +169,7 @@ export function createSessionStore(
       await Promise.allSettled([storage.multiRemove([repsKey(id)])]);
     }),
 
-    deleteAll: inTurn(async () => {
+    deleteAll: queued(async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(APP_PREFIX));
       // Sessions before their events, and a month's last key before its first.
       const months = keys.filter((key) => key.startsWith(MONTH_PREFIX));
@@ -151,41 +178,44 @@ export function createSessionStore(
       challengesLock = undefined;
     }),
 
-    getRepEvents: inTurn(async (sessionId) => {
-      const { items } = await shelf.open(repsKey(sessionId), repKind);
+    getRepEvents: queued(async (sessionId) => {
+      const { items } = await shelf.open(repsKey(sessionId), repCodec);
       return items.map((rep, index) => ({ id: `${sessionId}:${index}`, sessionId, index, ...rep }));
     }),
 
-    withReps: inTurn(async (sessions) => {
+    withReps: queued(async (sessions) => {
       const slots = await inSlices(sessions, (slice) =>
-        Promise.all(slice.map(({ id }) => shelf.open(repsKey(id), repKind))),
+        Promise.all(slice.map(({ id }) => shelf.open(repsKey(id), repCodec))),
       );
       const sets = slots.map(({ items }, index) => ({ session: sessions[index], reps: items }));
       return { sets, problems: problemsOf(slots) };
     }),
 
-    getChallenges: inTurn(async () => (await takeChallenges()).items),
+    getChallenges: queued(async () => (await takeChallenges()).items),
 
-    saveChallenges: inTurn(async (challenges) => {
+    saveChallenges: queued(async (challenges) => {
       // The caller's list grew from an empty one, even if the key can be read by now.
       if (challengesLock) throw challengesLock;
       await (await openChallenges()).write(challenges);
     }),
 
-    getSettings: inTurn(async () => settingsFrom((await openSettings()).items)),
-    setSettings: inTurn((changes) => changeSettings((chosen) => ({ ...chosen, ...changes }))),
-    fillSettings: inTurn((settings) => changeSettings((chosen) => ({ ...settings, ...chosen }))),
+    getSettings: queued(async () => settingsFrom((await openSettings()).items)),
+    setSettings: queued((changes) => changeSettings((chosen) => ({ ...chosen, ...changes }))),
+    fillSettings: queued((settings) => changeSettings((chosen) => ({ ...settings, ...chosen }))),
 
-    listDrafts: inTurn(async () => {
+    listDrafts: queued(async () => {
       const { keys } = await shelf.listKeys();
-      return itemsOf(await shelf.openAll(keys, DRAFT_PREFIX, setKind));
+      return itemsOf(await shelf.openAll(keys, DRAFT_PREFIX, draftCodec));
     }),
 
     // Not read first: only the running set has this id, and checkpoints come during a set.
-    saveDraft: inTurn((set) =>
-      storage.setItem(draftKey(set.session.id), valueOf([storableSet(set)], setKind)),
+    saveDraft: queued(({ unconfirmed, ...set }) =>
+      storage.setItem(
+        draftKey(set.session.id),
+        valueOf([{ ...storableSet(set), unconfirmed }], draftCodec),
+      ),
     ),
 
-    deleteDraft: inTurn((sessionId) => storage.multiRemove([draftKey(sessionId)])),
+    deleteDraft: queued((sessionId) => storage.multiRemove([draftKey(sessionId)])),
   };
 }

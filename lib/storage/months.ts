@@ -1,8 +1,9 @@
 import { monthOf } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
-import type { Session, SessionWithReps } from '@/lib/model/session';
+import type { Day } from '@/lib/model/day';
+import type { Session } from '@/lib/model/session';
 import { monthKey } from './keys';
-import { sessionKind } from './kinds';
+import { sessionCodec } from './formats';
 import { itemsOf, type Shelf, type Slot } from './shelf';
 
 /** So many rows of the largest size stay under 1 MB: no later edit can overfill a key. */
@@ -30,7 +31,7 @@ export async function openMonth(shelf: Shelf, month: string, roomFor = 0): Promi
   let lockedKeys = 0;
   // A key that failed to read may turn out not to exist, which leaves a gap to look past.
   for (let missingInARow = 0; missingInARow <= MAX_LOCKED_KEYS || roomFor > 0;) {
-    const slot = await shelf.open(monthKey(month, slots.length + 1), sessionKind);
+    const slot = await shelf.open(monthKey(month, slots.length + 1), sessionCodec);
     slots.push(slot);
     roomFor -= roomIn(slot);
     missingInARow = slot.exists ? 0 : missingInARow + 1;
@@ -68,13 +69,13 @@ export async function dropSession(month: Month, id: string): Promise<void> {
   }
 }
 
-/** The sets of each month, in the order in which the months first appear. */
-export function byMonth(sets: readonly SessionWithReps[]): Map<string, SessionWithReps[]> {
-  const months = new Map<string, SessionWithReps[]>();
-  for (const set of sets) {
-    const month = monthOf(set.session.day);
+/** The items of each month, in the order in which the months first appear. */
+export function byMonth<Item>(items: readonly Item[], dayOfItem: (item: Item) => Day) {
+  const months = new Map<string, Item[]>();
+  for (const item of items) {
+    const month = monthOf(dayOfItem(item));
     if (!months.has(month)) months.set(month, []);
-    months.get(month)!.push(set);
+    months.get(month)!.push(item);
   }
   return months;
 }

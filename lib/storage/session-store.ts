@@ -1,18 +1,21 @@
 import type { Challenge } from '@/lib/model/challenge';
-import type { RepEvent, Session, SessionWithReps } from '@/lib/model/session';
+import type { Draft, RepEvent, Session, SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
+import type { Variation } from '@/lib/model/variation';
 import type { StorageProblem } from './problems';
 
 /** The day says which month's key holds the session. */
 export type SessionRef = Pick<Session, 'id' | 'day'>;
-export type SessionEdit = Partial<Pick<Session, 'note' | 'manualAdjust'>>;
+export type SessionEdit = Partial<
+  Pick<Session, 'note' | 'reps' | 'manualAdjust' | 'variation' | 'day'>
+>;
 
 /** Everything but the rep events. */
 export interface StoredData {
   /** Newest first. */
   sessions: Session[];
   /** Checkpoints of sets that were neither saved nor discarded. */
-  drafts: SessionWithReps[];
+  drafts: Draft[];
   challenges: Challenge[];
   settings: Settings;
   /** What this read left out. */
@@ -36,6 +39,8 @@ export interface SessionStore {
   /** The same for several sets, with one write for those that share a key. */
   saveSessions(sets: readonly SessionWithReps[]): Promise<Session[]>;
   updateSession(session: SessionRef, edit: SessionEdit): Promise<Session>;
+  /** Gives stored sessions a variation, with one write for those that share a key. */
+  setVariation(sessions: readonly SessionRef[], variation: Variation): Promise<void>;
   deleteSession(session: SessionRef): Promise<void>;
   /** Clears every key of the app, drafts and set-aside copies too. */
   deleteAll(): Promise<void>;
@@ -52,8 +57,8 @@ export interface SessionStore {
   setSettings(changes: Partial<Settings>): Promise<void>;
   /** Takes only those of the given settings that have never been set. */
   fillSettings(settings: Partial<Settings>): Promise<void>;
-  listDrafts(): Promise<SessionWithReps[]>;
-  saveDraft(set: SessionWithReps): Promise<void>;
+  listDrafts(): Promise<Draft[]>;
+  saveDraft(draft: Draft): Promise<void>;
   deleteDraft(sessionId: string): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 import { linesOf, parseDocument, printDocument } from './document';
 import { asideKey, placeOf } from './keys';
-import type { Kind } from './kind';
+import type { Codec } from './codec';
 import { UnreadError, type StorageProblem } from './problems';
 import type { KeyValueStorage } from './session-store';
 
@@ -22,8 +22,8 @@ export interface Slot<Item> {
 export type Shelf = ReturnType<typeof createShelf>;
 
 /** The text to store for these records. Throws if it could not be read back. */
-export function valueOf<Item>(items: readonly Item[], kind: Kind<Item>): string {
-  const text = printDocument(linesOf(items, kind), kind);
+export function valueOf<Item>(items: readonly Item[], codec: Codec<Item>): string {
+  const text = printDocument(linesOf(items, codec), codec);
   if (text.length > SAFE_LENGTH && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
     throw new Error('The value is too large to store.');
   }
@@ -49,12 +49,12 @@ export function createShelf(storage: KeyValueStorage, report: (problem: StorageP
     }
   }
 
-  async function read<Item>(key: string, kind: Kind<Item>): Promise<Slot<Item>> {
-    const write = async (items: readonly Item[]) => storage.setItem(key, valueOf(items, kind));
+  async function read<Item>(key: string, codec: Codec<Item>): Promise<Slot<Item>> {
+    const write = async (items: readonly Item[]) => storage.setItem(key, valueOf(items, codec));
     const text = await storage.getItem(key);
     if (text === null) return { items: [], exists: false, write };
 
-    const { state, items } = parseDocument(text, kind);
+    const { state, items } = parseDocument(text, codec);
     if (state === 'whole') return { items, exists: true, write };
     if (state === 'newer') return lockedSlot({ ...placeOf(key), fault: 'newer' });
 
@@ -70,8 +70,8 @@ export function createShelf(storage: KeyValueStorage, report: (problem: StorageP
   }
 
   /** Never rejects. One call a key: on Android, one unreadable value fails a whole multiGet. */
-  async function open<Item>(key: string, kind: Kind<Item>): Promise<Slot<Item>> {
-    const slot = await read(key, kind).catch((cause) =>
+  async function open<Item>(key: string, codec: Codec<Item>): Promise<Slot<Item>> {
+    const slot = await read(key, codec).catch((cause) =>
       lockedSlot<Item>({ ...placeOf(key), fault: 'unreadable', cause }),
     );
     if (slot.problem) report(slot.problem);
@@ -90,12 +90,12 @@ export function createShelf(storage: KeyValueStorage, report: (problem: StorageP
   }
 
   /** Those of `keys` that start with `prefix`, in order. */
-  const openAll = <Item>(keys: readonly string[], prefix: string, kind: Kind<Item>) =>
+  const openAll = <Item>(keys: readonly string[], prefix: string, codec: Codec<Item>) =>
     Promise.all(
       keys
         .filter((key) => key.startsWith(prefix))
         .sort()
-        .map((key) => open(key, kind)),
+        .map((key) => open(key, codec)),
     );
 
   return { open, listKeys, openAll };

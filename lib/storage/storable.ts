@@ -1,6 +1,6 @@
 import type { MeasuredRep, SessionWithReps } from '@/lib/model/session';
-import { asStored } from './kind';
-import { setKind } from './kinds';
+import { asStored } from './codec';
+import { setCodec } from './formats';
 
 const rounded = (value: number, steps: number) => Math.round(value * steps) / steps;
 
@@ -22,9 +22,9 @@ export const storableSet = ({ session, reps }: SessionWithReps): SessionWithReps
         ...session,
         // In UTC, because sets are put in order by this text.
         startedAt: new Date(session.startedAt).toISOString(),
-        activeSeconds: Math.round(session.activeSeconds),
+        activeSeconds: session.activeSeconds && Math.round(session.activeSeconds),
       },
       reps: reps.map(roundRep).filter(isMeasured),
     },
-    setKind,
+    setCodec,
   );

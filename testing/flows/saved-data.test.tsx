@@ -6,6 +6,7 @@ import { phoneFiles } from '@/testing/fake-files';
 import { makeSet } from '@/testing/history-generator';
 import * as RepChartModule from '@/components/charts/RepChart';
 import { useHistory } from '@/stores/history';
+import { storedData } from '@/stores/stored-data';
 import { sessionStore } from '@/stores/storage';
 import { relaunchApp, renderApp, settle } from '@/testing/render-app';
 import { pass, setAppState, setOf, startSet } from '@/testing/live-app';
@@ -137,7 +138,7 @@ describe('Settings', () => {
     shows('rep-counter-backup-2027-01-06.json holds 2 sets.');
     const [csv, backup] = phoneFiles.shared.splice(0);
     expect([csv.mimeType, backup.mimeType]).toEqual(['text/csv', 'application/json']);
-    await act(() => useHistory.getState().deleteAll());
+    await act(() => storedData.deleteAll());
     expect([...phoneFiles.contents]).toEqual([]);
 
     await press('Import backup');

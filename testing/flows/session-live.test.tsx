@@ -37,7 +37,7 @@ beforeEach(() => {
 });
 
 test('each rep shows, sounds and vibrates, and counting goes on past the target', async () => {
-  await startSet(setOf(3), { settings: { targets: { pushup: 2 } } });
+  await startSet(setOf(3), { settings: { targets: { pushup: { full: 2 } } } });
   await pass(3.2);
   expect(screen.getByTestId('phase')).toHaveTextContent('Down');
   await pass(1.2);

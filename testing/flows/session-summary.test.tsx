@@ -20,7 +20,7 @@ import {
 const savedCounts = async () => (await sessionStore.listSessions()).map(({ reps }) => reps);
 
 test('Summary shows the set, and Save stores it once however often it is tapped', async () => {
-  const app = await startSet(setOf(4), { settings: { targets: { pushup: 10 } } });
+  const app = await startSet(setOf(4), { settings: { targets: { pushup: { full: 10 } } } });
   await pass(12);
   await tap('+1');
   await tap('Finish');

@@ -4,6 +4,7 @@ import { makeSet } from '@/testing/history-generator';
 import { repsKey } from '@/lib/storage/keys';
 import { noPartials } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
+import { storedData } from '@/stores/stored-data';
 import { useSettings } from '@/stores/settings';
 import { relaunchApp, renderApp, settle } from '@/testing/render-app';
 
@@ -149,7 +150,7 @@ test('the calendar returns with the period, and both do when all data is deleted
   expect(screen.getByText('January 2027')).toBeVisible();
 
   for (const name of ['Earlier period', 'Earlier calendar month']) await press('button', name);
-  await act(() => useHistory.getState().deleteAll());
+  await act(() => storedData.deleteAll());
   expect(screen.getByText('January 2027')).toBeVisible();
   expect(screen.getByText('Last 30 days')).toBeVisible();
 });

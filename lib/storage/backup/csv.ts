@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { startClockOf } from '@/lib/calendar/days';
 import { EXERCISES } from '@/lib/exercises';
 import { countOf, PARTIAL_REASONS, type Session } from '@/lib/model/session';
+import { VARIATION_NAMES } from '@/lib/model/variation';
 import { inSlices } from '../slices';
 
 /** Without it, Excel reads the file in the computer's own code page. */
@@ -11,23 +12,35 @@ const FORMULA = /^\s*[=+\-@]/;
 
 const inWords = (name: string) => name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
-type Column = [heading: string, cell: (session: Session) => string | number | null];
+type Cell = (session: Session) => string | number | null;
+type Column = [heading: string, cell: Cell];
+
+const byCamera =
+  (cell: Cell): Cell =>
+  (session) =>
+    session.source === 'camera' ? cell(session) : null;
 
 const COLUMNS: Column[] = [
   ['Date', ({ day }) => day],
-  ['Time', (session) => startClockOf(session).toISOString().slice(11, 19)],
+  [
+    'Time',
+    (session) => (session.hasTimeOfDay ? startClockOf(session).toISOString().slice(11, 19) : null),
+  ],
   ['Exercise', ({ exercise }) => EXERCISES[exercise].name],
   ['Reps', countOf],
-  ['Counted by camera', ({ reps }) => reps],
-  ['Correction', ({ manualAdjust }) => manualAdjust],
+  ['Counted by camera', byCamera(({ reps }) => reps)],
+  ['Correction', byCamera(({ manualAdjust }) => manualAdjust)],
   ['Duration (s)', ({ activeSeconds }) => activeSeconds],
   ['Target', ({ targetReps }) => targetReps],
   ...PARTIAL_REASONS.map((reason): Column => [
     `Partial: ${inWords(reason)}`,
-    ({ partials }) => partials[reason],
+    byCamera(({ partials }) => partials[reason]),
   ]),
-  ['Started (UTC)', ({ startedAt }) => startedAt],
+  ['Started (UTC)', ({ startedAt, hasTimeOfDay }) => (hasTimeOfDay ? startedAt : null)],
   ['Note', ({ note }) => note],
+  // New columns go last, so that a sheet built on an earlier export keeps working.
+  ['Variation', ({ variation }) => VARIATION_NAMES[variation]],
+  ['Source', ({ source }) => source],
 ];
 
 const printRows = (rows: unknown[][]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;

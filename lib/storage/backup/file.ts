@@ -4,8 +4,8 @@ import type { Challenge } from '@/lib/model/challenge';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
 import { linesOf, parseJson, printDocument, rowsOf } from '../document';
-import type { Kind } from '../kind';
-import { challengeKind, setKind, settingKind, settingRowsOf } from '../kinds';
+import type { Codec } from '../codec';
+import { challengeCodec, setCodec, settingCodec, settingRowsOf } from '../formats';
 import { inSlices } from '../slices';
 
 const APP = 'push-up-rep-counter';
@@ -43,15 +43,15 @@ const heading = z.object({
   whole: z.boolean(),
 });
 
-async function printPart<Item>(items: readonly Item[], kind: Kind<Item>): Promise<string> {
-  return printDocument(await inSlices(items, (slice) => linesOf(slice, kind)), kind);
+async function printPart<Item>(items: readonly Item[], codec: Codec<Item>): Promise<string> {
+  return printDocument(await inSlices(items, (slice) => linesOf(slice, codec)), codec);
 }
 
 export async function printBackup({ exportedAt, whole, sets, challenges, settings }: Backup) {
   return `${OPENING},"version":${VERSION},"exportedAt":"${exportedAt}","whole":${whole},
-"settings":${await printPart(settingRowsOf(settings), settingKind)},
-"challenges":${await printPart(challenges, challengeKind)},
-"sets":${await printPart(sets, setKind)}}
+"settings":${await printPart(settingRowsOf(settings), settingCodec)},
+"challenges":${await printPart(challenges, challengeCodec)},
+"sets":${await printPart(sets, setCodec)}}
 `;
 }
 
@@ -71,11 +71,11 @@ async function parseBackup(text: string): Promise<Backup> {
   const about = heading.safeParse(file).data;
   if (!about) throw new RefusedFile('damaged', 'its first line');
 
-  async function read<Item>(name: string, kind: Kind<Item>): Promise<Item[]> {
-    const found = rowsOf(file?.[name], kind);
+  async function read<Item>(name: string, codec: Codec<Item>): Promise<Item[]> {
+    const found = rowsOf(file?.[name], codec);
     if (typeof found === 'string') throw new RefusedFile(found, `its ${name}`);
     const items = await inSlices(found.rows, (rows) =>
-      rows.map((row) => kind.fromRow(row, found.format)),
+      rows.map((row) => codec.fromRow(row, found.format)),
     );
     if (items.every((item) => item !== undefined)) return items;
     throw new RefusedFile('damaged', `row ${items.indexOf(undefined) + 1} of its ${name}`);
@@ -84,9 +84,9 @@ async function parseBackup(text: string): Promise<Backup> {
   return {
     exportedAt: about.exportedAt,
     whole: about.whole,
-    sets: await read('sets', setKind),
-    challenges: await read('challenges', challengeKind),
-    settings: Object.assign({}, ...(await read('settings', settingKind))),
+    sets: await read('sets', setCodec),
+    challenges: await read('challenges', challengeCodec),
+    settings: Object.assign({}, ...(await read('settings', settingCodec))),
   };
 }
 
