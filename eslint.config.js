@@ -61,7 +61,7 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: toolingZones }] },
   },
   {
-    files: ['lib/{pose/tracker,counting,exercises,live,model,stats,challenges}/**'],
+    files: ['lib/{pose/tracker,counting,exercises,live,summary,targets,model,stats,challenges}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { isCameraFault } from '@/lib/live/camera-control';
-import { parseTarget } from '@/lib/live/target';
+import { parseTarget } from '@/lib/targets/typed-target';
 import { live, useLive } from '@/stores/live';
 import { useSettings } from '@/stores/settings';
 import { EarlierSets } from './EarlierSets';

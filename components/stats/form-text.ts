@@ -1,4 +1,4 @@
-import { REASON_TITLES } from '@/lib/live/explanations';
+import { REASON_TITLES } from '@/lib/summary/partial-reps';
 import { formatNumber, formatPercent, plural } from '@/lib/locale/numbers';
 import type { Form, FormChange } from '@/lib/stats/form';
 

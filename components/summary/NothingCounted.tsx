@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { whyNothingCounted } from '@/lib/live/explanations';
+import { whyNothingCounted } from '@/lib/summary/nothing-counted';
 import type { LiveSet } from '@/lib/live/live-set';
 import { useLive } from '@/stores/live';
 

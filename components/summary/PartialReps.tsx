@@ -3,7 +3,7 @@ import { sum } from 'simple-statistics';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Hidden } from '@/lib/counting/reading';
-import { partialGroups } from '@/lib/live/explanations';
+import { partialGroups } from '@/lib/summary/partial-reps';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { Session } from '@/lib/model/session';
 

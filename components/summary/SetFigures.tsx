@@ -6,7 +6,7 @@ import { EXERCISES } from '@/lib/exercises';
 import { formatClock, formatNumber } from '@/lib/locale/numbers';
 import { countOf, type MeasuredRep, type Session } from '@/lib/model/session';
 import { MAX_ACTIVE_SECONDS } from '@/lib/live/live-set';
-import { paceOf } from '@/lib/live/pace';
+import { paceOf } from '@/lib/summary/pace';
 import { Figure } from '@/components/ui/Figure';
 
 interface Props {

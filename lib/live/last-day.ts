@@ -7,7 +7,7 @@ import type { Day } from '@/lib/model/day';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { countOf, type Session } from '@/lib/model/session';
 import { sum } from 'simple-statistics';
-import { MAX_TARGET_REPS } from './target';
+import { MAX_TARGET_REPS } from '@/lib/targets/typed-target';
 
 /** After a longer break, matching the last day is enough. */
 const STEP_UP_WITHIN_DAYS = 14;

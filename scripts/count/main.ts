@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { EXERCISES } from '@/lib/exercises';
-import { REASON_TITLES } from '@/lib/live/explanations';
+import { REASON_TITLES } from '@/lib/summary/partial-reps';
 import { EXERCISE_IDS } from '@/lib/model/exercise-id';
 import { PARTIAL_REASONS } from '@/lib/model/session';
 import type { ModelRunner } from '@/lib/pose/litert-runner';

@@ -1,52 +1,10 @@
-// What Summary says of the reps that did not count.
-import type { Hidden } from '@/lib/counting/reading';
 import { EXERCISES } from '@/lib/exercises';
+import { counts } from '@/lib/live/attempt';
+import { hiddenIn, partialsOf, partialTally, type LiveSet } from '@/lib/live/live-set';
+import { looksLike } from '@/lib/live/wording';
+import type { WorkoutView } from '@/lib/live/workout';
 import { formatNumber, plural } from '@/lib/locale/numbers';
-import { PARTIAL_REASONS, type PartialReason, type Session } from '@/lib/model/session';
-import { counts } from './attempt';
-import { hiddenIn, partialsOf, partialTally, type LiveSet } from './live-set';
-import { cueWords, looksLike } from './wording';
-import type { WorkoutView } from './workout';
-
-export const REASON_TITLES: Record<PartialReason, string> = {
-  tooShallow: 'Too shallow',
-  notStraightened: 'Not straightened',
-  tooFast: 'Too fast',
-  outOfView: 'Out of view',
-};
-
-const HIDDEN_TEXT: Record<Hidden, string> = {
-  feet: 'Your feet were out of view: put the phone further away.',
-  hands: 'Your hands were out of view: put the phone further away.',
-  body: 'Your body was hidden or left the picture: keep all of it in view, at the bottom too.',
-  picture: 'The phone moved: prop it up firmly.',
-};
-
-interface PartialGroup {
-  reason: PartialReason;
-  title: string;
-  count: number;
-  advice: string;
-}
-
-/** A set's partial reps by reason, the commonest first. What was `hidden` is not stored with it. */
-export function partialGroups(
-  { partials, exercise }: Pick<Session, 'partials' | 'exercise'>,
-  hidden: readonly Hidden[],
-): PartialGroup[] {
-  const adviceFor = (reason: PartialReason) =>
-    reason === 'outOfView'
-      ? hidden.map((part) => HIDDEN_TEXT[part]).join(' ') || 'Keep your whole body in view.'
-      : cueWords(reason, EXERCISES[exercise]).message;
-  return PARTIAL_REASONS.filter((reason) => partials[reason] > 0)
-    .map((reason) => ({
-      reason,
-      title: REASON_TITLES[reason],
-      count: partials[reason],
-      advice: adviceFor(reason),
-    }))
-    .sort((a, b) => b.count - a.count);
-}
+import { partialGroups, type PartialGroup } from './partial-reps';
 
 function whyPartial({ reason, advice }: PartialGroup, set: LiveSet): string {
   const { limb, downBelowDeg, words } = EXERCISES[set.exercise];

@@ -1,4 +1,4 @@
-import { parseTarget } from './target';
+import { parseTarget } from './typed-target';
 
 test.each([
   ['', null],

@@ -1,4 +1,4 @@
-import { whyNothingCounted } from './explanations';
+import { whyNothingCounted } from './nothing-counted';
 
 const partial = (reason, more) => ({ type: 'partial', reason, minAngle: 70, ...more });
 const shallow = (minAngle) => partial('tooShallow', { minAngle });
