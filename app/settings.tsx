@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ImportCard } from '@/components/import/ImportCard';
 import { BackupCard } from '@/components/settings/BackupCard';
 import { DataCard } from '@/components/settings/DataCard';
 import { SettingsCards } from '@/components/settings/SettingsCards';
@@ -16,6 +17,7 @@ export default function SettingsRoute() {
       <Page>
         <SettingsCards />
         <BackupCard />
+        <ImportCard />
         <Card title="Help">
           <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
         </Card>

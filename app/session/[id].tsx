@@ -8,10 +8,16 @@ import { useHistory } from '@/stores/history';
 export default function SessionRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const stored = useHistory(({ sessions }) => sessions.find((session) => session.id === id));
+  const whole = useHistory((state) => state.whole);
   // A deleted session stays on the screen while that slides away.
-  const [opened] = useState(stored);
-  const session = stored ?? opened;
-  if (!session) return <MissingScreen message="This set is not in your history." />;
+  const [session, setSession] = useState(stored);
+  if (stored && stored !== session) setSession(stored);
+  if (!session) {
+    const message = whole
+      ? 'This set is not in your history.'
+      : 'This set cannot be read just now.';
+    return <MissingScreen message={message} />;
+  }
 
   return (
     <>

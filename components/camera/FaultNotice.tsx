@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import { AddSetButton } from '@/components/history/AddSetButton';
 import { Button } from '@/components/ui/Button';
 import type { SourceFault } from '@/lib/pose/source';
 import { live, useLive } from '@/stores/live';
@@ -38,10 +39,12 @@ const EXPLANATIONS: Record<SourceFault, { title: string; message: string }> = {
 
 export function FaultNotice({ fault }: { fault: SourceFault }) {
   const cause = useLive((state) => state.faultCause);
+  const exercise = useLive((state) => state.exercise);
   return (
     <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]} smallPrint={cause}>
       {fault === 'denied' && <OpenSettingsButton />}
       <Button label="Try again" look="outline" onPress={live.resume} />
+      <AddSetButton exercise={exercise} />
     </CameraNotice>
   );
 }

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
+import { dayName } from '@/components/calendar/day-name';
 import { Text } from '@/components/ui/Text';
-import { shiftDay } from '@/lib/calendar/days';
 import { EXERCISES } from '@/lib/exercises';
-import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { Session } from '@/lib/model/session';
 import { tally } from '@/lib/stats/tally';
@@ -12,7 +11,6 @@ import { useToday } from '@/stores/now';
 export function DayHeading({ sessions }: { sessions: Session[] }) {
   const today = useToday();
   const [{ day }] = sessions;
-  const named = { [today]: 'Today', [shiftDay(today, -1)]: 'Yesterday' };
   const { repsOf } = tally(sessions);
   const totals = Object.values(EXERCISES)
     .filter(({ id }) => repsOf[id] > 0)
@@ -21,7 +19,7 @@ export function DayHeading({ sessions }: { sessions: Session[] }) {
   return (
     <View className="pb-2 pt-4">
       <Text role="heading" aria-level={2} className="font-semibold">
-        {named[day] ?? formatDay(day, 'full')}
+        {dayName(day, today, 'full')}
       </Text>
       <Text kind="caption">{[...totals, plural(sessions.length, 'set')].join(' · ')}</Text>
     </View>

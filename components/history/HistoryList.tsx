@@ -1,11 +1,17 @@
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { classes } from '@/components/ui/classes';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pills } from '@/components/ui/Pills';
+import { useLowScreen } from '@/components/ui/useLowScreen';
 import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
 import { useHistory } from '@/stores/history';
+import { AddSetButton } from './AddSetButton';
 import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
 import { useRecords } from './useRecords';
@@ -37,15 +43,26 @@ function rowsOf(sessions: Session[], filter: Filter): Row[] {
 const rowKey = ({ ofDay, session }: Row) => session?.id ?? ofDay[0].day;
 const rowType = ({ session }: Row) => (session ? 'set' : 'heading');
 
+function NoSets({ filter }: { filter: Filter }) {
+  const { sessions, whole } = useHistory();
+  if (!whole) return <Notice message="Your sets appear here once they can be read." />;
+  if (filter !== 'all' && sessions.length > 0) {
+    const name = EXERCISES[filter].name.toLowerCase();
+    return <Notice message={`No ${name} yet — start a set from Home.`} />;
+  }
+  return (
+    <Notice message="No workouts yet — start one from Home.">
+      <Button label="Import" look="outline" onPress={() => router.push('/import')} />
+    </Notice>
+  );
+}
+
 export function HistoryList() {
   const sessions = useHistory((state) => state.sessions);
+  const low = useLowScreen();
   const records = useRecords();
   const [filter, setFilter] = useState<Filter>('all');
   const rows = useMemo(() => rowsOf(sessions, filter), [sessions, filter]);
-  const emptyMessage =
-    filter === 'all' || sessions.length === 0
-      ? 'No workouts yet — start one from Home.'
-      : `No ${EXERCISES[filter].name.toLowerCase()} yet — start a set from Home.`;
 
   const renderRow = ({ item: { ofDay, session } }: { item: Row }) =>
     session ? (
@@ -67,9 +84,14 @@ export function HistoryList() {
       keyExtractor={rowKey}
       getItemType={rowType}
       ListHeaderComponent={
-        <Pills label="Exercise" options={FILTERS} value={filter} onChange={setFilter} />
+        <View className={classes('gap-3', low && 'flex-row')}>
+          <View className="grow justify-center">
+            <Pills label="Exercise" options={FILTERS} value={filter} onChange={setFilter} />
+          </View>
+          <AddSetButton exercise={filter === 'all' ? undefined : filter} />
+        </View>
       }
-      ListEmptyComponent={<Notice message={emptyMessage} />}
+      ListEmptyComponent={<NoSets filter={filter} />}
     />
   );
 }

@@ -8,14 +8,23 @@ import { PartialReps } from '@/components/summary/PartialReps';
 import { SetFigures } from '@/components/summary/SetFigures';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatStartTime } from '@/lib/locale/dates';
+import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import type { RepEvent, Session } from '@/lib/model/session';
+import { VARIATION_NAMES, VARIATIONS_OF } from '@/lib/model/variation';
 import { colors } from '@/lib/theme/colors';
 import { useHistory } from '@/stores/history';
-import { CountDialog, DeleteDialog, NoteDialog } from './SessionDialogs';
+import {
+  CountDialog,
+  DateDialog,
+  DeleteDialog,
+  NoteDialog,
+  VariationDialog,
+} from './SessionDialogs';
+import { timeAndSource } from './time-and-source';
 import { useRecords } from './useRecords';
 
 function RecordLine({ sessionId }: { sessionId: string }) {
@@ -47,7 +56,9 @@ function RepsCard({ session, reps }: { session: Session; reps: RepEvent[] }) {
 }
 
 export function SessionDetail({ session, onDeleted }: { session: Session; onDeleted: () => void }) {
-  const [dialog, setDialog] = useState<'note' | 'count' | 'delete' | 'deleted'>();
+  const [dialog, setDialog] = useState<
+    'note' | 'count' | 'date' | 'variation' | 'delete' | 'deleted'
+  >();
   const onClose = () => setDialog(undefined);
   const { id, note } = session;
   const [reps, setReps] = useState<RepEvent[]>();
@@ -61,13 +72,23 @@ export function SessionDetail({ session, onDeleted }: { session: Session; onDele
   return (
     <Page>
       <Text className="font-semibold text-subtle">
-        {formatDay(session.day, 'full')} · {formatStartTime(session)}
+        {[formatDay(session.day, 'full'), ...timeAndSource(session)].join(' · ')}
       </Text>
       <RecordLine sessionId={id} />
       <SetFigures session={session} reps={reps} />
-      <Button label="Correct rep count" look="outline" onPress={() => setDialog('count')} />
+      <Card className="gap-0 py-0">
+        <LinkRow first label="Correct rep count" onPress={() => setDialog('count')} />
+        {VARIATIONS_OF[session.exercise].length > 1 && (
+          <LinkRow
+            label="Change variation"
+            value={VARIATION_NAMES[session.variation]}
+            onPress={() => setDialog('variation')}
+          />
+        )}
+        <LinkRow label="Change date" onPress={() => setDialog('date')} />
+      </Card>
       <PartialReps session={session} />
-      {reps && <RepsCard session={session} reps={reps} />}
+      {reps && session.source === 'camera' && <RepsCard session={session} reps={reps} />}
       <Card title="Note">
         {note === '' ? <Text kind="caption">No note yet.</Text> : <Text selectable>{note}</Text>}
         <Button label="Edit note" icon={Pencil} look="outline" onPress={() => setDialog('note')} />
@@ -81,6 +102,8 @@ export function SessionDetail({ session, onDeleted }: { session: Session; onDele
       />
       {dialog === 'note' && <NoteDialog session={session} onClose={onClose} />}
       {dialog === 'count' && <CountDialog session={session} onClose={onClose} />}
+      {dialog === 'date' && <DateDialog session={session} onClose={onClose} />}
+      {dialog === 'variation' && <VariationDialog session={session} onClose={onClose} />}
       {dialog === 'delete' && (
         <DeleteDialog session={session} onClose={onClose} onDeleted={() => setDialog('deleted')} />
       )}

@@ -1,13 +1,20 @@
+import { useState } from 'react';
+import { MonthPicker } from '@/components/calendar/DayPicker';
+import { VariationPicker } from '@/components/setup/VariationPicker';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAttempt } from '@/components/ui/useAttempt';
+import { formatDayRange } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
+import { VARIATION_NAMES } from '@/lib/model/variation';
 import { checkCount, checkNote, MAX_NOTE_CHARACTERS, noteLength } from '@/lib/storage/edits';
 import { saveRemedy } from '@/lib/storage/wording';
-import { useHistory } from '@/stores/history';
+import { upToAndIncluding, useHistory } from '@/stores/history';
 import { EditDialog } from './EditDialog';
+import { FormDialog } from './FormDialog';
 
 interface Props {
   session: Session;
@@ -35,9 +42,51 @@ export function CountDialog(props: Props) {
       title="Correct rep count"
       initial={String(countOf(session))}
       field={{ label: 'Reps', inputMode: 'numeric', selectTextOnFocus: true }}
-      hint={() => `The camera counted ${plural(session.reps, 'rep')}.`}
+      hint={() =>
+        session.source === 'camera'
+          ? `The camera counted ${plural(session.reps, 'rep')}.`
+          : undefined
+      }
       check={(typed) => checkCount(typed, session)}
     />
+  );
+}
+
+export function DateDialog({ session, onClose }: Props) {
+  const [day, setDay] = useState(session.day);
+  const save = () => useHistory.getState().edit(session, { day });
+  return (
+    <FormDialog title="Change date" onSave={save} onClose={onClose}>
+      {() => <MonthPicker value={day} onChange={setDay} />}
+    </FormDialog>
+  );
+}
+
+export function VariationDialog({ session, onClose }: Props) {
+  const { sessions, edit, relabelUpTo } = useHistory();
+  const [variation, setVariation] = useState(session.variation);
+  const [withEarlier, setWithEarlier] = useState(false);
+  const earlier = upToAndIncluding(sessions, session).filter(
+    (other) => other.id !== session.id && other.variation !== variation,
+  );
+  const save = () => (withEarlier ? relabelUpTo(session, variation) : edit(session, { variation }));
+
+  return (
+    <FormDialog title="Change variation" onSave={save} onClose={onClose}>
+      {() => (
+        <>
+          <VariationPicker exercise={session.exercise} value={variation} onChange={setVariation} />
+          {earlier.length > 0 && (
+            <SwitchRow
+              label="Also all earlier sets"
+              hint={`Marks ${plural(earlier.length, 'more set')} as ${VARIATION_NAMES[variation]}: ${formatDayRange(earlier[earlier.length - 1].day, earlier[0].day)}`}
+              on={withEarlier}
+              onChange={setWithEarlier}
+            />
+          )}
+        </>
+      )}
+    </FormDialog>
   );
 }
 

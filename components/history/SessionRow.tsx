@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/exercises';
-import { formatStartTime } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
+import { exerciseLabel } from '@/lib/stats/exercise-label';
 import { colors } from '@/lib/theme/colors';
+import { timeAndSource } from './time-and-source';
 
 // Memoised, so that a recycled row changes its text and does not draw its icons again.
 const Glyph = memo(function Glyph({ icon: Icon, color }: { icon: LucideIcon; color: string }) {
@@ -28,13 +28,13 @@ interface Props {
 
 /** A saved set under its day's heading. It opens Session Detail. */
 export function SessionRow({ session, record, first, last }: Props) {
-  const { name } = EXERCISES[session.exercise];
+  const name = exerciseLabel(session);
   const reps = plural(countOf(session), 'rep');
-  const time = formatStartTime(session);
+  const origin = timeAndSource(session);
   return (
     <Tappable
       role="button"
-      aria-label={`${name}, ${reps}, ${time}${record ? ', a record' : ''}`}
+      aria-label={`${name}, ${reps}, ${origin.join(', ')}${record ? ', a record' : ''}`}
       onPress={() => router.navigate({ pathname: '/session/[id]', params: { id: session.id } })}
       className={classes(
         'min-h-12 flex-row items-center gap-2 border-x border-b border-border bg-card py-2 pl-4 pr-3 active:bg-track',
@@ -46,7 +46,7 @@ export function SessionRow({ session, record, first, last }: Props) {
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text className="font-semibold">{name}</Text>
           <Text kind="caption" className="grow">
-            {time}
+            {origin.join(' · ')}
           </Text>
           <View className="flex-row items-center gap-1">
             {record && <Glyph icon={Trophy} color={colors.amber} />}

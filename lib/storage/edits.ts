@@ -5,7 +5,7 @@ import { MAX_STORED_NOTE_LENGTH, type Session } from '@/lib/model/session';
 import type { SessionEdit } from './session-store';
 
 export const MAX_NOTE_CHARACTERS = 200;
-const MAX_CORRECTED_REPS = 9999;
+export const MAX_TYPED_REPS = 9999;
 
 export type CheckedEdit = { edit: SessionEdit; error?: undefined } | { error: string };
 
@@ -24,16 +24,26 @@ export function checkNote(typed: string): CheckedEdit {
   return { edit: { note } };
 }
 
+export function checkReps(typed: string): { reps: number; error?: string } {
+  const digits = plainDigits(typed);
+  const reps = /^\d+$/.test(digits) ? Number(digits) : NaN;
+  if (reps === 0) return { reps, error: 'A set needs at least 1 rep.' };
+  if (reps <= MAX_TYPED_REPS) return { reps };
+  return { reps, error: `Enter a whole number, 1 to ${MAX_TYPED_REPS}.` };
+}
+
 /** The camera's own count is kept; the difference goes into `manualAdjust`. */
 export function checkCount(
   typed: string,
   { reps, source }: Pick<Session, 'reps' | 'source'>,
 ): CheckedEdit {
-  const digits = plainDigits(typed);
-  const count = /^\d+$/.test(digits) ? Number(digits) : Infinity;
-  if (count === 0) return { error: 'A set needs at least 1 rep. To remove it, delete it.' };
-  if (count > MAX_CORRECTED_REPS)
-    return { error: `Enter a whole number, 1 to ${MAX_CORRECTED_REPS}.` };
+  const checked = checkReps(typed);
+  if (checked.error !== undefined) {
+    return {
+      error: checked.reps === 0 ? `${checked.error} To remove it, delete it.` : checked.error,
+    };
+  }
+  const count = checked.reps;
   if (source !== 'camera') return { edit: { reps: count, manualAdjust: 0 } };
   return { edit: { manualAdjust: count - reps } };
 }

@@ -7,6 +7,7 @@ import { useHistory } from '@/stores/history';
 import { sessionStore } from '@/stores/storage';
 import { makeSet } from '@/testing/history-generator';
 import { relaunchApp, renderApp, settle } from '@/testing/render-app';
+import { lacks, press, shows, typeInto } from '@/testing/screen';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 18) }));
 
@@ -15,15 +16,6 @@ const squats = makeSet({ day: '2027-01-05', reps: 12, exercise: 'squat' });
 const detailUrl = `/session/${pushups.session.id}`;
 const thisMorning = (hour, fields) =>
   makeSet({ day: '2027-01-06', startedAt: new Date(2027, 0, 6, hour).toISOString(), ...fields });
-
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const lacks = (text) => expect(screen.queryByText(text)).toBeNull();
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
 
 describe('History', () => {
   test('says how to begin when it is empty', async () => {

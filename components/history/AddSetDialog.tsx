@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { DayPicker } from '@/components/calendar/DayPicker';
+import { VariationPicker } from '@/components/setup/VariationPicker';
+import { Field } from '@/components/ui/Field';
+import { Pills } from '@/components/ui/Pills';
+import { EXERCISES } from '@/lib/exercises';
+import { manualSession } from '@/lib/import/manual-session';
+import type { ExerciseId } from '@/lib/model/exercise-id';
+import type { Session } from '@/lib/model/session';
+import { checkReps } from '@/lib/storage/edits';
+import { useHistory } from '@/stores/history';
+import { useToday } from '@/stores/now';
+import { useSettings } from '@/stores/settings';
+import { FormDialog } from './FormDialog';
+
+const EXERCISE_OPTIONS = Object.values(EXERCISES).map(({ id, name }) => ({
+  value: id,
+  label: name,
+}));
+
+interface Props {
+  /** The one chosen at first. */
+  exercise: ExerciseId;
+  onAdded: (session: Session) => void;
+  onClose: () => void;
+}
+
+export function AddSetDialog({ onAdded, onClose, ...props }: Props) {
+  // One id for every try, so that Retry cannot store the set twice.
+  const [id] = useState(randomUUID);
+  const [exercise, setExercise] = useState(props.exercise);
+  const [variation, setVariation] = useState(() => useSettings.getState().settings.variation);
+  const [day, setDay] = useState(useToday());
+  const [typed, setTyped] = useState('');
+  const [triedSaving, setTriedSaving] = useState(false);
+  const checked = checkReps(typed);
+
+  function save() {
+    setTriedSaving(true);
+    if (checked.error !== undefined) return;
+    const session = manualSession({ id, exercise, variation, day, reps: checked.reps }, new Date());
+    return useHistory
+      .getState()
+      .save({ session, reps: [] })
+      .then(() => onAdded(session));
+  }
+
+  return (
+    <FormDialog title="Add a set" typed={typed.trim() !== ''} onSave={save} onClose={onClose}>
+      {(submit) => (
+        <>
+          <Pills
+            label="Exercise"
+            options={EXERCISE_OPTIONS}
+            value={exercise}
+            onChange={setExercise}
+          />
+          <VariationPicker exercise={exercise} value={variation} onChange={setVariation} />
+          <Field
+            label="Reps"
+            inputMode="numeric"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={submit}
+            error={typed !== '' || triedSaving ? checked.error : undefined}
+          />
+          <DayPicker value={day} onChange={setDay} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { BackupCard } from '@/components/settings/BackupCard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { DateQuestion } from '@/lib/import/date-order';
+import type { DateOrder } from '@/lib/import/dates';
+import { formatDay } from '@/lib/locale/dates';
+import { colors } from '@/lib/theme/colors';
+import { csvImport, useCsvImport } from '@/stores/csv-import';
+import { ImportPreview } from './ImportPreview';
+
+const ORDER_NAMES: [DateOrder, string][] = [
+  ['dayFirst', 'Day first'],
+  ['monthFirst', 'Month first'],
+];
+
+function ChooseFile({ error }: { error?: string }) {
+  return (
+    <>
+      <Card title="From a CSV file">
+        <Text className="text-subtle">
+          Takes push-ups and bodyweight squats from an export of Strong, Hevy, FitNotes or this app,
+          or from a sheet with the columns Date, Exercise and Reps. You see what was found first.
+        </Text>
+        {error !== undefined && <ErrorText>{error}</ErrorText>}
+        <Button label="Choose a CSV file" onPress={() => csvImport.chooseFile()} />
+      </Card>
+      <BackupCard />
+    </>
+  );
+}
+
+function AskDateOrder({ question }: { question: DateQuestion }) {
+  return (
+    <Card title={`Which date is ${question.written}?`}>
+      <Text className="text-subtle">
+        The file does not settle whether the day or the month comes first. Your answer holds for all
+        of its dates.
+      </Text>
+      {ORDER_NAMES.map(([order, name]) => {
+        const day = question[order];
+        const label = day ? `${name}: ${formatDay(day)}` : name;
+        return (
+          <Button
+            key={order}
+            label={label}
+            look="outline"
+            onPress={() => csvImport.answer(order)}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+export function ImportScreen() {
+  const state = useCsvImport();
+  useEffect(() => csvImport.dismiss, []);
+
+  switch (state.step) {
+    case 'choose':
+      return <ChooseFile error={state.error} />;
+    case 'working':
+      return (
+        <Notice message={state.message}>
+          <ActivityIndicator aria-label="Working" size="large" color={colors.accent} />
+        </Notice>
+      );
+    case 'ask':
+      return <AskDateOrder question={state.question} />;
+    case 'preview':
+      return <ImportPreview plan={state.plan} error={state.error} />;
+    case 'done':
+      return (
+        <>
+          <Card>
+            <Text role="alert" kind="title" className="text-success">
+              {state.message}
+            </Text>
+            <Text className="text-subtle">They count in your stats, records and streaks.</Text>
+          </Card>
+          <Button label="Open History" onPress={() => router.dismissTo('/history')} />
+        </>
+      );
+  }
+}
