@@ -74,7 +74,7 @@ function begin() {
   const { sessions, whole } = useHistory.getState();
   const { exercise } = useLive.getState();
   const bestSets = whole
-    ? Object.fromEntries(EXERCISE_IDS.map((id) => [id, bestSetOf(sessions, id)]))
+    ? Object.fromEntries(EXERCISE_IDS.map((id) => [id, bestSetOf(sessions, id, 'full')]))
     : null;
   step((flow) =>
     flow.start({ exercise, severalSets, lenientCount, targets, bestSets }, countdownSec),

@@ -17,7 +17,7 @@ interface Props {
 export function EarlierSets({ exercise, onTakeTarget }: Props) {
   const sessions = useHistory((state) => state.sessions);
   const today = useToday();
-  const best = useHistory((state) => bestSetOf(state.sessions, exercise));
+  const best = useHistory((state) => bestSetOf(state.sessions, exercise, 'full'));
   const soFar = trainingOn(sessions, exercise, today);
   const last = trainingBefore(sessions, exercise, today);
   const target = suggestedTarget(soFar, last);

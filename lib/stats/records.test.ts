@@ -40,3 +40,11 @@ test('a set that was a record before a flight west stays one, though a better se
     [5, 0],
   ]);
 });
+
+test('a full push-up is not measured against those on the knees', () => {
+  const knees = set(18, '2027-01-10', '2027-01-10T10:00:00.000Z', { variation: 'knees' });
+  expect(figures(recordsOf([five, knees]))).toEqual([
+    [5, 0],
+    [18, 0],
+  ]);
+});

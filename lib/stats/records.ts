@@ -1,13 +1,14 @@
-import type { ExerciseId } from '@/lib/model/exercise-id';
 import { countOf, type Session } from '@/lib/model/session';
 
-/** A set with more reps than any of its exercise that began before it. */
+/** A set with more reps than any of its exercise and variation that began before it. */
 export interface SetRecord {
   session: Session;
   reps: number;
-  /** The best until then; 0 for the first set of an exercise. */
+  /** The best until then; 0 for a first set. */
   previous: number;
 }
+
+const categoryOf = ({ exercise, variation }: Session) => `${exercise} ${variation}`;
 
 // Instants are stored in UTC at one length, so their text sorts as they do.
 const earliestFirst = (a: Session, b: Session) =>
@@ -15,12 +16,12 @@ const earliestFirst = (a: Session, b: Session) =>
 
 /** The few sets that may be records, so that a whole history need not be sorted. */
 function contendersIn(sessions: readonly Session[]): Session[] {
-  const leaders: Partial<Record<ExerciseId, Session>> = {};
+  const leaders: Partial<Record<string, Session>> = {};
   const contenders: Session[] = [];
   for (let index = sessions.length - 1; index >= 0; index--) {
     const session = sessions[index];
-    const leader = leaders[session.exercise];
-    if (!leader || countOf(session) > countOf(leader)) leaders[session.exercise] = session;
+    const leader = leaders[categoryOf(session)];
+    if (!leader || countOf(session) > countOf(leader)) leaders[categoryOf(session)] = session;
     else if (leader.startedAt <= session.startedAt) continue;
     contenders.push(session);
   }
@@ -29,14 +30,14 @@ function contendersIn(sessions: readonly Session[]): Session[] {
 
 /** Latest first. Sets are ordered by instant, since after a flight west the day can go back. */
 export function recordsOf(sessions: readonly Session[]): SetRecord[] {
-  const best: Partial<Record<ExerciseId, number>> = {};
+  const best: Partial<Record<string, number>> = {};
   const records: SetRecord[] = [];
   for (const session of contendersIn(sessions).sort(earliestFirst)) {
     const reps = countOf(session);
-    const previous = best[session.exercise] ?? 0;
+    const previous = best[categoryOf(session)] ?? 0;
     if (reps > previous) {
       records.push({ session, reps, previous });
-      best[session.exercise] = reps;
+      best[categoryOf(session)] = reps;
     }
   }
   return records.reverse();
