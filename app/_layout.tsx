@@ -1,9 +1,10 @@
 import '../global.css';
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LaunchDialogs } from '@/components/launch/LaunchDialogs';
 import { useLaunch } from '@/components/launch/useLaunch';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { RootView } from '@/components/ui/RootView';
 import { stackSetup } from '@/components/ui/stack-setup';
 import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/lib/theme/colors';
@@ -17,15 +18,16 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   const loaded = useLaunch();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <RootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style="light" />
       {loaded && (
         <ThemeProvider value={navigationTheme}>
           <Stack {...stackSetup} />
           <LaunchDialogs />
+          <DialogHost />
         </ThemeProvider>
       )}
       <TapShield />
-    </GestureHandlerRootView>
+    </RootView>
   );
 }

@@ -1,5 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Children, useEffect } from 'react';
+import { AccessibilityInfo, Platform, Text as NativeText, type TextProps } from 'react-native';
 import { classes } from './classes';
 
 const typeScale = cva('text-foreground', {
@@ -20,9 +21,22 @@ type Props = TextProps &
     tabular?: boolean;
   };
 
+/** A browser reads an alert aloud by itself. To VoiceOver and TalkBack the role means nothing. */
+function AlertText(props: TextProps) {
+  const words = Children.toArray(props.children)
+    .filter((child) => typeof child !== 'object')
+    .join('');
+  useEffect(() => {
+    if (Platform.OS === 'web' || !words) return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  }, [words]);
+  return <NativeText {...props} />;
+}
+
 export function Text({ kind, tabular, className, style, ...props }: Props) {
+  const Base = props.role === 'alert' ? AlertText : NativeText;
   return (
-    <NativeText
+    <Base
       className={classes(typeScale({ kind }), className)}
       style={[tabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
