@@ -1,14 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { classes } from '@/components/ui/classes';
+import { LiveFill, type LiveFillHandle } from '@/components/ui/LiveFill';
 import type { Depth } from '@/lib/live/workout';
 import { colors } from '@/lib/theme/colors';
 import { liveDepth, useLive } from '@/stores/live';
@@ -16,7 +11,7 @@ import { liveDepth, useLive } from '@/stores/live';
 /** The share of the gauge, at either end, that lies beyond the line which a rep must pass. */
 const END_PERCENT = 18;
 /** Bridges the gap between a slow phone's frames. */
-const GLIDE = { duration: 70, easing: Easing.linear };
+const GLIDE_MS = 70;
 
 function percentAt(depth: Depth): number {
   if (depth === null) return 0;
@@ -47,15 +42,14 @@ function End({ side, isNext }: { side: 'top' | 'bottom'; isNext: boolean }) {
 export function DepthGauge() {
   const deepEnough = useLive((state) => state.phase === 'down');
   const shortOfTop = useLive((state) => state.cue === 'notStraightened');
-  const percent = useSharedValue(percentAt(liveDepth.getState()));
-  const fill = useAnimatedStyle(() => ({ height: `${percent.get()}%` }));
+  const fill = useRef<LiveFillHandle>(null);
   const needsTop = deepEnough || shortOfTop;
   const color = shortOfTop ? colors.amber : deepEnough ? colors.success : colors.accent;
 
-  useEffect(
-    () => liveDepth.subscribe((depth) => percent.set(withTiming(percentAt(depth), GLIDE))),
-    [percent],
-  );
+  useEffect(() => {
+    fill.current?.fillTo(percentAt(liveDepth.getState()), 0);
+    return liveDepth.subscribe((depth) => fill.current?.fillTo(percentAt(depth), GLIDE_MS));
+  }, []);
 
   return (
     <View
@@ -64,7 +58,7 @@ export function DepthGauge() {
       aria-label={needsTop ? 'Depth: come all the way up' : 'Depth: go down'}
       className="absolute bottom-3 right-3 top-[34%] w-10 overflow-hidden rounded-full border border-border bg-background/80"
     >
-      <Animated.View testID="depth-fill" style={[{ backgroundColor: color }, fill]} />
+      <LiveFill ref={fill} color={color} />
       <End side="top" isNext={needsTop} />
       <End side="bottom" isNext={!needsTop} />
     </View>
