@@ -2,7 +2,15 @@
 // that both bundle, and that their generated projects ask for the right things.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MODEL_NAMES } from '@/lib/pose/tracker/models';
@@ -15,10 +23,30 @@ function expo(cwd: string, ...args: string[]) {
   execFileSync('npx', ['expo', ...args], { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
-function checkXnnpackPatch() {
-  const source = readFileSync('node_modules/react-native-fast-tflite/cpp/HybridTfliteModule.cpp');
-  const isPatched = source.includes('createXnnpackInterpreter(model)');
-  assert(isPatched, 'fast-tflite lacks its XNNPACK patch. Run `npx patch-package`.');
+function checkPatches() {
+  const autolinking = execFileSync('npx', [
+    'expo-modules-autolinking',
+    'resolve',
+    '-p',
+    'android',
+    '--json',
+  ]);
+  const { buildFromSource } = JSON.parse(autolinking.toString()).configuration;
+  for (const name of readdirSync('patches')) {
+    const patch = readFileSync(`patches/${name}`, 'utf8');
+    const [, file, library] = patch.match(/^\+\+\+ b\/(node_modules\/([^/]+).*)/m)!;
+    const source = readFileSync(file, 'utf8');
+    const isApplied = patch
+      .match(/^\+(?!\+\+).*/gm)!
+      .every((line) => source.includes(line.slice(1)));
+    assert(isApplied, `${library} lacks its patch. Run \`npx patch-package\`.`);
+    // Expo's modules come compiled for Android, and Gradle would leave the patched source unused.
+    const isCompiled = existsSync(`node_modules/${library}/local-maven-repo`);
+    assert(
+      !isCompiled || buildFromSource.includes(library),
+      `${library} is not built from source.`,
+    );
+  }
 }
 
 function checkBundles() {
@@ -39,7 +67,7 @@ function checkBundles() {
 
 /** In a copy, since prebuild rewrites package.json. */
 function prebuild() {
-  for (const entry of ['app.json', 'package.json', 'plugins', 'assets']) {
+  for (const entry of ['app.json', 'app.config.js', 'package.json', 'plugins', 'assets']) {
     cpSync(entry, path.join(scratch, entry), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'));
@@ -64,6 +92,7 @@ function checkIos() {
     /UISupportedInterfaceOrientations<\/key>\s*<array>(\s*<string>\w+<\/string>){4}/,
   );
   assert.doesNotMatch(plist, /UIBackgroundModes/);
+  assert.match(plist, /CFBundleVersion<\/key>\s*<string>\d{5,}</);
 }
 
 /** What these manifests leave standing once merged. Libraries from Maven may add more. */
@@ -86,14 +115,17 @@ function checkAndroid() {
   const gradle = read('android/gradle.properties').toString();
   assert.match(gradle, /^android\.minSdkVersion=26$/m);
   assert.match(gradle, /^AsyncStorage_db_size_in_MB=64$/m);
+  assert.match(gradle, /^org\.gradle\.jvmargs=.*MaxMetaspaceSize=1024m$/m);
+  assert.match(gradle, /^reactNativeArchitectures=arm64-v8a$/m);
+  assert.match(read('android/app/build.gradle').toString(), /versionCode \d{5,}$/m);
   // The night theme is also what makes the navigation bar dark.
   const strings = read('android/app/src/main/res/values/strings.xml').toString();
   assert.match(strings, /user_interface_style"[^>]*>dark</);
 }
 
 try {
-  checkXnnpackPatch();
-  console.log('fast-tflite is patched to use XNNPACK.');
+  checkPatches();
+  console.log('Every patch is applied, to source that gets compiled.');
   prebuild();
   checkIos();
   checkAndroid();

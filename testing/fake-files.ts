@@ -1,4 +1,6 @@
 // Expo's file, sharing and picker modules, refusing what their Kotlin and Swift sources refuse.
+import { Platform } from 'react-native';
+
 const CACHE = 'file:///cache';
 
 export const phoneFiles = {
@@ -40,6 +42,13 @@ class File extends Path {
     if (!folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such directory');
     contents.set(this.uri, text);
   }
+  async move(target: File) {
+    if (this.uri.startsWith('content:')) throw new Error('The picker grants no right to write.');
+    if (contents.has(target.uri)) throw new Error('The destination already exists');
+    target.write(await this.text());
+    contents.delete(this.uri);
+    this.uri = target.uri;
+  }
   async text() {
     if (!contents.has(this.uri)) throw new Error('No such file');
     return contents.get(this.uri);
@@ -59,6 +68,12 @@ export const sharing = {
 export const documentPicker = {
   async getDocumentAsync() {
     const { picked } = phoneFiles;
-    return picked ? { canceled: false, assets: [picked] } : { canceled: true, assets: null };
+    if (!picked) return { canceled: true, assets: null };
+    if (Platform.OS !== 'ios' || !contents.has(picked.uri))
+      return { canceled: false, assets: [picked] };
+    // iOS's picker is opened with `asCopy`, whatever `copyToCacheDirectory` says.
+    const uri = 'file:///tmp/app-Inbox/copy';
+    contents.set(uri, contents.get(picked.uri));
+    return { canceled: false, assets: [{ ...picked, uri }] };
   },
 };

@@ -61,6 +61,22 @@ function createSession() {
   return session;
 }
 
+/** As patched. iOS's reads the interface when made and when any orientation is set. */
+function createPreviewOutput() {
+  let shown = 'up';
+  const look = () => phone.isSceneActive && (shown = phone.orientation);
+  look();
+  return {
+    get shownOrientation() {
+      // Android's view turns the picture by itself.
+      return Platform.OS === 'ios' ? shown : phone.orientation;
+    },
+    set outputOrientation(_) {
+      look();
+    },
+  };
+}
+
 export const visionCamera = {
   CommonResolutions: { VGA_4_3: { width: 480, height: 640 } },
   NativePreviewView: View,
@@ -80,7 +96,7 @@ export const visionCamera = {
       return answer === 'allow';
     },
     createCameraSession: async () => createSession(),
-    createPreviewOutput: () => ({}),
+    createPreviewOutput,
     createFrameOutput(options) {
       const output = { options, thread: {}, outputOrientation: 'up', onFrame: undefined };
       phone.frameOutputs.push(output);

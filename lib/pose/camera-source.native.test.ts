@@ -3,6 +3,7 @@ import { lastFault } from '@/lib/diagnostics/last-fault';
 import { fastTflite, phone, resetPhone } from '@/testing/fake-phone-camera';
 import { createPhoneFrame } from '@/testing/fake-phone-frame';
 import { cameraSource } from './camera-source';
+import { cameraOutputs } from './phone/outputs';
 
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///m.tflite' }) }) },
@@ -100,7 +101,7 @@ test('frames turn with the interface', async () => {
   expect(phone.frameOutputs[0].outputOrientation).toBe('up');
 });
 
-test('frames find the orientation once the scene is active, as after the prompt', async () => {
+test('frames and preview find the orientation once the scene is active, as after the prompt', async () => {
   await start();
   cameraSource.stop();
   Object.assign(phone, { orientation: 'right', isSceneActive: false });
@@ -110,6 +111,7 @@ test('frames find the orientation once the scene is active, as after the prompt'
   const [, onAppState] = AppState.addEventListener.mock.lastCall;
   onAppState('active');
   expect(phone.frameOutputs[0].outputOrientation).toBe('right');
+  expect(cameraOutputs().preview.shownOrientation).toBe('right');
 });
 
 test('iOS keeps one session for good, and Android makes one for each run', async () => {

@@ -35,7 +35,7 @@ async function captureUntilEnd(run: CameraRun, device: CameraDevice, onFrame: (f
   const session = await sessions.take();
   try {
     watchForFaults(run, session);
-    followInterface(run, frames);
+    followInterface(run, [frames, preview]);
     frameThread.setOnFrameCallback(frames, onFrame);
     // With 'auto', a frame never says whether it differs from the mirrored preview.
     const mirrorMode = run.facing === 'front' ? 'on' : 'off';
