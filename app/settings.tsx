@@ -20,6 +20,7 @@ export default function SettingsRoute() {
         <ImportCard />
         <Card title="Help">
           <LinkRow label="Diagnostics" onPress={() => router.push('/diagnostics')} />
+          <LinkRow label="Privacy" onPress={() => router.push('/privacy')} />
         </Card>
         <DataCard />
       </Page>
