@@ -16,6 +16,8 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Each test's browser would store the whole app. offline.spec.ts allows it.
+    serviceWorkers: 'block',
     launchOptions: chromiumOptions(),
   },
   webServer: { command: 'tsx scripts/serve.ts', port: Number(port), env: { PORT: port } },

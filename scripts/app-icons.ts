@@ -69,3 +69,7 @@ export const drawAppIcons = () => ({
   'icon-mark.png': drawMark(1024, 0.44),
   'favicon.png': drawMark(96, 0.88, colors.background),
 });
+
+/** The web app's icon. A launcher may crop a maskable one to a circle four fifths of its width. */
+export const drawWebIcon = (side: number, purpose: 'any' | 'maskable') =>
+  drawMark(side, purpose === 'any' ? 0.68 : 0.54, colors.background);

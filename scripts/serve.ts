@@ -3,7 +3,7 @@ import { serveSite } from './site-server';
 const port = Number(process.env.PORT ?? 8080);
 
 serveSite('dist', port).then(
-  () => console.log(`Rep Counter is at http://localhost:${port}`),
+  ({ url }) => console.log(`Rep Counter is at ${url}`),
   (error: Error) => {
     console.error(`Cannot serve on port ${port} (${error.message}). Set PORT to another one.`);
     process.exitCode = 1;

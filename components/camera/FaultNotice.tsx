@@ -15,6 +15,16 @@ const EXPLANATIONS: Record<SourceFault, { title: string; message: string }> = {
     title: 'No camera found',
     message: 'Reps are counted through a camera, and this device has none that the app can use.',
   },
+  insecure: {
+    title: 'The camera needs HTTPS',
+    message:
+      'A browser offers its camera only to a secure page. Open the app at an address that begins with https://.',
+  },
+  'download-failed': {
+    title: 'The download stopped',
+    message:
+      'Pose detection is not stored on this device yet. Check your connection and try again.',
+  },
   'model-failed': {
     title: 'Pose detection did not load',
     message: 'The model that finds your body could not start. Close other apps and try again.',
@@ -43,7 +53,7 @@ export function FaultNotice({ fault }: { fault: SourceFault }) {
   return (
     <CameraNotice icon={CameraOff} {...EXPLANATIONS[fault]} smallPrint={cause}>
       {fault === 'denied' && <OpenSettingsButton />}
-      <Button label="Try again" look="outline" onPress={live.resume} />
+      {fault !== 'insecure' && <Button label="Try again" look="outline" onPress={live.resume} />}
       <AddSetButton exercise={exercise} />
     </CameraNotice>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { InstallNotices } from '@/components/offline/InstallNotices';
 import { classes } from '@/components/ui/classes';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -40,6 +41,7 @@ export function HomeScreen() {
           />
         }
       />
+      <InstallNotices />
       <Page inTabs className={classes(low && 'flex-row py-3')}>
         <TodayCard
           day={now.today}

@@ -1,7 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { isCameraFault } from '@/lib/live/camera-control';
 import { colors } from '@/lib/theme/colors';
 import { live, useLive } from '@/stores/live';
@@ -9,6 +8,7 @@ import { CueBanner } from '@/components/live/CueBanner';
 import { RestTimer } from '@/components/live/RestTimer';
 import { DepthGauge } from '@/components/live/DepthGauge';
 import { FaultNotice } from '@/components/camera/FaultNotice';
+import { StartingMessage } from '@/components/camera/StartingMessage';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { PausedNotice } from '@/components/live/PausedNotice';
 
@@ -33,7 +33,7 @@ export function CameraOverlay() {
     return (
       <View className="absolute inset-0 items-center justify-center gap-3 bg-background/90 p-4">
         <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
-        <Text className="text-center text-subtle">Starting the camera…</Text>
+        <StartingMessage />
       </View>
     );
   }

@@ -31,7 +31,7 @@ function writeClip({ file, leadInSec, leadOutSec, slowdown = 1 }: Clip, target: 
 }
 
 export const test = base.extend<{ openWithCamera: OpenWithCamera }>({
-  openWithCamera: async ({ baseURL, viewport, locale }, provide, testInfo) => {
+  openWithCamera: async ({ baseURL, viewport, locale, serviceWorkers }, provide, testInfo) => {
     const opened: { browser: Browser; video: string }[] = [];
 
     await provide(async (scene, { allowed = true } = {}) => {
@@ -47,7 +47,13 @@ export const test = base.extend<{ openWithCamera: OpenWithCamera }>({
       );
       opened.push({ browser, video });
       const permissions = allowed ? ['camera'] : [];
-      const context = await browser.newContext({ baseURL, viewport, locale, permissions });
+      const context = await browser.newContext({
+        baseURL,
+        viewport,
+        locale,
+        permissions,
+        serviceWorkers,
+      });
       return context.newPage();
     });
 

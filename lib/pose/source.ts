@@ -5,6 +5,8 @@ import type { PoseFrame } from './frame';
 export type SourceFault =
   | 'denied'
   | 'no-camera'
+  | 'insecure'
+  | 'download-failed'
   | 'model-failed'
   | 'tracking-failed'
   | 'camera-error'

@@ -1,8 +1,5 @@
-import { Asset } from 'expo-asset';
-import { MODEL_ASSETS } from '../model-assets';
-import { MODEL_NAMES } from '../tracker/models';
+import { downloadWorkerFiles } from './download-files';
 import { connectWorker, type TrackSnapshot } from './worker-client';
-import type { ModelUrls } from './worker-messages';
 
 let loading: Promise<TrackSnapshot> | undefined;
 
@@ -12,12 +9,13 @@ function forgetWorker(error: unknown): never {
 }
 
 async function startWorker(): Promise<TrackSnapshot> {
-  const urls = MODEL_NAMES.map((name) => [
-    name,
-    new URL(Asset.fromModule(MODEL_ASSETS[name]).uri, window.location.href).href,
-  ]);
-  const worker = new Worker(new URL('./pose.worker', window.location.href));
-  const track = await connectWorker(worker, Object.fromEntries(urls) as ModelUrls);
+  const { workerUrl, ...files } = await downloadWorkerFiles();
+  const track = await connectWorker(new Worker(workerUrl), files).finally(() => {
+    // The runtime's script stays, since each new thread loads it.
+    [workerUrl, files.runtime.wasmUrl, ...Object.values(files.modelUrls)].forEach(
+      URL.revokeObjectURL,
+    );
+  });
   return (snapshot) => track(snapshot).catch(forgetWorker);
 }
 

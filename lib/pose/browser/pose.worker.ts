@@ -1,9 +1,9 @@
-import { loadLiteRt, supportsFeature } from '@litertjs/core';
+import { loadLiteRt } from '@litertjs/core';
 import { createModelRunner, trackImage, type ModelRunner } from '../litert-runner';
 import { DETECTOR_SIDE, LANDMARK_SIDE } from '../tracker/models';
 import { createTracker, resetTracker } from '../tracker/tracker';
 import { sampleCrop } from './sample-crop';
-import type { ModelUrls, Snapshot, WorkerReply, WorkerRequest } from './worker-messages';
+import type { Snapshot, WorkerFiles, WorkerReply, WorkerRequest } from './worker-messages';
 
 const MAX_THREADS = 4;
 
@@ -22,18 +22,18 @@ const runner: ModelRunner = async (run) => {
   return [crops[run.model].buffer];
 };
 
-async function load(modelUrls: ModelUrls): Promise<WorkerReply> {
-  const folder = `${self.origin}/litert/`;
-  const threads = self.crossOriginIsolated && (await supportsFeature('relaxedSimd'));
+async function load({ modelUrls, runtime }: WorkerFiles): Promise<WorkerReply> {
+  const { scriptUrl, wasmUrl, hasThreads: threads } = runtime;
   // Left alone, the wasm loader looks for its files beside this script.
   const Module = {
-    locateFile: (file: string) => folder + file,
-    mainScriptUrlOrBlob: `${folder}litert_wasm_threaded_internal.js`,
+    locateFile: () => wasmUrl,
+    mainScriptUrlOrBlob: scriptUrl,
     // Its start-up notes would fill the console as errors; failures still throw.
     printErr() {},
   };
   Object.assign(self, { Module });
-  await loadLiteRt(folder, { threads });
+  // LiteRT takes an address that does not end in .js for a folder.
+  await loadLiteRt(`${scriptUrl}#.js`);
   // The camera and the page need cores too, and a thread that waits for one stalls the others.
   const threadCount = Math.min(MAX_THREADS, Math.floor(navigator.hardwareConcurrency / 2) + 1);
   runPoseModel = await createModelRunner((name) => modelUrls[name], threads ? threadCount : 1, [
@@ -55,6 +55,6 @@ async function track({ bitmap, timestampMs, isFirst }: Snapshot): Promise<Worker
 }
 
 self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
-  const reply = 'modelUrls' in data ? load(data.modelUrls) : track(data);
+  const reply = 'modelUrls' in data ? load(data) : track(data);
   self.postMessage(await reply.catch((error) => ({ error: String(error) })));
 };

@@ -18,8 +18,6 @@ export const useShownStream = create(() => ({
 
 /** Opens and shows the run's camera until the run ends, or fails the run. */
 export async function openStream(run: CameraRun): Promise<MediaStream | void> {
-  if (!navigator.mediaDevices)
-    return run.fail('no-camera', 'A browser offers its camera only over HTTPS or on localhost.');
   const facingMode = run.facing === 'front' ? 'user' : 'environment';
   // Without `resizeMode`, a browser may crop the picture to reach this size.
   const video = { facingMode, width: 640, height: 480, frameRate: 30, resizeMode: 'none' };

@@ -1,10 +1,10 @@
 import type { PoseFrame } from '../frame';
-import type { ModelUrls, Snapshot, WorkerReply, WorkerRequest } from './worker-messages';
+import type { Snapshot, WorkerFiles, WorkerReply, WorkerRequest } from './worker-messages';
 
 export type TrackSnapshot = (snapshot: Snapshot) => Promise<PoseFrame | null>;
 
 /** Has the pose worker load its models. Any failure ends the worker and rejects every request. */
-export async function connectWorker(worker: Worker, modelUrls: ModelUrls): Promise<TrackSnapshot> {
+export async function connectWorker(worker: Worker, files: WorkerFiles): Promise<TrackSnapshot> {
   const waiting: ((reply: WorkerReply) => void)[] = [];
   let failure: WorkerReply | undefined;
 
@@ -28,6 +28,6 @@ export async function connectWorker(worker: Worker, modelUrls: ModelUrls): Promi
     return frame ?? null;
   }
 
-  await ask({ modelUrls }, []);
+  await ask(files, []);
   return (snapshot) => ask(snapshot, [snapshot.bitmap]);
 }

@@ -3,6 +3,12 @@ import type { ModelName } from '../tracker/models';
 
 export type ModelUrls = Record<ModelName, string>;
 
+/** What the worker loads: the models, and one build of LiteRT. */
+export interface WorkerFiles {
+  modelUrls: ModelUrls;
+  runtime: { scriptUrl: string; wasmUrl: string; hasThreads: boolean };
+}
+
 export interface Snapshot {
   bitmap: ImageBitmap;
   timestampMs: number;
@@ -11,7 +17,7 @@ export interface Snapshot {
 }
 
 /** The worker answers each request in turn: the models once, then one snapshot after another. */
-export type WorkerRequest = { modelUrls: ModelUrls } | Snapshot;
+export type WorkerRequest = WorkerFiles | Snapshot;
 
 /** A skipped snapshot's frame is null. */
 export type WorkerReply = { frame?: PoseFrame | null; error?: string };
