@@ -5,10 +5,12 @@ const REPS = 4;
 const WAIT_SEC = 90;
 const site = location.href;
 
-// Slow enough to count at five frames a second.
+// Slow enough to count on a busy machine, where this page also draws the camera.
 const figure = createFigure({
   exercise: 'pushup',
-  repSec: 3,
+  repSec: 5,
+  bottomHoldSec: 1,
+  topHoldSec: 1,
   moves: [{ holdSec: 2 }, { reps: REPS }, { holdSec: 4 }],
 });
 let setStartMs = Infinity;
@@ -22,7 +24,7 @@ MediaDevices.prototype.getUserMedia = async () => {
   function draw() {
     const pixels = new Uint8ClampedArray(figure.pictureAt(setTimeSec()).pixels);
     canvas.getContext('2d')!.putImageData(new ImageData(pixels, width), 0, 0);
-    setTimeout(draw, 50);
+    setTimeout(draw, 80);
   }
   draw();
   return canvas.captureStream();
