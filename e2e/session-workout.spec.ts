@@ -11,7 +11,7 @@ const repSec = 3;
 const [AWAY, PLANK, STANDING] = [{ absentSec: 16 }, { holdSec: 2 }, { holdSec: 17 }];
 
 // On the real clock. Push-ups rest out of view, and squats standing in it.
-const SIX_SETS = drawnWorkout([
+const WORKOUT = drawnWorkout([
   {
     exercise: 'pushup',
     repSec,
@@ -25,7 +25,7 @@ const SIX_SETS = drawnWorkout([
       { holdSec: 1 },
       AWAY,
       PLANK,
-      { reps: 1 },
+      { reps: 2 },
       { holdSec: 1 },
       { absentSec: 3 },
     ],
@@ -45,9 +45,11 @@ const SIX_SETS = drawnWorkout([
   },
 ]);
 
-test('three sets of push-ups and three of squats take four taps', async ({ openWithCamera }) => {
+test('five sets take four taps, and a lone rep after them is not saved', async ({
+  openWithCamera,
+}) => {
   test.setTimeout(360_000);
-  const page = await openWithCamera(SIX_SETS);
+  const page = await openWithCamera(WORKOUT);
   await seedStore(page, { settings: { countdownSec: 0 } });
   // An earlier visit turns the switch on, and loads the models before the scene matters.
   await openSetup(page);
@@ -70,7 +72,8 @@ test('three sets of push-ups and three of squats take four taps', async ({ openW
   await expect(page.getByTestId('sets-squat')).toHaveText('3 · 2', soon);
   await expect(repCount(page)).toHaveText('1');
   await tap(page, 'Finish');
-  await expect(page.getByTestId(/^set-\d-reps$/)).toHaveText(['3', '2', '1', '3', '2', '1']);
+  await expect(page.getByTestId(/^set-\d-reps$/)).toHaveText(['3', '2', '2', '3', '2']);
+  await expect(page.getByTestId('also-seen')).toContainText('Squats: 1 rep');
   await page.mouse.move(0, 0);
   await expectAccessible(page);
   await tap(page, 'Save');
@@ -79,7 +82,10 @@ test('three sets of push-ups and three of squats take four taps', async ({ openW
 
   await page.reload();
   await openTab(page, 'History');
-  for (const name of [/Push-ups.*\d reps?/, /Squats.*\d reps?/]) {
-    await expect(page.getByTestId('history-list').getByRole('button', { name })).toHaveCount(3);
+  for (const [name, sets] of [
+    [/Push-ups.*\d reps?/, 3],
+    [/Squats.*\d reps?/, 2],
+  ] as const) {
+    await expect(page.getByTestId('history-list').getByRole('button', { name })).toHaveCount(sets);
   }
 });

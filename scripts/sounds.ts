@@ -29,6 +29,13 @@ const SOUNDS: Record<string, Note[]> = {
     [startSec, 0.7, 2093],
     [startSec, 0.7, 3136],
   ]),
+  // A race's start, long enough to be heard from across the room: three level notes, then a high one.
+  'rest-over': [
+    [0, 0.22, 659],
+    [0.35, 0.22, 659],
+    [0.7, 0.22, 659],
+    [1.05, 0.8, 1319],
+  ],
   attention: [
     [0, 0.15, 622],
     [0.16, 0.24, 466],

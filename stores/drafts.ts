@@ -1,15 +1,15 @@
 // Checkpoints of unsaved sets: one draft a set, which outlives the app being killed.
 import { create } from 'zustand';
 import { noteFault } from '@/lib/diagnostics/last-fault';
-import { countOf, type Session, type SessionWithReps } from '@/lib/model/session';
+import { countOf, type Draft, type Session } from '@/lib/model/session';
 import { createSerialQueue } from '@/lib/storage/serial-queue';
 import { sessionStore } from './storage';
 
 const RETRY_MS = 3000;
 
-type Sets = readonly SessionWithReps[];
+type Sets = readonly Draft[];
 /** A draft's new content, or why it is to be removed. */
-type Change = SessionWithReps | 'saved' | 'discarded';
+type Change = Draft | 'saved' | 'discarded';
 
 interface DraftsState {
   /** The sets of the workout under way. */
@@ -33,7 +33,7 @@ export const useDrafts = create<DraftsState>(() => ({
 }));
 const { getState: get, setState: set } = useDrafts;
 
-const idOf = ({ session }: SessionWithReps) => session.id;
+const idOf = ({ session }: Draft) => session.id;
 const without = (sets: Sets, others: Sets) =>
   sets.filter((one) => !others.some((other) => idOf(other) === idOf(one)));
 const oldestFirst = (sets: Sets) =>
@@ -71,18 +71,15 @@ async function close(sets: Sets, as: Exclude<Change, object>) {
   if (Object.values(get().unwritten).includes('discarded')) set({ discardFailed: true });
 }
 
-/** A draft outlives its set's save if the app is killed between the two, or goes on in another tab. */
-function isWorthOffering({ session: draft }: SessionWithReps, sessions: readonly Session[]) {
-  const saved = sessions.find(({ id }) => id === draft.id);
-  return countOf(draft) > 0 && (!saved || saved.reps < draft.reps);
-}
+/** A draft outlives its set's save if the app is killed between the two. */
+const isWorthOffering = ({ session: draft }: Draft, sessions: readonly Session[]) =>
+  countOf(draft) > 0 && !sessions.some(({ id }) => id === draft.id);
 
 /** None of these rejects: a write that fails is tried again until it works. */
 export const drafts = {
   /** Takes all unsaved sets of the running workout, and rewrites each that is a new object. */
-  keep(sets: Sets) {
+  keep(running: Sets) {
     const before = get().running;
-    const running = sets.filter(({ session }) => countOf(session) > 0);
     set({ running });
     queue(without(before, running), 'discarded');
     queue(running.filter((one) => !before.includes(one)));

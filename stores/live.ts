@@ -1,15 +1,18 @@
 import { create, createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { OPENING_VIEW, type LiveFlow, type LiveView } from '@/lib/live/flow';
-import { isWorthKeeping, shownCount, type LiveSet } from '@/lib/live/live-set';
-import { toSession } from '@/lib/live/to-session';
+import { hasReps, willBeSaved, type LiveSet } from '@/lib/live/live-set';
+import { toDraft, toSession } from '@/lib/live/to-session';
 import type { Depth } from '@/lib/live/workout';
-import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { SessionWithReps } from '@/lib/model/session';
+import type { TargetChoice } from '@/lib/model/settings';
+import { variationFor, type Variation } from '@/lib/model/variation';
 import type { PoseFrame } from '@/lib/pose/frame';
-import { bestSetOf } from '@/lib/stats/best-set';
 import { drafts } from './drafts';
 import { useHistory } from './history';
+import { markGoalsCelebrated } from './goals';
+import { planFor } from './live-plan';
 import { runLive } from './live-runner';
 import { useSettings } from './settings';
 
@@ -25,22 +28,27 @@ export const useLive = create<LiveState>(() => ({ ...OPENING_VIEW, open: false, 
 /** It changes with every frame, so it goes to the gauge without passing through React. */
 export const liveDepth = createStore<Depth>(() => null);
 
-/** Reps that are counted, or that one tap would add. */
-export const hasRepsToLose = ({ open, stage, sets, count, otherReps }: LiveState): boolean =>
-  open &&
-  (stage === 'live' ? otherReps > 0 || sets.some(isWorthKeeping) : sets.length > 1 || count > 0);
+/** Reps that are counted, or that one tap would keep. */
+export const hasRepsToLose = ({ open, stage, sets }: LiveState): boolean =>
+  open && sets.some(stage === 'live' ? hasReps : willBeSaved);
 
-const storedForms = new WeakMap<LiveSet, SessionWithReps>();
+const cameraFacing = () => useSettings.getState().settings.cameraFacing;
 
-/** A set as it is stored: the same object until the set changes, so that it is written once. */
-export function storedForm(set: LiveSet): SessionWithReps {
-  const form = storedForms.get(set) ?? toSession(set, useSettings.getState().settings.cameraFacing);
-  storedForms.set(set, form);
-  return form;
+/** Gives the same object until the set changes, so that it is written and drawn once. */
+function oncePerSet<Result>(convert: (set: LiveSet) => Result) {
+  const results = new WeakMap<LiveSet, Result>();
+  return (set: LiveSet): Result => {
+    const result = results.get(set) ?? convert(set);
+    results.set(set, result);
+    return result;
+  };
 }
 
-export const countedSets = (sets: readonly LiveSet[]): SessionWithReps[] =>
-  sets.filter((set) => shownCount(set) > 0).map(storedForm);
+export const storedForm = oncePerSet((set) => toSession(set, cameraFacing()));
+const draftOf = oncePerSet((set) => toDraft(set, cameraFacing()));
+
+export const setsToSave = (sets: readonly LiveSet[]): SessionWithReps[] =>
+  sets.filter(willBeSaved).map(storedForm);
 
 let runner: ReturnType<typeof runLive> | null = null;
 let shown = OPENING_VIEW;
@@ -58,7 +66,7 @@ function onStep(flow: LiveFlow) {
   shown = view;
   if (view.cue === 'moveIntoFrame' || view.paused) liveDepth.setState(null);
   useLive.setState(view);
-  if (setsChanged) drafts.keep(countedSets(view.sets));
+  if (setsChanged) drafts.keep(view.sets.filter(hasReps).map(draftOf));
 }
 
 const step = (action: (flow: LiveFlow) => void) => runner?.step(action);
@@ -70,15 +78,8 @@ function end() {
 }
 
 function begin() {
-  const { severalSets, lenientCount, targets, countdownSec } = useSettings.getState().settings;
-  const { sessions, whole } = useHistory.getState();
-  const { exercise } = useLive.getState();
-  const bestSets = whole
-    ? Object.fromEntries(EXERCISE_IDS.map((id) => [id, bestSetOf(sessions, id, 'full')]))
-    : null;
-  step((flow) =>
-    flow.start({ exercise, severalSets, lenientCount, targets, bestSets }, countdownSec),
-  );
+  const plan = planFor(useLive.getState().exercise);
+  step((flow) => flow.start(plan, useSettings.getState().settings.countdownSec));
 }
 
 export const live = {
@@ -102,11 +103,15 @@ export const live = {
     useLive.setState(useLive.getInitialState());
   },
 
-  start(target: number | null) {
+  start(target: TargetChoice) {
     const { stage, exercise } = useLive.getState();
     if (stage !== 'setup') return;
     const { settings, update } = useSettings.getState();
-    void update({ targets: { ...settings.targets, [exercise]: { full: target } } });
+    const ofExercise = {
+      ...settings.targets[exercise],
+      [variationFor(exercise, settings.variation)]: target,
+    };
+    void update({ targets: { ...settings.targets, [exercise]: ofExercise } });
     begin();
   },
 
@@ -121,17 +126,31 @@ export const live = {
   pause: () => step((flow) => flow.pause()),
   resume: () => step((flow) => flow.resume()),
   finish: () => step((flow) => flow.finish()),
+  keepAndFinish: () => step((flow) => flow.keepAndFinish()),
+  finishWithoutKeeping: () => step((flow) => flow.finishWithoutKeeping()),
   switchExercise: () => step((flow) => flow.switchExercise()),
   correct: (setId: string, by: 1 | -1) => step((flow) => flow.correct(setId, by)),
   addPartials: (setId: string) => step((flow) => flow.addPartials(setId)),
   removeSet: (setId: string) => step((flow) => flow.removeSet(setId)),
+  keepSet: (setId: string) => step((flow) => flow.keepSet(setId)),
+
+  /** After a single set it is also the choice for the next, as it would have been in Setup. */
+  setVariation(setId: string, variation: Variation) {
+    step((flow) => flow.setVariation(setId, variation));
+    if (setsToSave(useLive.getState().sets).length === 1)
+      void useSettings.getState().update({ variation });
+  },
 
   /** Rejects when storage fails, and the sets stay as they are. */
   async save(next: 'home' | 'again') {
     const { open, stage, sets } = useLive.getState();
     if (!open || stage !== 'summary') return;
-    await useHistory.getState().save(...countedSets(sets));
+    const toSave = setsToSave(sets);
+    await useHistory.getState().save(...toSave);
+    markGoalsCelebrated(toSave.map(({ session }) => session));
     if (useLive.getState().sets !== sets) return;
+    // Summary showed the others, and Save lets them go.
+    void drafts.discard();
     if (next === 'again') begin();
     else end();
   },

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Banner } from '@/components/stage/Banner';
+import { SmallRoomHint } from '@/components/stage/SmallRoomHint';
 import { EXERCISES } from '@/lib/exercises';
 import { cueWords, FRAMING_TEXT, looksLike } from '@/lib/live/wording';
 import { useLive } from '@/stores/live';
@@ -10,19 +11,24 @@ export function CueBanner() {
   const other = useLive((state) => state.otherExercise);
   const cue = useLive((state) => state.cue);
   const whyLost = useLive(({ cue, framing }) =>
-    cue === 'moveIntoFrame' && framing !== 'detected' ? FRAMING_TEXT[framing] : undefined,
+    cue === 'moveIntoFrame' && framing !== 'detected' ? framing : null,
   );
-  if (other) {
-    return (
-      <>
-        <Banner testID="cue" tone="warning" message={looksLike(EXERCISES[other])} />
+  const words = cue ? cueWords(cue, exercise) : other && { message: looksLike(EXERCISES[other]) };
+  if (!words) return null;
+  return (
+    <>
+      <Banner
+        testID="cue"
+        tone="warning"
+        detail={whyLost ? FRAMING_TEXT[whyLost] : undefined}
+        {...words}
+      />
+      {(cue === 'feetHidden' || whyLost === 'feetOut') && <SmallRoomHint />}
+      {other && (
         <View className="items-center p-3">
           <SwitchExerciseButton />
         </View>
-      </>
-    );
-  }
-  if (!cue) return null;
-  const { message, detail = whyLost } = cueWords(cue, exercise);
-  return <Banner testID="cue" tone="warning" message={message} detail={detail} />;
+      )}
+    </>
+  );
 }

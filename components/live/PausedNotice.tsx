@@ -1,5 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import type { PauseReason } from '@/lib/live/workout';
 import { framingAdvice } from '@/lib/live/wording';
 import { useLive } from '@/stores/live';
@@ -7,14 +8,29 @@ import { Banner } from '@/components/stage/Banner';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { FormTipsButton } from '@/components/stage/FormTipsButton';
 import { SwitchExerciseButton } from './SwitchExerciseButton';
+import { useRestClock } from './useRestClock';
 
 const MESSAGES: Record<PauseReason | 'resting', string> = {
-  user: 'The timer and the count are on hold.',
-  outOfFrame: 'Hold the start position to carry on',
+  user: 'Nothing is counted until you tap Resume.',
+  outOfFrame: 'Your next rep carries on',
   background: 'The camera stopped when you left the app. Tap Resume to carry on.',
   camera: 'The camera stopped. Tap Resume to carry on.',
   resting: 'The camera is off to save the battery. Tap Resume to carry on.',
 };
+
+/** A pause does not stop a rest. */
+function RestLine() {
+  const rest = useRestClock();
+  if (!rest) return null;
+  return (
+    <Text tabular kind="figure" role="timer" className="w-full text-center text-lilac">
+      {rest.title}{' '}
+      <Text tabular kind="figure" testID="rest-timer" className="text-lilac">
+        {rest.time}
+      </Text>
+    </Text>
+  );
+}
 
 export function PausedNotice({ reason }: { reason: PauseReason }) {
   const cause = useLive((state) => (state.camera === 'resting' ? 'resting' : reason));
@@ -38,6 +54,7 @@ export function PausedNotice({ reason }: { reason: PauseReason }) {
   }
   return (
     <CameraNotice icon={CirclePause} title="Paused" message={MESSAGES[cause]}>
+      <RestLine />
       <SwitchExerciseButton />
       <FormTipsButton />
     </CameraNotice>

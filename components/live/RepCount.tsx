@@ -25,12 +25,12 @@ function TargetProgress({ count, target }: { count: number; target: number }) {
 
 /** The count, or during a rest the sets so far. The buttons correct the latest set. */
 export function RepCount() {
-  const setId = useLive((state) => state.sets.at(-1)?.id);
+  const setId = useLive((state) => state.setId);
   const count = useLive((state) => state.count);
   const partialCount = useLive((state) => state.partialCount);
   const target = useLive((state) => state.targetReps);
-  const resting = useLive((state) => state.restSec !== null);
-  if (setId === undefined) return null;
+  const resting = useLive((state) => state.restedSec !== null);
+  if (setId === null) return null;
   return (
     <>
       <View className="grow flex-row items-center justify-between">

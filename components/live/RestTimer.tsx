@@ -3,15 +3,17 @@ import { useStageMetrics } from '@/components/stage/useStageMetrics';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
 import { framingAdvice } from '@/lib/live/wording';
-import { formatClock } from '@/lib/locale/numbers';
+import { formatNumber } from '@/lib/locale/numbers';
 import { useLive } from '@/stores/live';
+import { useRestClock } from './useRestClock';
 
-/** Of "00:00", with a margin. */
-const CLOCK_WIDTH_EM = 3.5;
+/** Of "+00:00", with a margin. */
+const CLOCK_WIDTH_EM = 4.1;
 
-/** Counts up over the dimmed picture, which still shows whether the trainee fits in it. */
+/** Over the dimmed picture, which still shows whether the trainee fits in it. */
 export function RestTimer() {
-  const restSec = useLive((state) => state.restSec ?? 0);
+  const rest = useRestClock();
+  const target = useLive((state) => state.targetReps);
   const framing = useLive((state) => state.framing);
   const { cameraWidth, numberFontSize, bannerFontSize } = useStageMetrics();
   const clockSize = Math.min(numberFontSize, cameraWidth / CLOCK_WIDTH_EM);
@@ -19,21 +21,27 @@ export function RestTimer() {
     allowFontScaling: false,
     style: { fontSize, lineHeight: 1.15 * fontSize },
   });
+  if (!rest) return null;
 
   return (
     <View className="absolute inset-0 items-center justify-center bg-background/80 px-2">
       <Text role="heading" aria-level={2} className="font-bold" {...sized(bannerFontSize)}>
-        Rest
+        {rest.title}
       </Text>
       <Text
         tabular
         testID="rest-timer"
         role="timer"
-        className="font-bold text-lilac"
+        className={classes('font-bold', rest.isOver ? 'text-success' : 'text-lilac')}
         {...sized(clockSize)}
       >
-        {formatClock(restSec)}
+        {rest.time}
       </Text>
+      {target !== null && (
+        <Text testID="next-target" className="font-bold" {...sized(bannerFontSize)}>
+          Next: aim for {formatNumber(target)}
+        </Text>
+      )}
       <Text
         className={classes('text-center font-semibold', framing === 'detected' && 'text-success')}
         {...sized(0.55 * bannerFontSize)}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStageMetrics } from '@/components/stage/useStageMetrics';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
-import { countsText } from '@/lib/live/last-day';
+import { countsText } from '@/lib/targets/workout-text';
 import { shownCount } from '@/lib/live/live-set';
 import { useLive } from '@/stores/live';
 
@@ -14,7 +14,7 @@ const NAME_HEIGHT = 24;
 
 /** A line of counts for each exercise, in the room of the big number. */
 export function SetsSoFar() {
-  const sets = useLive((state) => state.sets);
+  const sets = useLive((state) => state.sets).filter(({ confirmed }) => confirmed);
   const { numberFontSize: height, numberWidth } = useStageMetrics();
   const exercises = [...new Set(sets.map(({ exercise }) => exercise))];
   const tallest = Math.min(height / 2, height / exercises.length - NAME_HEIGHT);

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { classes } from '@/components/ui/classes';
 import { EXERCISES } from '@/lib/exercises';
 import { formatClock, plural } from '@/lib/locale/numbers';
-import { countedSets, live, useLive } from '@/stores/live';
+import { setsToSave, live, useLive } from '@/stores/live';
 
 function Timer({ paused }: { paused: boolean }) {
   const elapsedSec = useLive((state) => state.elapsedSec);
@@ -36,7 +36,7 @@ function PhaseBadge() {
 }
 
 function SetsDone() {
-  const done = useLive((state) => countedSets(state.sets).length);
+  const done = useLive((state) => setsToSave(state.sets).length);
   return (
     <Text kind="figure" maxFontSizeMultiplier={1.15}>
       {plural(done, 'set')} done
@@ -45,7 +45,7 @@ function SetsDone() {
 }
 
 export function TimerRow() {
-  const resting = useLive((state) => state.restSec !== null);
+  const resting = useLive((state) => state.restedSec !== null);
   const paused = useLive((state) => state.paused !== null);
   return (
     <View className="flex-row flex-wrap items-center gap-2">

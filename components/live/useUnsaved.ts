@@ -1,10 +1,10 @@
 import { sum } from 'simple-statistics';
-import { shownCount } from '@/lib/live/live-set';
+import { shownCount, willBeSaved } from '@/lib/live/live-set';
 import { useLive } from '@/stores/live';
 
 /** What is at stake: a set or a workout, and its reps. */
 export function useUnsaved() {
-  const noun = useLive((state) => (state.sets.length > 1 ? 'workout' : 'set'));
-  const reps = useLive((state) => sum(state.sets.map(shownCount)));
-  return { noun, reps };
+  const isWorkout = useLive(({ sets }) => sets.filter(({ confirmed }) => confirmed).length > 1);
+  const reps = useLive(({ sets }) => sum(sets.filter(willBeSaved).map(shownCount)));
+  return { noun: isWorkout ? 'workout' : 'set', reps };
 }

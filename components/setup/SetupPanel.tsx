@@ -1,34 +1,32 @@
 import Play from 'lucide-react-native/icons/play';
-import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
-import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
+import { variationFor } from '@/lib/model/variation';
 import { isCameraFault } from '@/lib/live/camera-control';
-import { parseTarget } from '@/lib/targets/typed-target';
 import { live, useLive } from '@/stores/live';
 import { useSettings } from '@/stores/settings';
 import { EarlierSets } from './EarlierSets';
+import { PlacementHint } from './PlacementHint';
 import { SetupSwitches } from './SetupSwitches';
-import { FormTipsButton } from '@/components/stage/FormTipsButton';
+import { useTarget } from './useTarget';
+import { VariationPicker } from './VariationPicker';
 import { Panel } from '@/components/stage/Panel';
 import { useStageMetrics } from '@/components/stage/useStageMetrics';
 
 export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
   const canStart = useLive(({ camera }) => camera === 'running' || camera === 'resting');
   const faulty = useLive(({ camera }) => isCameraFault(camera));
-  const lastTarget = useSettings((state) => state.settings.targets[exercise]?.full);
-  const [typed, setTyped] = useState(String(lastTarget ?? ''));
-  const target = parseTarget(typed);
+  const variation = useSettings(({ settings }) => variationFor(exercise, settings.variation));
+  const target = useTarget(exercise, variation);
   const { landscape } = useStageMetrics();
 
   function start() {
-    if (target.error !== undefined) return;
+    if (target.choice === undefined) return;
     Keyboard.dismiss();
-    live.start(target.reps);
+    live.start(target.choice);
   }
 
   const footer = (
@@ -36,13 +34,14 @@ export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
       <View className="flex-row items-end gap-3">
         <View className="flex-1">
           <Field
-            label="Target reps"
+            label={target.isSuggested ? 'Suggested target' : 'Target reps'}
+            aria-label="Target reps"
             placeholder="Optional"
             inputMode="numeric"
             returnKeyType="done"
             disableFullscreenUI
-            value={typed}
-            onChangeText={setTyped}
+            value={target.text}
+            onChangeText={target.type}
             className={target.error && 'border-danger'}
           />
         </View>
@@ -57,11 +56,18 @@ export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
 
   return (
     <Panel footer={footer}>
-      <View className="flex-row items-center gap-2">
-        <Text className="flex-1 text-sm">{EXERCISES[exercise].words.placementHint}</Text>
-        <FormTipsButton compact />
-      </View>
-      <EarlierSets exercise={exercise} onTakeTarget={(reps) => setTyped(String(reps))} />
+      <VariationPicker
+        exercise={exercise}
+        value={variation}
+        onChange={(variation) => useSettings.getState().update({ variation })}
+      />
+      <PlacementHint />
+      <EarlierSets
+        {...{ exercise, variation }}
+        recent={target.recent}
+        suggested={target.suggested}
+        onTakeSuggestion={target.takeSuggestion}
+      />
       <SetupSwitches />
     </Panel>
   );

@@ -11,14 +11,16 @@ import { FaultNotice } from '@/components/camera/FaultNotice';
 import { StartingMessage } from '@/components/camera/StartingMessage';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { PausedNotice } from '@/components/live/PausedNotice';
+import { SmallRoomHint } from './SmallRoomHint';
 
 /** The one thing that is said over the camera's picture. */
 export function CameraOverlay() {
   const camera = useLive((state) => state.camera);
   const paused = useLive((state) => state.paused);
   const counting = useLive((state) => state.stage === 'live');
-  const resting = useLive((state) => state.restSec !== null);
+  const resting = useLive((state) => state.restedSec !== null);
   const otherExercise = useLive((state) => state.otherExercise);
+  const lacksFeet = useLive((state) => state.stage !== 'live' && state.framing === 'feetOut');
 
   if (isCameraFault(camera)) return <FaultNotice fault={camera} />;
   if (paused) return <PausedNotice reason={paused} />;
@@ -37,7 +39,7 @@ export function CameraOverlay() {
       </View>
     );
   }
-  if (!counting) return null;
+  if (!counting) return lacksFeet && <SmallRoomHint />;
   return (
     <>
       {resting ? <RestTimer /> : !otherExercise && <DepthGauge />}

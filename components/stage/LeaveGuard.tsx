@@ -4,15 +4,21 @@ import { FinishDialog } from '@/components/live/FinishDialog';
 import { DiscardDialog } from '@/components/summary/DiscardDialog';
 import { hasRepsToLose, live, useLive } from '@/stores/live';
 
-/** Pauses and asks before the back button, the swipe or Android's back key drops reps. */
+/** Asks before Finish, the back button, the swipe or Android's back key drops reps. */
 export function LeaveGuard() {
-  const [asking, setAsking] = useState(false);
-  const finished = useLive((state) => state.stage === 'summary');
+  const stage = useLive((state) => state.stage);
+  const askingToKeep = useLive((state) => state.askingToKeep);
+  const [leaving, setLeaving] = useState(false);
+  const [lastStage, setLastStage] = useState(stage);
+  if (stage !== lastStage) {
+    setLastStage(stage);
+    setLeaving(false);
+  }
   usePreventRemove(useLive(hasRepsToLose), () => {
     live.pause();
-    setAsking(true);
+    setLeaving(true);
   });
-  if (!asking) return null;
-  const close = () => setAsking(false);
-  return finished ? <DiscardDialog onKeep={close} /> : <FinishDialog onClose={close} />;
+  if (!leaving && !askingToKeep) return null;
+  const stay = () => setLeaving(false);
+  return stage === 'summary' ? <DiscardDialog onKeep={stay} /> : <FinishDialog onClose={stay} />;
 }

@@ -3,14 +3,21 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { EXERCISES } from '@/lib/exercises';
+import { variationFor } from '@/lib/model/variation';
+import { exerciseLabel } from '@/lib/stats/exercise-label';
 import { live, useLive } from '@/stores/live';
+import { useSettings } from '@/stores/settings';
 import { goHome } from './useStageRoute';
 
 export function StageBar() {
   const stage = useLive((state) => state.stage);
-  const name = useLive(({ exercise, sets, restSec }) => {
-    if (restSec !== null) return 'Workout';
-    return EXERCISES[exercise].name + (sets.length > 1 ? ` · set ${sets.length}` : '');
+  const variation = useSettings((state) => state.settings.variation);
+  const name = useLive(({ exercise, sets, setId, restedSec }) => {
+    if (restedSec !== null) return 'Workout';
+    const number = sets.filter(({ id, confirmed }) => confirmed || id === setId).length;
+    return number > 1
+      ? `${EXERCISES[exercise].name} · set ${number}`
+      : exerciseLabel({ exercise, variation: variationFor(exercise, variation) });
   });
   if (stage === 'summary') return <TitleBar title="Summary" />;
 

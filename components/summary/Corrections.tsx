@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { AddPartialsButton, CorrectButton } from '@/components/live/CorrectionButtons';
 import { Text } from '@/components/ui/Text';
-import { addableCount, shownCount, type LiveSet } from '@/lib/live/live-set';
+import { addableOf, shownCount, type LiveSet } from '@/lib/live/live-set';
 import { formatNumber } from '@/lib/locale/numbers';
 
 export function Corrections({ set }: { set: LiveSet }) {
-  const addable = addableCount(set);
+  const addable = addableOf(set).length;
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {/* At zero only Discard is left, so one tap too many could not be undone. */}

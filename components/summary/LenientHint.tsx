@@ -1,15 +1,19 @@
 import { useEffect, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { wouldGainFromLenient } from '@/lib/live/lenient';
+import { isDeepPartial } from '@/lib/live/attempt';
 import type { LiveSet } from '@/lib/live/live-set';
 import { useSettings } from '@/stores/settings';
+
+const MANY_REPS = 5;
+
+const wouldGain = ({ attempts }: LiveSet) => attempts.filter(isDeepPartial).length >= MANY_REPS;
 
 /** Points to Lenient count once, after the first set that it would have helped. */
 export function LenientHint({ sets }: { sets: readonly LiveSet[] }) {
   const [due] = useState(() => {
     const { lenientCount, lenientHintShown } = useSettings.getState().settings;
-    return !lenientCount && !lenientHintShown && sets.some(wouldGainFromLenient);
+    return !lenientCount && !lenientHintShown && sets.some(wouldGain);
   });
   useEffect(() => {
     if (due) void useSettings.getState().update({ lenientHintShown: true });

@@ -9,12 +9,15 @@ import { Figure } from '@/components/ui/Figure';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
+import { exerciseLabel } from '@/lib/stats/exercise-label';
+import { correctionsText } from '@/lib/summary/corrections';
 import { partialGroups } from '@/lib/summary/partial-reps';
 import { hiddenIn, shownCount, type LiveSet } from '@/lib/live/live-set';
 import { paceOf } from '@/lib/summary/pace';
 import { formatClock, formatNumber, plural } from '@/lib/locale/numbers';
-import { countedSets, live, storedForm } from '@/stores/live';
+import { setsToSave, live, storedForm } from '@/stores/live';
 import { Corrections } from './Corrections';
+import { SetVariation } from './SetVariation';
 
 function RemoveButton({ set, number }: { set: LiveSet; number: number }) {
   const [asking, setAsking] = useState(false);
@@ -45,7 +48,8 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
   const { session, reps } = storedForm(set);
   const count = shownCount(set);
   const pace = paceOf(count, reps);
-  const title = `Set ${number}: ${EXERCISES[set.exercise].name}`;
+  const corrections = correctionsText(session);
+  const title = `Set ${number}: ${exerciseLabel(set)}`;
   return (
     <View
       testID={`set-${number}`}
@@ -57,7 +61,8 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
         <View className="flex-1">
           <Text className="font-semibold">{title}</Text>
           <Text kind="caption" tabular>
-            {count === 0 ? 'Not saved while it is at 0' : formatClock(session.activeSeconds ?? 0)}
+            {count === 0 ? 'Not saved while it is at 0' : formatClock(session.activeSeconds)}
+            {count > 0 && set.targetReps !== null && ` · target ${formatNumber(set.targetReps)}`}
             {pace !== null && ` · ${formatNumber(pace, 1)} reps per minute`}
           </Text>
         </View>
@@ -76,6 +81,8 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
         </View>
         <RemoveButton set={set} number={number} />
       </View>
+      {count > 0 && <SetVariation set={set} />}
+      {corrections && <Text kind="caption">{corrections}</Text>}
       {partialGroups(session, hiddenIn(set)).map(({ reason, title, count, advice }) => (
         <Text key={reason} kind="caption">
           {title}: {formatNumber(count)} · {advice}
@@ -93,7 +100,7 @@ export function WorkoutSets({ sets }: { sets: readonly LiveSet[] }) {
   return (
     <Card title="Workout">
       <View className="flex-row flex-wrap gap-x-8 gap-y-3">
-        <Figure testID="summary-sets" label="Sets" value={formatNumber(countedSets(sets).length)} />
+        <Figure testID="summary-sets" label="Sets" value={formatNumber(setsToSave(sets).length)} />
         {exercises.map((id) => (
           <Figure
             key={id}

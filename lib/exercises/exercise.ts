@@ -5,6 +5,10 @@ import type { LimbJoint } from '@/lib/pose/frame';
 interface Words {
   /** Where to put the phone. */
   placementHint: string;
+  /** Added to it while the phone is upright. */
+  uprightHint?: string;
+  /** What to do when the feet are out of view, and there is no room to step back. */
+  smallRoomHint: string;
   /** The cue for a rep that did not reach the top. */
   straightenCue: string;
   phases: { up: string; down: string };
@@ -12,13 +16,17 @@ interface Words {
   easierVersion: string;
 }
 
+/** The start position, in centimetres, with a margin. Each part is a line with round ends. */
+export interface Outline {
+  width: number;
+  height: number;
+  parts: readonly (readonly [path: string, thickness: number])[];
+}
+
 export interface Drawings {
-  /** The start position, in centimetres, with a margin. Each part is a line with round ends. */
-  outline: {
-    width: number;
-    height: number;
-    parts: readonly (readonly [path: string, thickness: number])[];
-  };
+  outline: Outline;
+  /** As seen from the head, where that takes less room. */
+  headOnOutline?: Outline;
   /** A side view on a canvas of 120 by 84. */
   pictogram: { head: readonly [x: number, y: number]; trunk: string; limbs: string };
 }

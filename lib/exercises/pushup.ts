@@ -5,8 +5,9 @@ export const pushup: Exercise = {
   id: 'pushup',
   name: 'Push-ups',
   words: {
-    placementHint:
-      'Side view: put the phone low, two metres away. Turn it on its side to fit more of you.',
+    placementHint: 'Side view: put the phone low, two metres away.',
+    uprightHint: 'Turn it on its side to fit more of you.',
+    smallRoomHint: 'In a small room, face the phone',
     straightenCue: 'Straighten your arms',
     phases: { up: 'Up', down: 'Down' },
     easierVersion: 'If that is too hard for now, put your knees down: knee push-ups count.',

@@ -6,6 +6,7 @@ export const squat: Exercise = {
   name: 'Squats',
   words: {
     placementHint: 'Front or side view: prop the phone about two metres away.',
+    smallRoomHint: 'In a small room, stand the phone upright',
     straightenCue: 'Stand tall',
     phases: { up: 'Up', down: 'Down' },
     easierVersion: 'If that is too hard for now, hold on to a support with your hands.',

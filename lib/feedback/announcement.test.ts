@@ -7,13 +7,16 @@ const CASES = [
   [REP, { sounds: ['rep'], haptic: 'light', words: '7' }],
   [
     { ...REP, reachedTarget: true },
-    { sounds: ['rep', 'target'], haptic: 'success', words: '7. Target reached' },
+    { sounds: ['rep', 'target'], haptic: 'success', words: '7. Target reached', isNews: true },
   ],
   [
     { ...REP, passedBest: true },
-    { sounds: ['rep', 'best'], haptic: 'light', words: '7. New best set' },
+    { sounds: ['rep', 'best'], haptic: 'light', words: '7. New best set', isNews: true },
   ],
-  [{ type: 'target' }, { sounds: ['target'], haptic: 'success', words: 'Target reached' }],
+  [
+    { type: 'target' },
+    { sounds: ['target'], haptic: 'success', words: 'Target reached', isNews: true },
+  ],
   [{ type: 'countdown', secondsLeft: 3 }, { sounds: ['countdown'] }],
   [{ type: 'ready' }, { sounds: ['ready'], words: 'Ready' }],
   [cue('warning', 'notStraightened'), { sounds: ['attention'], words: 'Straighten your arms' }],
@@ -26,6 +29,10 @@ const CASES = [
   [
     { type: 'setClosed', count: 12 },
     { sounds: [], words: 'Set done: 12 reps' },
+  ],
+  [
+    { type: 'restOver', targetReps: 24 },
+    { sounds: ['restOver'], haptic: 'success', words: 'Rest over. Aim for 24', isNews: true },
   ],
   [{ type: 'autoPaused' }, { sounds: ['attention'], words: 'Paused' }],
   [{ type: 'timeUp' }, { sounds: ['attention'], words: 'Time is up' }],

@@ -4,12 +4,15 @@ import { cueWords, looksLike } from '@/lib/live/wording';
 import { plural } from '@/lib/locale/numbers';
 import type { Settings } from '@/lib/model/settings';
 
-export type SoundName = 'countdown' | 'ready' | 'rep' | 'target' | 'best' | 'attention';
+export type SoundName =
+  'countdown' | 'ready' | 'rep' | 'target' | 'best' | 'restOver' | 'attention';
 
 interface Announcement {
   sounds: SoundName[];
   haptic?: 'light' | 'success';
   words?: string;
+  /** The next number must not cut the words off. */
+  isNews?: true;
 }
 
 export type FeedbackSettings = Pick<Settings, 'soundOn' | 'hapticsOn' | 'spokenCountOn'>;
@@ -33,10 +36,11 @@ function inFull(signal: Signal): Announcement {
         sounds: ['rep', ...earned.map(({ sound }) => sound)],
         haptic: signal.reachedTarget ? 'success' : 'light',
         words: [signal.count, ...earned.map(({ words }) => words)].join('. '),
+        ...(earned.length > 0 && { isNews: true }),
       };
     }
     case 'target':
-      return { sounds: [TARGET.sound], haptic: 'success', words: TARGET.words };
+      return { sounds: [TARGET.sound], haptic: 'success', words: TARGET.words, isNews: true };
     case 'warning':
     case 'advice':
       return {
@@ -47,6 +51,13 @@ function inFull(signal: Signal): Announcement {
       return { sounds: ['attention'], words: looksLike(EXERCISES[signal.exercise]) };
     case 'setClosed':
       return { sounds: [], words: `Set done: ${plural(signal.count, 'rep')}` };
+    case 'restOver':
+      return {
+        sounds: ['restOver'],
+        haptic: 'success',
+        words: signal.targetReps === null ? 'Rest over' : `Rest over. Aim for ${signal.targetReps}`,
+        isNews: true,
+      };
     case 'autoPaused':
       return { sounds: ['attention'], words: 'Paused' };
     case 'timeUp':
@@ -59,8 +70,9 @@ export function announcementFor(
   signal: Signal,
   { soundOn, hapticsOn, spokenCountOn }: FeedbackSettings,
 ): Announcement {
-  const { sounds, haptic, words } = inFull(signal);
+  const { sounds, haptic, words, isNews } = inFull(signal);
   return {
+    isNews,
     sounds: soundOn ? sounds : [],
     haptic: hapticsOn ? haptic : undefined,
     words: spokenCountOn ? words : undefined,

@@ -26,12 +26,12 @@ export function createAnnouncer(initial: FeedbackSettings) {
   return {
     follow,
     announce(signal: Signal) {
-      const { sounds, haptic, words } = announcementFor(signal, settings);
+      const { sounds, haptic, words, isNews } = announcementFor(signal, settings);
       // A busy speaker or a phone without a motor must never stop the count.
       Promise.all([...sounds.map(play), haptic && HAPTICS[haptic]()]).catch((error) =>
         noteFault('feedback', error),
       );
-      if (words) say?.(words);
+      if (words) say?.(words, isNews);
     },
   };
 }

@@ -5,11 +5,20 @@ import best from '@/assets/generated/best.wav';
 import countdown from '@/assets/generated/countdown.wav';
 import ready from '@/assets/generated/ready.wav';
 import rep from '@/assets/generated/rep.wav';
+import restOver from '@/assets/generated/rest-over.wav';
 import target from '@/assets/generated/target.wav';
 import { noteFault } from '@/lib/diagnostics/last-fault';
 import type { SoundName } from './announcement';
 
-const ASSETS: Record<SoundName, number> = { countdown, ready, rep, target, best, attention };
+const ASSETS: Record<SoundName, number> = {
+  countdown,
+  ready,
+  rep,
+  target,
+  best,
+  restOver,
+  attention,
+};
 
 function load(asset: number) {
   // An Android player opens a media session, which can take the earbuds' buttons away from the

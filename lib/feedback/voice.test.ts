@@ -55,8 +55,19 @@ test('a new number cuts off the one before, so none waits in the queue', async (
   let queue = [];
   Speech.speak.mockImplementation((words) => queue.push(words));
   Speech.stop.mockImplementation(() => (queue = []));
-  ['1', '2', '3'].forEach(say);
+  ['1', '2', '3'].forEach((words) => say(words));
   expect(queue).toEqual(['3']);
+});
+
+test.each(['onDone', 'onStopped', 'onError'])('news is not cut off before %s', async (ending) => {
+  const say = await voiceOn('ios', []);
+  say('20. Target reached', true);
+  Speech.stop.mockClear();
+  say('21');
+  expect(Speech.stop).not.toHaveBeenCalled();
+  Speech.speak.mock.calls[0][1][ending]();
+  say('22');
+  expect(Speech.stop).toHaveBeenCalledTimes(1);
 });
 
 test('a speech engine that fails leaves its cause for Diagnostics', async () => {

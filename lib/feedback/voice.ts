@@ -23,18 +23,27 @@ async function chooseVoice(): Promise<Speech.SpeechOptions | null> {
   return best ? { voice: best.identifier } : null;
 }
 
+/** Resolves to null without a voice to use. In a browser that has none at all, it never resolves. */
+export const findVoice = () =>
+  chooseVoice().catch((error) => {
+    noteFault('voice', error);
+    return null;
+  });
+
 /** An English voice that needs no network. Without one it stays silent, and the tones remain. */
 export function createVoice() {
   let options: Speech.SpeechOptions | null = null;
-  chooseVoice().then(
-    (chosen) => (options = chosen),
-    (error) => noteFault('voice', error),
-  );
+  let unfinishedNews = 0;
+  void findVoice().then((found) => (options = found));
 
-  return function say(words: string) {
+  /** `isNews`: the words are said to their end, and what follows waits for them. */
+  return function say(words: string, isNews = false) {
     if (!options) return;
     // Utterances queue up, so cutting off the last one is what keeps the voice from lagging.
-    void Speech.stop();
-    Speech.speak(words, options);
+    if (unfinishedNews === 0) void Speech.stop();
+    if (!isNews) return Speech.speak(words, options);
+    unfinishedNews += 1;
+    const ended = () => void (unfinishedNews -= 1);
+    Speech.speak(words, { ...options, onDone: ended, onStopped: ended, onError: ended });
   };
 }

@@ -1,4 +1,4 @@
-import { createLiveRig, createRig, planOf } from '@/testing/live-rig';
+import { createLiveRig, createRig, PLANK, planOf, unseen } from '@/testing/live-rig';
 
 const FIVE_MINUTES_MS = 300_000;
 
@@ -6,7 +6,7 @@ describe('framing', () => {
   test('the body is detected after one unbroken second', () => {
     const { frame, watch, view } = createRig();
     watch(900);
-    frame({ problem: 'feetOut' });
+    frame(unseen('feetOut'));
     frame();
     watch(999);
     expect(view().framing).not.toBe('detected');
@@ -25,16 +25,16 @@ describe('framing', () => {
   test('a blink keeps the detection, and a real loss gives its reason', () => {
     const { watch, view } = createRig();
     watch(1100);
-    watch(300, { problem: 'feetOut' });
+    watch(300, unseen('feetOut'));
     expect(view().framing).toBe('detected');
-    watch(500, { problem: 'feetOut' });
+    watch(500, unseen('feetOut'));
     expect(view().framing).toBe('feetOut');
   });
 
   test('a reason stays long enough to be read', () => {
     const { watch, view } = createRig();
     const shown = Array.from({ length: 10 }, (_, index) => {
-      watch(100, { problem: index % 2 ? 'handsOut' : 'feetOut' });
+      watch(100, unseen(index % 2 ? 'handsOut' : 'feetOut'));
       return view().framing;
     });
     expect(new Set(shown)).toEqual(new Set(['feetOut']));
@@ -51,7 +51,7 @@ describe('framing', () => {
 
   test('two people in view are named', () => {
     const { watch, view } = createRig();
-    watch(1100, { crowded: true });
+    watch(1100, { ...PLANK, crowded: true });
     expect(view().framing).toBe('crowded');
   });
 });

@@ -1,5 +1,6 @@
 import type { FramingProblem } from '@/lib/counting/framing';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
+import type { Variation } from '@/lib/model/variation';
 import type { PoseFrame } from '@/lib/pose/frame';
 import type { SourceStatus } from '@/lib/pose/source';
 import {
@@ -9,8 +10,8 @@ import {
   type CameraState,
   type CameraSwitch,
 } from './camera-control';
-import { createFramingWatch, type Framing } from './framing-watch';
-import { corrected, MAX_ACTIVE_SECONDS, withPartialsAdded } from './live-set';
+import { createFramingWatch, type Framing, type Problem } from './framing-watch';
+import { corrected, deservesAsking, kept, MAX_ACTIVE_SECONDS, withPartialsAdded } from './live-set';
 import type { Plan } from './plan';
 import {
   createWorkout,
@@ -35,7 +36,11 @@ export interface LiveView extends WorkoutView {
   /** The system's own words for the camera's fault. */
   faultCause: string | null;
   framing: Framing;
+  /** On Summary, what mostly kept the trainee from being tracked. */
+  mainProblem: Problem | null;
   secondsLeft: number;
+  /** Finish has paused the workout, and waits to hear whether to keep reps that it would drop. */
+  askingToKeep: boolean;
 }
 
 export const OPENING_VIEW: LiveView = {
@@ -43,14 +48,18 @@ export const OPENING_VIEW: LiveView = {
   camera: 'starting',
   faultCause: null,
   framing: 'nobody',
+  mainProblem: null,
   secondsLeft: 0,
+  askingToKeep: false,
   sets: [],
+  setId: null,
   exercise: EXERCISE_IDS[0],
   count: 0,
   partialCount: 0,
   targetReps: null,
   elapsedSec: 0,
-  restSec: null,
+  restedSec: null,
+  restLeftSec: null,
   phase: 'up',
   cue: null,
   paused: null,
@@ -79,6 +88,7 @@ export function createLiveFlow(options: Options) {
   let countdownEndsMs = 0;
   let secondsLeft = 0;
   let lastBusyMs = now();
+  let askingToKeep = false;
   let away = false;
   let restartOnReturn = false;
 
@@ -95,11 +105,18 @@ export function createLiveFlow(options: Options) {
     waitForCamera();
   }
 
-  function finish() {
+  function showSummary() {
     if (stage !== 'live') return;
+    askingToKeep = false;
     workout?.finish();
     stage = 'summary';
     camera.turnOff();
+  }
+
+  function finish() {
+    askingToKeep = running()?.hasRepsInDoubt() ?? false;
+    if (askingToKeep) workout?.pause('user');
+    else showSummary();
   }
 
   function interrupt(reason: 'background' | 'camera') {
@@ -112,6 +129,7 @@ export function createLiveFlow(options: Options) {
     if (plan && left <= 0) {
       workout = createWorkout(plan, options);
       stage = 'live';
+      framing.resetTally();
       waitForCamera();
     } else if (left !== secondsLeft) emit({ type: 'countdown', secondsLeft: left });
     secondsLeft = Math.max(0, left);
@@ -121,11 +139,11 @@ export function createLiveFlow(options: Options) {
     if (stage === 'countdown') countDown();
     running()?.tick();
     const view = running()?.view();
-    if (view && view.elapsedSec >= MAX_ACTIVE_SECONDS) {
+    if (view?.paused === null && view.elapsedSec >= MAX_ACTIVE_SECONDS) {
       finish();
       emit({ type: 'timeUp' });
     }
-    if (view?.paused === null && (view.restSec ?? 0) < LONGEST_REST_SEC) lastBusyMs = now();
+    if (view?.paused === null && (view.restedSec ?? 0) < LONGEST_REST_SEC) lastBusyMs = now();
     else if (isCameraOn(camera.state()) && now() - lastBusyMs >= IDLE_AFTER_MS) {
       if (view?.paused === null) running()?.pause('camera');
       camera.turnOff('resting');
@@ -135,12 +153,22 @@ export function createLiveFlow(options: Options) {
   return {
     tick,
     finish,
+    finishWithoutKeeping: showSummary,
     close: () => camera.turnOff(),
     pause: () => running()?.pause('user'),
     switchExercise: () => running()?.switchExercise(),
     correct: (setId: string, by: 1 | -1) => workout?.edit(setId, (set) => corrected(set, by)),
     addPartials: (setId: string) => workout?.edit(setId, withPartialsAdded),
+    keepSet: (setId: string) => workout?.edit(setId, kept),
     removeSet: (setId: string) => workout?.remove(setId),
+    setVariation: (setId: string, variation: Variation) =>
+      workout?.edit(setId, (set) => ({ ...set, variation })),
+
+    keepAndFinish() {
+      const asked = running()?.view().sets.filter(deservesAsking) ?? [];
+      for (const { id } of asked) workout?.edit(id, kept);
+      showSummary();
+    },
 
     /** Any touch shows that the trainee is still there. */
     touch() {
@@ -172,6 +200,7 @@ export function createLiveFlow(options: Options) {
     /** Turns the camera on, and runs a workout that was paused. */
     resume() {
       if (stage === 'summary') return;
+      askingToKeep = false;
       workout?.resume();
       wake();
     },
@@ -217,7 +246,9 @@ export function createLiveFlow(options: Options) {
       camera: camera.state(),
       faultCause: camera.faultCause(),
       framing: framing.current(),
+      mainProblem: stage === 'summary' ? framing.mainProblem() : null,
       secondsLeft,
+      askingToKeep,
     }),
   };
 }

@@ -1,9 +1,9 @@
-import type { Clock } from './stopwatch';
+import type { Now } from './stopwatch';
 
 const HOLD_MS = 1000;
 
 /** Tells when every frame of the last second has met a condition. */
-export function createHold(now: Clock) {
+export function createHold(now: Now) {
   let sinceMs: number | null = null;
   let lastFrameMs = -Infinity;
 

@@ -1,23 +1,37 @@
 import type { Hidden } from '@/lib/counting/reading';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { noPartials, type Session } from '@/lib/model/session';
-import { counts, isPartial, type Attempt, type PartialAttempt } from './attempt';
-import type { Moment } from './stopwatch';
+import type { Variation } from '@/lib/model/variation';
+import {
+  counts,
+  isDeepPartial,
+  isFull,
+  isPartial,
+  startOf,
+  type Attempt,
+  type PartialAttempt,
+} from './attempt';
+import type { TimePoint } from './stopwatch';
 
 export const MAX_ACTIVE_SECONDS = 3600;
 /** So many attempts are a set even if none of them counted. Fewer may be getting up or down. */
 export const ATTEMPTS_OF_A_SET = 3;
+/** One full rep may be someone sitting down, or reaching for a bottle. */
+export const REPS_OF_A_SET = 2;
 
-/** A set that is not saved yet. Every change makes a new object. */
+/** Attempts at one exercise that follow each other, not saved yet. Every change makes a new object. */
 export interface LiveSet {
   id: string;
   exercise: ExerciseId;
+  variation: Variation;
   targetReps: number | null;
-  start: Moment;
+  /** False while it may be no set: a lone rep, or another exercise than the one chosen. */
+  confirmed: boolean;
+  /** Its duration runs from its first rep to its last, and not from `start` to `end`. */
+  timedByReps: boolean;
+  start: TimePoint;
   /** When it closed or, while it is open, lately. */
-  end: Moment;
-  /** In a workout of several sets, the time after the last rep is rest. */
-  endsAtLastRep: boolean;
+  end: TimePoint;
   attempts: readonly Attempt[];
   /** The sum of the +1 and −1 taps. */
   corrections: number;
@@ -25,6 +39,9 @@ export interface LiveSet {
 
 export const shownCount = ({ attempts, corrections }: LiveSet): number =>
   Math.max(0, attempts.filter(counts).length + corrections);
+
+/** Save would store it as it is. */
+export const willBeSaved = (set: LiveSet): boolean => set.confirmed && shownCount(set) > 0;
 
 export const partialsOf = ({ attempts }: LiveSet): PartialAttempt[] => attempts.filter(isPartial);
 
@@ -40,24 +57,43 @@ export const hiddenIn = (set: LiveSet): Hidden[] => [
 ];
 
 /** The partial reps that are not in the count. */
-export const addableCount = ({ attempts }: LiveSet): number =>
-  attempts.length - attempts.filter(counts).length;
+export const addableOf = ({ attempts }: LiveSet): Attempt[] =>
+  attempts.filter((attempt) => !counts(attempt));
 
-export const isWorthKeeping = (set: LiveSet): boolean =>
-  shownCount(set) > 0 || addableCount(set) >= ATTEMPTS_OF_A_SET;
+/** Something was done in it, so it is shown and checkpointed until the trainee lets it go. */
+export const hasReps = (set: LiveSet): boolean =>
+  set.confirmed
+    ? shownCount(set) > 0 || addableOf(set).length >= ATTEMPTS_OF_A_SET
+    : set.attempts.some(isFull) || set.attempts.length >= ATTEMPTS_OF_A_SET;
 
-/** Where the set's duration ends. */
-export function finishOf({ attempts, end, endsAtLastRep }: LiveSet): Moment {
-  const lastRep = attempts.filter(counts).at(-1) ?? attempts.at(-1);
-  return endsAtLastRep && lastRep ? lastRep.at : end;
+/** The two ends of the set's duration. */
+export function spanOf({ attempts, start, end, timedByReps }: LiveSet): [TimePoint, TimePoint] {
+  const reps = attempts.some(counts) ? attempts.filter(counts) : attempts;
+  return timedByReps && reps.length > 0
+    ? [startOf(reps[0]), reps[reps.length - 1].at]
+    : [start, end];
 }
 
 export const corrected = (set: LiveSet, by: 1 | -1): LiveSet =>
   shownCount(set) + by < 0 ? set : { ...set, corrections: set.corrections + by };
 
-export const withPartialsAdded = (set: LiveSet): LiveSet => ({
+export const withPartialsAdded = (set: LiveSet, added = addableOf(set)): LiveSet => ({
   ...set,
   attempts: set.attempts.map((attempt) =>
-    isPartial(attempt) ? { ...attempt, added: true } : attempt,
+    added.includes(attempt) ? { ...attempt, addedBy: 'trainee' } : attempt,
   ),
 });
+
+/** The set as it is once the trainee keeps it. One at 0 takes its deep partial reps, or else all. */
+export function kept(set: LiveSet): LiveSet {
+  if (shownCount(set) > 0) return set;
+  const deep = addableOf(set).filter(isDeepPartial);
+  return withPartialsAdded(set, deep.length > 0 ? deep : undefined);
+}
+
+/** It would not be saved, though it holds a full rep or a run of deep partial ones. */
+export const deservesAsking = (set: LiveSet): boolean =>
+  !willBeSaved(set) &&
+  ((!set.confirmed && set.attempts.some(isFull)) ||
+    (set.confirmed ? addableOf(set) : set.attempts).filter(isDeepPartial).length >=
+      ATTEMPTS_OF_A_SET);

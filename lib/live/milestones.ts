@@ -1,4 +1,4 @@
-import { shownCount, type LiveSet } from './live-set';
+import { shownCount, willBeSaved, type LiveSet } from './live-set';
 import type { Plan } from './plan';
 
 /** Tells, once a set, that it has reached its target, and that it has passed the best set. */
@@ -14,7 +14,7 @@ export function createMilestones({ bestSets }: Plan) {
     justPassedBest(set: LiveSet, workout: readonly LiveSet[]): boolean {
       if (!bestSets) return false;
       const rivals = workout.filter(
-        ({ id, exercise }) => id !== set.id && exercise === set.exercise,
+        (other) => other.id !== set.id && other.exercise === set.exercise && willBeSaved(other),
       );
       const best = Math.max(bestSets[set.exercise] ?? 0, ...rivals.map(shownCount));
       // The first rep of a first set passes nothing.

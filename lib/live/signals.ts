@@ -21,6 +21,7 @@ export type Signal =
   | { type: 'warning' | 'advice'; cue: Cue; exercise: ExerciseId }
   | { type: 'otherExercise'; exercise: ExerciseId }
   | { type: 'setClosed'; count: number }
+  | { type: 'restOver'; targetReps: number | null }
   | { type: 'autoPaused' }
   | { type: 'timeUp' };
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createLiveRig } from '@/testing/live-rig';
+import { AWAY, createLiveRig, KNEELING, STANDING } from '@/testing/live-rig';
 
 describe('timer', () => {
   test('paused time is left out', () => {
@@ -44,7 +44,7 @@ describe('timer', () => {
 describe('lost tracking', () => {
   test.each([
     ['no frame arrives', (rig, ms) => rig.wait(ms)],
-    ['frames show nobody', (rig, ms) => rig.watch(ms, { problem: 'nobody' })],
+    ['frames show nobody', (rig, ms) => rig.watch(ms, AWAY)],
   ])('the banner comes at 2 s and the pause at 60 s when %s', (_, pass) => {
     const rig = createLiveRig();
     pass(rig, 1999);
@@ -77,12 +77,11 @@ describe('lost tracking', () => {
   });
 
   test('holding the start position for 1 s ends an auto-pause', () => {
-    const { wait, watch, frame, rep, view, signals } = createLiveRig();
+    const { wait, watch, frame, view, signals } = createLiveRig();
     wait(70_000);
-    watch(3000, { atTop: false });
-    rep();
+    watch(3000, KNEELING);
     watch(900);
-    frame({ atTop: false });
+    frame(KNEELING);
     frame();
     watch(999);
     expect(view()).toMatchObject({ paused: 'outOfFrame', count: 0 });
@@ -119,7 +118,7 @@ describe('count', () => {
   });
 
   test('the target is announced once, and counting goes on', () => {
-    const { correct, rep, signals } = createLiveRig({ targets: { pushup: { full: 2 } } });
+    const { correct, rep, signals } = createLiveRig({ targets: { pushup: 2 } });
     rep();
     rep();
     correct(-1);
@@ -146,7 +145,7 @@ describe('count', () => {
   });
 
   test('a correction can reach the target', () => {
-    const { correct, signals } = createLiveRig({ targets: { pushup: { full: 1 } } });
+    const { correct, signals } = createLiveRig({ targets: { pushup: 1 } });
     correct(1);
     expect(signals).toEqual([{ type: 'target' }]);
   });
@@ -199,24 +198,36 @@ describe('partial reps', () => {
     expect(signals.map(({ type }) => type)).toEqual(['warning', 'rep', 'rep', 'rep']);
     expect(view()).toMatchObject({ count: 3, partialCount: 1 });
     addPartials();
-    expect(stored()[0].session).toMatchObject({ reps: 0, manualAdjust: 4, partials: ONE_OF_EACH });
+    expect(stored()[0].session).toMatchObject({
+      reps: 0,
+      manualAdjust: 4,
+      lenientReps: 3,
+      partials: ONE_OF_EACH,
+    });
+  });
+
+  test('one that may have been shallow is neither added by Lenient count nor offered at Finish', () => {
+    const { flow, partial, view } = createLiveRig({ lenientCount: true });
+    for (let done = 0; done < 5; done++) partial('outOfView', { mayBeShallow: true });
+    flow.finish();
+    expect(view()).toMatchObject({ stage: 'summary', count: 0, partialCount: 5 });
   });
 });
 
 describe('the other exercise', () => {
   function doSquats({ watch, rep }, count) {
     for (let done = 0; done < count; done++) {
-      watch(2000, { of: 'squat' });
+      watch(2000, STANDING);
       rep('squat');
     }
   }
 
   test('it is named after two reps, and one tap keeps them all', () => {
-    const rig = createLiveRig({ targets: { squat: { full: 30 } } });
+    const rig = createLiveRig({ targets: { squat: 30 } });
     doSquats(rig, 1);
     expect(rig.view().otherExercise).toBeNull();
     doSquats(rig, 5);
-    rig.wait(20_000);
+    rig.watch(20_000, STANDING);
     expect(rig.view()).toMatchObject({ otherExercise: 'squat', otherReps: 6, count: 0, cue: null });
     expect(rig.signals).toEqual([{ type: 'otherExercise', exercise: 'squat' }]);
 
@@ -228,11 +239,19 @@ describe('the other exercise', () => {
     ]);
   });
 
+  test('the 60 minute limit asks as Finish does, once', () => {
+    const rig = createLiveRig();
+    doSquats(rig, 2);
+    rig.watch(3_610_000, STANDING);
+    expect(rig.view()).toMatchObject({ askingToKeep: true, elapsedSec: 3600 });
+    expect(rig.signals.filter(({ type }) => type === 'timeUp')).toHaveLength(1);
+  });
+
   test('after a switch, someone who stands ready is not told to get into position', () => {
     const rig = createLiveRig();
     doSquats(rig, 2);
     rig.flow.switchExercise();
-    rig.watch(5000, { of: 'squat' });
+    rig.watch(5000, STANDING);
     expect(rig.view().cue).toBeNull();
   });
 
@@ -260,7 +279,9 @@ describe('the other exercise', () => {
   ])('%s of the chosen exercise shows that it was a warm-up', (_, begin) => {
     const rig = createLiveRig();
     doSquats(rig, 4);
+    rig.watch(2000);
     begin(rig);
     expect(rig.view().otherExercise).toBeNull();
+    expect(rig.sets()[1]).toBe('4 squat?');
   });
 });

@@ -1,22 +1,24 @@
-import type { RepPhase, Reading, RepCounter } from '@/lib/counting/reading';
+import type { RepPhase, Reading, RepCounter, RepResult } from '@/lib/counting/reading';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { PoseFrame } from '@/lib/pose/frame';
-import { isFull } from './attempt';
-import { createCoach, type Manner } from './coach';
-import { createEffortWatch, isBounce } from './effort';
+import { counts } from './attempt';
+import { createCuePicker, type Situation } from './cue-picker';
 import { createHold } from './hold';
 import {
-  addableCount,
-  finishOf,
-  isWorthKeeping,
+  addableOf,
+  deservesAsking,
   MAX_ACTIVE_SECONDS,
   shownCount,
+  spanOf,
+  willBeSaved,
   type LiveSet,
 } from './live-set';
+import { createMilestones } from './milestones';
 import type { Plan } from './plan';
 import { createSetLog } from './set-log';
 import type { Cue, Emit } from './signals';
-import { createStopwatch, type Clock } from './stopwatch';
+import { createStopwatch, type Now } from './stopwatch';
+import { createWorkWatch } from './work-watch';
 
 const AUTO_PAUSE_AFTER_MS = 60_000;
 
@@ -26,16 +28,21 @@ export type PauseReason = 'user' | 'outOfFrame' | 'background' | 'camera';
 export type Depth = number | 'top' | null;
 
 export interface WorkoutView {
-  /** The same array until a set changes. The exercise and the figures below are the last one's. */
+  /** Confirmed or not. It is the same array until a set changes. */
   sets: readonly LiveSet[];
+  /** The set on screen. The exercise and the figures below are its own. */
+  setId: string | null;
   exercise: ExerciseId;
   count: number;
   /** Partial reps that are not in the count. */
   partialCount: number;
+  /** In a rest, what to aim for in the next set. */
   targetReps: number | null;
   elapsedSec: number;
-  /** The time since the last set's last rep, or null during a set. */
-  restSec: number | null;
+  /** The real time since the last set's last rep, or null during a set. */
+  restedSec: number | null;
+  /** Of a rest that has a length. It goes below zero once the rest is over. */
+  restLeftSec: number | null;
   phase: RepPhase;
   cue: Cue | null;
   paused: PauseReason | null;
@@ -48,9 +55,9 @@ export interface WorkoutView {
 
 export interface WorkoutOptions {
   createCounter(exercise: ExerciseId): RepCounter;
-  now: Clock;
+  now: Now;
   /** Milliseconds since 1970. */
-  wallNow(): number;
+  wallNow: Now;
   newId(): string;
   emit: Emit;
 }
@@ -60,81 +67,115 @@ export type Workout = ReturnType<typeof createWorkout>;
 const depthOf = ({ inPosition, atTop, depth }: Reading): Depth =>
   atTop ? 'top' : inPosition ? depth : null;
 
+const wholeSeconds = (ms: number) => Math.floor(ms / 1000);
+
 /** One set or several, running from the moment it is made: the counters, timer, pauses and cues. */
 export function createWorkout(plan: Plan, options: WorkoutOptions) {
   const { createCounter, now, wallNow, newId, emit } = options;
-  const stopwatch = createStopwatch(now);
-  const moment = () => ({ activeMs: stopwatch.elapsedMs(), wallMs: wallNow() });
-  const log = createSetLog({ plan, moment, newId, emit });
+  const stopwatch = createStopwatch(now, wallNow);
+  const log = createSetLog({ plan, time: stopwatch.read, newId });
+  const milestones = createMilestones(plan);
   const counters = EXERCISE_IDS.map((exercise) => ({ exercise, ...createCounter(exercise) }));
   const isStartHeld = createHold(now);
-  const isAtWork = createEffortWatch(now);
-  let coach = createCoach(plan.exercise, now, emit);
+  const isAtWork = createWorkWatch(now);
+  let cues = createCuePicker(plan.exercise, now, emit);
   let reached: WorkoutView['reached'] = 'nothing';
   let phase: RepPhase = 'up';
   let paused: PauseReason | null = null;
   let isWaitingForFrame = false;
+  /** The ends of the last sets whose rest was announced as begun, and as over. */
+  const announced = { restFromMs: -Infinity, restOverFromMs: -Infinity };
 
-  const currentExercise = () => log.latest().exercise;
-  const renewCoach = () => (coach = createCoach(currentExercise(), now, emit));
+  const currentExercise = () => log.current().exercise;
+  const resetCues = () => (cues = createCuePicker(currentExercise(), now, emit));
   const restartCounters = () => counters.forEach((counter) => counter.restart());
-  const secondsSince = (activeMs: number) => Math.floor((stopwatch.elapsedMs() - activeMs) / 1000);
-  const mayBeResting = () => plan.severalSets && log.sets().some(isWorthKeeping);
+  const mayBeResting = () => plan.severalSets && log.hasBegun();
+  const restFromMs = () => spanOf(log.current())[1].realMs;
+  const restedSec = () =>
+    log.isOpen() ? null : wholeSeconds(stopwatch.read().realMs - restFromMs());
 
-  function manner(): Manner {
-    if (!log.isOpen() || log.offer()) return 'silent';
-    return mayBeResting() ? 'mayLeave' : 'watchful';
+  function situation(): Situation {
+    if (!log.isOpen()) return 'resting';
+    if (log.offer()) return 'otherExercise';
+    return mayBeResting() ? 'mayBeResting' : 'counting';
   }
 
-  function restSec(): number | null {
-    const sets = log.sets();
-    // A set of partial reps alone does not end the rest.
-    if (log.isOpen() && (sets.length === 1 || shownCount(log.latest()) > 0)) return null;
-    return secondsSince(finishOf(sets[sets.length - (log.isOpen() ? 2 : 1)]).activeMs);
-  }
-
-  function pause(reason: PauseReason, atMs = now()) {
-    stopwatch.stop(atMs);
-    log.stamp();
+  function pause(reason: PauseReason, agoMs = 0) {
+    stopwatch.stop(agoMs);
+    log.updateEnd();
     restartCounters();
     isStartHeld(false);
     paused = reason;
     phase = 'up';
   }
 
-  function run() {
-    stopwatch.run();
-    renewCoach();
+  function run(agoMs = 0) {
+    stopwatch.run(agoMs);
+    resetCues();
     paused = null;
     isWaitingForFrame = false;
   }
 
-  function takeAttempts(exercise: ExerciseId, { events }: Reading) {
-    for (const event of events) {
-      if (event.type === 'ready' || (plan.severalSets && isBounce(event, exercise))) continue;
-      const { id } = log.latest();
-      const attempt = log.take(exercise, { ...event, at: moment() });
-      if (log.latest().id !== id) renewCoach();
-      if (attempt) coach.judge(attempt);
+  function take(exercise: ExerciseId, result: RepResult) {
+    // Whoever comes back and just begins has resumed, from the start of that rep.
+    if (paused && (result.type === 'rep' || exercise === currentExercise()))
+      run(1000 * result.durationSec);
+    if (paused) return;
+    const [before, wasOffered] = [log.current(), log.offer()];
+    const attempt = log.take(exercise, { ...result, at: stopwatch.read() });
+    const set = log.current();
+    if (!wasOffered && log.offer()) emit({ type: 'otherExercise', exercise });
+    if (!attempt) return;
+    if (set.id !== before.id) resetCues();
+    if (counts(attempt)) {
+      emit({
+        type: 'rep',
+        count: shownCount(set),
+        reachedTarget: milestones.justReachedTarget(set),
+        passedBest: milestones.justPassedBest(set, log.sets()),
+      });
     }
+    cues.judge(attempt);
   }
 
-  function observe(reading: Reading, frame: PoseFrame) {
+  function observe(reading: Reading, isSeen: boolean, frame: PoseFrame) {
     phase = reading.phase;
     if (reading.events.length > 0) reached = 'startPosition';
     else if (reading.usable && reached === 'nothing') reached = 'body';
     if (log.isOpen() && reading.events.some(({ type }) => type === 'ready'))
       emit({ type: 'ready' });
-    if (isAtWork(reading)) log.noteEffort();
-    coach.observe(reading, frame.crowded ?? false);
-    coach.update(manner());
+    if (isAtWork(reading)) log.keepOpen();
+    cues.observe({ ...reading, usable: isSeen }, frame.crowded ?? false);
+    cues.update(situation());
+  }
+
+  function announceRest() {
+    const [rested, fromMs, count] = [restedSec(), restFromMs(), shownCount(log.current())];
+    if (rested === null) return;
+    if (announced.restFromMs < fromMs) {
+      announced.restFromMs = fromMs;
+      if (count > 0) emit({ type: 'setClosed', count });
+    }
+    if (plan.restSec > 0 && rested >= plan.restSec && announced.restOverFromMs < fromMs) {
+      announced.restOverFromMs = fromMs;
+      emit({ type: 'restOver', targetReps: log.nextAim(currentExercise()) });
+    }
   }
 
   return {
     pause,
-    edit: log.edit,
     remove: log.remove,
     currentExercise,
+
+    edit(id: string, change: (set: LiveSet) => LiveSet) {
+      log.edit(id, change);
+      if (log.isOpen() && milestones.justReachedTarget(log.current())) emit({ type: 'target' });
+    },
+
+    /** Finish must ask first: a switch is on offer, or Summary would have only Discard. */
+    hasRepsInDoubt: (): boolean =>
+      log.offer() !== undefined ||
+      (!log.sets().some(willBeSaved) && log.sets().some(deservesAsking)),
 
     finish() {
       pause('user');
@@ -156,56 +197,61 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
     /** Makes the other exercise's reps the set. A set that has reps of its own is kept too. */
     switchExercise() {
       log.acceptOffer();
-      renewCoach();
+      resetCues();
     },
 
     read(frame: PoseFrame): Depth {
       if (paused !== null && paused !== 'outOfFrame') return null;
+      if (paused === null && isWaitingForFrame) run();
       const readings = counters.map(({ exercise, read }) => ({ exercise, ...read(frame) }));
-      const current = () => readings[EXERCISE_IDS.indexOf(currentExercise())];
-      if (paused === null) {
-        if (isWaitingForFrame) run();
-        for (const reading of readings) takeAttempts(reading.exercise, reading);
-        observe(current(), frame);
-        return depthOf(current());
+      for (const { exercise, events } of readings) {
+        for (const event of events) if (event.type !== 'ready') take(exercise, event);
       }
-      if (isStartHeld(current().usable && current().atTop)) {
+      const readingOf = (exercise: ExerciseId) => readings[EXERCISE_IDS.indexOf(exercise)];
+      let reading = readingOf(currentExercise());
+      if (paused) {
+        if (!isStartHeld(reading.usable && reading.atTop)) return null;
         // The counter has just seen the top. Restarting it could lose a rep begun at once.
         run();
-        observe({ ...current(), events: [{ type: 'ready' }] }, frame);
+        reading = { ...reading, events: [{ type: 'ready' }] };
       }
-      return null;
+      const offered = log.offer();
+      observe(reading, reading.usable || (!!offered && readingOf(offered.exercise).usable), frame);
+      return depthOf(reading);
     },
 
     /** Applies the rules that must fire even when no frame arrives. */
     tick() {
+      announceRest();
       if (paused !== null || isWaitingForFrame) return;
-      const pauseDueMs = coach.lastSeenMs() + AUTO_PAUSE_AFTER_MS;
-      if (now() >= pauseDueMs && !mayBeResting()) {
-        pause('outOfFrame', pauseDueMs);
+      const overdueMs = now() - cues.lastSeenMs() - AUTO_PAUSE_AFTER_MS;
+      if (overdueMs >= 0 && !mayBeResting()) {
+        pause('outOfFrame', overdueMs);
         return emit({ type: 'autoPaused' });
       }
-      log.tick();
-      coach.update(manner());
+      log.updateEnd(true);
+      cues.update(situation());
     },
 
     view(): WorkoutView {
-      const set = log.latest();
-      const offer = log.offer();
-      const elapsedSec = log.isOpen() ? secondsSince(set.start.activeMs) : 0;
+      const [set, offer, rested] = [log.current(), log.offer(), restedSec()];
+      const isOpen = rested === null;
+      const elapsedSec = wholeSeconds(stopwatch.read().activeMs - spanOf(set)[0].activeMs);
       return {
         sets: log.sets(),
+        setId: set.id,
         exercise: set.exercise,
         count: shownCount(set),
-        partialCount: addableCount(set),
-        targetReps: set.targetReps,
-        elapsedSec: Math.min(MAX_ACTIVE_SECONDS, elapsedSec),
-        restSec: restSec(),
+        partialCount: addableOf(set).length,
+        targetReps: isOpen ? set.targetReps : log.nextAim(set.exercise),
+        elapsedSec: isOpen ? Math.min(MAX_ACTIVE_SECONDS, elapsedSec) : 0,
+        restedSec: rested,
+        restLeftSec: rested !== null && plan.restSec > 0 ? plan.restSec - rested : null,
         phase,
-        cue: paused ? null : coach.cue(),
+        cue: paused ? null : cues.cue(),
         paused,
         otherExercise: offer?.exercise ?? null,
-        otherReps: offer?.streak.filter(isFull).length ?? 0,
+        otherReps: offer ? shownCount(offer) : 0,
         reached,
       };
     },

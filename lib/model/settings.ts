@@ -15,6 +15,10 @@ const goalSchema = z.object({ reps: z.int().min(1), variation, celebrated: z.boo
 /** So many reps in one set. */
 export type Goal = z.infer<typeof goalSchema>;
 
+const targetSchema = z.union([z.int().min(0), z.literal('suggested'), z.null()]);
+/** One number for every set, the suggestion for each, or none. */
+export type TargetChoice = z.infer<typeof targetSchema>;
+
 export const settingsSchema = z.strictObject({
   hapticsOn: z.boolean(),
   soundOn: z.boolean(),
@@ -26,7 +30,7 @@ export const settingsSchema = z.strictObject({
   weekStartsOn: z.literal([0, 1]),
   cameraFacing: z.enum(CAMERA_FACINGS),
   /** The target last used for each exercise and variation. */
-  targets: z.partialRecord(exercise, z.partialRecord(variation, z.int().min(0).nullable())),
+  targets: z.partialRecord(exercise, z.partialRecord(variation, targetSchema)),
   /** The push-up variation last chosen. */
   variation,
   restSec: z.literal(RESTS_SEC),

@@ -1,10 +1,11 @@
-import { EXERCISES } from '@/lib/exercises';
+import { EXERCISES, type Exercise } from '@/lib/exercises';
 import { counts } from '@/lib/live/attempt';
-import { hiddenIn, partialsOf, partialTally, type LiveSet } from '@/lib/live/live-set';
+import type { LiveView } from '@/lib/live/flow';
+import type { Problem } from '@/lib/live/framing-watch';
+import { hiddenIn, partialsOf, partialTally, shownCount, type LiveSet } from '@/lib/live/live-set';
 import { looksLike } from '@/lib/live/wording';
-import type { WorkoutView } from '@/lib/live/workout';
 import { formatNumber, plural } from '@/lib/locale/numbers';
-import { partialGroups, type PartialGroup } from './partial-reps';
+import { hiddenAdvice, partialGroups, type PartialGroup } from './partial-reps';
 
 function whyPartial({ reason, advice }: PartialGroup, set: LiveSet): string {
   const { limb, downBelowDeg, words } = EXERCISES[set.exercise];
@@ -24,21 +25,32 @@ function whyPartial({ reason, advice }: PartialGroup, set: LiveSet): string {
   }
 }
 
-type Seen = Pick<WorkoutView, 'reached' | 'otherExercise' | 'otherReps'>;
+const whyUnseen = (problem: Problem, exercise: Exercise): string =>
+  ({
+    feetOut: hiddenAdvice('feet', exercise),
+    handsOut: hiddenAdvice('hands', exercise),
+    bodyOut: hiddenAdvice('body', exercise),
+    tooDark: 'The picture was too dark: have more light on you.',
+    tooFar: 'You were too small in the picture: put the phone closer.',
+    crowded: 'Two people were in view, and only one can be counted.',
+    nobody: `The camera never saw your whole body. ${exercise.words.placementHint}`,
+  })[problem];
+
+type Seen = Pick<LiveView, 'sets' | 'reached' | 'mainProblem'>;
 
 /** What went wrong in a set that ended at zero, and what to do about it next time. */
-export function whyNothingCounted(set: LiveSet, seen: Seen): string {
+export function whyNothingCounted(set: LiveSet, { sets, reached, mainProblem }: Seen): string {
   const exercise = EXERCISES[set.exercise];
-  if (seen.otherExercise) {
-    const other = EXERCISES[seen.otherExercise];
-    return `${looksLike(other)}: the camera saw ${plural(seen.otherReps, 'rep')}, in a set of ${exercise.name.toLowerCase()}. Next time choose ${other.name} on Home, or switch before you finish.`;
+  const instead = sets.find((other) => other.exercise !== set.exercise && shownCount(other) > 1);
+  if (instead) {
+    const other = EXERCISES[instead.exercise];
+    return `${looksLike(other)}: the camera saw ${plural(shownCount(instead), 'rep')}, in a set of ${exercise.name.toLowerCase()}. Next time choose ${other.name} on Home, or keep them when you finish.`;
   }
   if (set.attempts.some(counts)) return 'Every counted rep was taken off again with −1.';
   const [commonest] = partialGroups({ ...set, partials: partialTally(set) }, hiddenIn(set));
   if (commonest) return whyPartial(commonest, set);
-  return {
-    nothing: `The camera never saw your whole body. ${exercise.words.placementHint}`,
-    body: `The camera saw you, but not in the start position. ${exercise.words.straightenCue} and hold still for a moment before the first rep.`,
-    startPosition: 'You were in position, but the set ended before a full rep, down and up again.',
-  }[seen.reached];
+  if (mainProblem || reached === 'nothing') return whyUnseen(mainProblem ?? 'nobody', exercise);
+  return reached === 'body'
+    ? `The camera saw you, but not in the start position. ${exercise.words.straightenCue} and hold still for a moment before the first rep.`
+    : 'You were in position, but the set ended before a full rep, down and up again.';
 }

@@ -1,6 +1,6 @@
 // What Summary says of the reps that did not count.
 import type { Hidden } from '@/lib/counting/reading';
-import { EXERCISES } from '@/lib/exercises';
+import { EXERCISES, type Exercise } from '@/lib/exercises';
 import { PARTIAL_REASONS, type PartialReason, type Session } from '@/lib/model/session';
 import { cueWords } from '@/lib/live/wording';
 
@@ -11,12 +11,13 @@ export const REASON_TITLES: Record<PartialReason, string> = {
   outOfView: 'Out of view',
 };
 
-const HIDDEN_TEXT: Record<Hidden, string> = {
-  feet: 'Your feet were out of view: put the phone further away.',
-  hands: 'Your hands were out of view: put the phone further away.',
-  body: 'Your body was hidden or left the picture: keep all of it in view, at the bottom too.',
-  picture: 'The phone moved: prop it up firmly.',
-};
+export const hiddenAdvice = (part: Hidden, { words }: Exercise): string =>
+  ({
+    feet: `Your feet were out of view: put the phone further away. ${words.smallRoomHint}.`,
+    hands: 'Your hands were out of view: put the phone further away.',
+    body: 'Your body was hidden or left the picture: keep all of it in view, at the bottom too.',
+    picture: 'The phone moved: prop it up firmly.',
+  })[part];
 
 export interface PartialGroup {
   reason: PartialReason;
@@ -32,7 +33,8 @@ export function partialGroups(
 ): PartialGroup[] {
   const adviceFor = (reason: PartialReason) =>
     reason === 'outOfView'
-      ? hidden.map((part) => HIDDEN_TEXT[part]).join(' ') || 'Keep your whole body in view.'
+      ? hidden.map((part) => hiddenAdvice(part, EXERCISES[exercise])).join(' ') ||
+        'Keep your whole body in view.'
       : cueWords(reason, EXERCISES[exercise]).message;
   return PARTIAL_REASONS.filter((reason) => partials[reason] > 0)
     .map((reason) => ({

@@ -52,7 +52,9 @@ Let your elbows travel back at about 45° to your body, so that from above you l
     title: 'Start from your knees',
     body: `If you cannot reach full depth yet, put your knees down. **Knee push-ups count**, and so do push-ups against a bench. Those against a wall do not.
 
-Keep a straight line from shoulders to knees, and lower your chest just as far. The camera still needs to see your feet. Once 15 feel easy, begin each set with a few full push-ups.`,
+Keep a straight line from shoulders to knees, and lower your chest just as far. The camera still needs to see your feet.
+
+Choose **Knees** or **Incline** before you tap Start. Each has its own best set and targets. Once 15 feel easy, try a set of full push-ups.`,
   },
   {
     id: 'squat-counts',
@@ -108,12 +110,23 @@ Go only as low as you can without pain.`,
 Tap Start, then get into position. Hold the top of the movement for a moment: two rising notes say that counting has begun.`,
   },
   {
+    id: 'small-room',
+    exercise: 'general',
+    title: 'In a small room',
+    body: `If you cannot step back far enough for your feet to fit:
+
+- **Push-ups: face the phone.** Stand it upright on the floor, about a metre and a half in front of your hands, so that it sees both hands and your legs behind them. A hallway is wide enough.
+- **Squats:** stand the phone upright at about knee height, and use the room's diagonal.
+
+From the front the camera cannot see your hips sag, so ${quoted('hipsLevel')} does not show.`,
+  },
+  {
     id: 'in-view',
     exercise: 'general',
     title: 'Stay in view',
     body: `A rep counts only if the camera sees all of it. One that it partly missed is a partial rep, **out of view**, which says nothing about your form.
 
-- ${quoted('feetHidden')} or ${quoted('handsHidden')}: move the phone back, or turn it on its side.
+- ${quoted('feetHidden')} or ${quoted('handsHidden')}: move the phone back, or turn it on its side. With no room for that, do your push-ups facing it.
 - ${quoted('bodyHidden')}: you may be sinking below the picture. Lower the phone, or tilt it down.
 - ${quoted('pictureHidden')}: prop it against something firm.`,
   },
@@ -153,8 +166,8 @@ Either way, the set remembers how many the camera counted.`,
     title: 'Several sets in one go',
     body: `Turn on **Several sets** before you tap Start, and leave the phone where it is.
 
-1. Stop for 15 seconds, out of the plank, and the set closes. A rest timer takes its place.
-2. Rest where you like. Your next full rep opens the next set.
+1. Stop for 15 seconds, out of the plank, and the set closes. A rest timer takes its place. Choose a **Rest** length, and it counts down and sounds.
+2. Rest where you like. Your next full rep opens the next set, and the second makes sure of it.
 3. To change exercise, just begin: two full reps in a row open its set, and both count.
 
 Tap **Finish** after the last set. One **Save** keeps them all.`,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { makeSet } from '@/testing/history-generator';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { createListeners } from '@/lib/pose/listeners';
@@ -73,6 +73,7 @@ test('what is wrong stays up through the countdown and under "Move into frame"',
   expect(screen.getByText(reason)).toBeVisible();
   await pass(4);
   expect(screen.getByText('Move into frame')).toBeVisible();
+  expect(screen.getByText('In a small room, face the phone')).toBeVisible();
   expect(screen.getByText(reason)).toBeVisible();
   expect(playedSounds).toEqual(['countdown', 'countdown', 'countdown', 'attention']);
 });
@@ -128,6 +129,30 @@ test('Spoken count, turned on in Setup, speaks with Rep sound off', async () => 
   await pass(5);
   expect(speak.mock.calls.map(([words]) => words)).toEqual(['Ready', '1']);
   expect(playedSounds).toEqual([]);
+});
+
+test.each([
+  ['lists no voice', () => Promise.resolve([])],
+  ['never answers', () => new Promise(() => {})],
+])('Spoken count says that it will be silent when the device %s', async (_, listVoices) => {
+  jest.spyOn(Speech, 'getAvailableVoicesAsync').mockImplementation(listVoices);
+  replayAsCamera([]);
+  await openSetup();
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  fireEvent.press(screen.getByRole('switch', { name: 'Spoken count' }));
+  os.restore();
+  await pass(2);
+  expect(screen.getByText(/No offline English voice/)).toBeVisible();
+});
+
+test.each([
+  [{ width: 480, height: 640 }, true],
+  [{ width: 640, height: 480 }, false],
+])('with a picture of %j, Setup says to turn the phone: %s', async (size, isSaid) => {
+  replayAsCamera(setOf(0, size));
+  await openSetup();
+  await pass(1);
+  expect(screen.queryByText(/Turn it on its side/) !== null).toBe(isSaid);
 });
 
 test('the camera switches sides, rests after five idle minutes and stops on Back', async () => {

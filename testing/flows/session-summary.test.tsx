@@ -29,6 +29,8 @@ test('Summary shows the set, and Save stores it once however often it is tapped'
   expect(screen.getByTestId('summary-pace')).toHaveTextContent(/^3[6-9][.,]\d$/);
   expect(screen.getByText('New best set')).toBeVisible();
   expect(screen.getByTestId('gain-pushup-reps')).toHaveTextContent(/\+5.*5 \/ 50/);
+  expect(screen.queryByText('Rep 4 of 4')).toBeNull();
+  await tap('Rep by rep');
   expect(screen.getByText('Rep 4 of 4')).toBeVisible();
 
   const store = jest.spyOn(sessionStore, 'saveSessions');

@@ -2,14 +2,14 @@ import type { Reading } from '@/lib/counting/reading';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { isFull, type Attempt, type PartialAttempt } from './attempt';
 import type { Cue, Emit } from './signals';
-import type { Clock } from './stopwatch';
+import type { Now } from './stopwatch';
 
 const LOST_AFTER_MS = 2000;
 const PARTIAL_SHOWN_MS = 2500;
 /** After this many partial reps alike, with no full one between, the tone stops. */
 const MAX_WARNINGS = 3;
 /** Their cue then stays from one rep to the next. */
-const HABIT_SHOWN_MS = 10_000;
+const REPEATED_SHOWN_MS = 10_000;
 /** Someone in view gets this long to reach the start position before being told to. */
 const POSITION_WAIT_MS = 2000;
 /** Someone who only passes by is gone sooner. */
@@ -18,14 +18,14 @@ const CROWDED_WAIT_MS = 1500;
 const NUMBER_SPOKEN_MS = 700;
 const ADVICE_REPEAT_MS = 8000;
 
-/** `mayLeave`: the set may be over, so leaving the picture is no fault. `silent`: no cue at all. */
-export type Manner = 'watchful' | 'mayLeave' | 'silent';
+/** `mayBeResting`: the set may be over, so leaving the picture is no fault. */
+export type Situation = 'counting' | 'otherExercise' | 'mayBeResting' | 'resting';
 
 const cueFor = ({ reason, hidden = 'body' }: PartialAttempt): Cue =>
   reason === 'outOfView' ? `${hidden}Hidden` : reason;
 
 /** Chooses the one cue to show over a stretch of counting, within one set and between pauses. */
-export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
+export function createCuePicker(exercise: ExerciseId, now: Now, emit: Emit) {
   let lastUsableMs = now();
   let inViewSinceMs = now();
   let lastAloneMs = now();
@@ -40,20 +40,24 @@ export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
   let shown: Cue | null = null;
 
   const isLost = () => now() - lastUsableMs >= LOST_AFTER_MS;
-  const isHabit = (cue: Cue) => (faults[cue] ?? 0) >= MAX_WARNINGS;
+  const isRepeated = (cue: Cue) => (faults[cue] ?? 0) >= MAX_WARNINGS;
 
   function faultCue(): Cue | null {
     if (!lastFault) return null;
     const cue = cueFor(lastFault);
-    return now() - lastAttemptMs < (isHabit(cue) ? HABIT_SHOWN_MS : PARTIAL_SHOWN_MS) ? cue : null;
+    return now() - lastAttemptMs < (isRepeated(cue) ? REPEATED_SHOWN_MS : PARTIAL_SHOWN_MS)
+      ? cue
+      : null;
   }
 
-  function choose(manner: Manner): Cue | null {
-    if (manner === 'silent') return null;
+  function choose(situation: Situation): Cue | null {
+    if (situation === 'resting') return null;
     // It says more than "Move into frame", and nothing can be said of form that was not seen.
     if (lastFault?.reason === 'outOfView' && faultCue()) return faultCue();
-    if (isLost()) return manner === 'watchful' ? 'moveIntoFrame' : null;
+    if (isLost()) return situation === 'mayBeResting' ? null : 'moveIntoFrame';
     if (crowded && now() - lastAloneMs >= CROWDED_WAIT_MS) return 'crowded';
+    // Position and form are judged for an exercise that is not being done.
+    if (situation === 'otherExercise') return null;
     if (!ready) return lastUsableMs - inViewSinceMs >= POSITION_WAIT_MS ? 'getIntoPosition' : null;
     return formCue === 'notStraightened' ? formCue : (faultCue() ?? formCue);
   }
@@ -66,7 +70,7 @@ export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
       emit({ type: 'warning', cue, exercise });
     } else if ((cue === 'getIntoPosition' || cue === 'crowded') && cue !== shown) {
       emit({ type: 'advice', cue, exercise });
-    } else if (cue === formCue && mayAdvise && !isHabit(cue)) {
+    } else if (cue === formCue && mayAdvise && !isRepeated(cue)) {
       lastAdviceMs = now();
       emit({ type: 'advice', cue, exercise });
     }
@@ -100,14 +104,14 @@ export function createCoach(exercise: ExerciseId, now: Clock, emit: Emit) {
         return;
       }
       const cue = cueFor(attempt);
-      if (!attempt.added && !isHabit(cue)) emit({ type: 'warning', cue, exercise });
+      if (!attempt.addedBy && !isRepeated(cue)) emit({ type: 'warning', cue, exercise });
       faults[cue] = (faults[cue] ?? 0) + 1;
       lastFault = attempt;
       lossWasTold ||= attempt.reason === 'outOfView';
     },
 
-    update(manner: Manner) {
-      const cue = choose(manner);
+    update(situation: Situation) {
+      const cue = choose(situation);
       if (cue) speakOf(cue);
       shown = cue;
     },

@@ -1,19 +1,27 @@
-import { createLiveRig, createRig, planOf } from '@/testing/live-rig';
+import {
+  createLiveRig,
+  createRig,
+  KNEELING,
+  midRep,
+  PLANK,
+  planOf,
+  unseen,
+} from '@/testing/live-rig';
 
 test('a partial rep is explained, and then gives way to advice', () => {
   const { partial, watch, view, signals } = createLiveRig();
   partial('tooShallow');
-  watch(2000, { hipsOutOfLine: true });
+  watch(2000, midRep({ hipsOutOfLine: true }));
   expect(view()).toMatchObject({ cue: 'tooShallow', count: 0 });
   expect(signals).toEqual([{ type: 'warning', cue: 'tooShallow', exercise: 'pushup' }]);
-  watch(500, { hipsOutOfLine: true });
+  watch(500, midRep({ hipsOutOfLine: true }));
   expect(view().cue).toBe('hipsLevel');
 });
 
 test('after three alike the tone stops and the cue stays, until a full rep', () => {
   const { partial, rep, watch, view, signals } = createLiveRig();
   for (let done = 1; done <= 55; done++) {
-    watch(1000, { stalled: done > 3 });
+    watch(1000, midRep({ stalled: done > 3 }));
     partial('notStraightened');
     watch(3000);
     expect(view().cue).toBe(done < 3 ? null : 'notStraightened');
@@ -27,7 +35,7 @@ test('after three alike the tone stops and the cue stays, until a full rep', () 
 
 test('a rep that stalls short of the top gets the cue while it can still count, with no tone', () => {
   const { watch, rep, view, signals } = createLiveRig();
-  watch(1000, { stalled: true, atTop: false });
+  watch(1000, midRep({ stalled: true }));
   expect(view().cue).toBe('notStraightened');
   expect(signals).toMatchObject([{ type: 'advice', cue: 'notStraightened' }]);
   rep();
@@ -39,9 +47,9 @@ test.each(['feet', 'hands', 'body', 'picture'])(
   (hidden) => {
     const { partial, watch, view, signals } = createLiveRig();
     for (let done = 0; done < 5; done++) {
-      watch(400, { problem: 'bodyOut' });
+      watch(400, unseen('bodyOut'));
       partial('outOfView', { hidden });
-      watch(1500, { hipsOutOfLine: true, stalled: true });
+      watch(1500, midRep({ hipsOutOfLine: true, stalled: true }));
       expect(view().cue).toBe(`${hidden}Hidden`);
     }
     expect(signals.map(({ cue }) => cue)).toEqual(Array(3).fill(`${hidden}Hidden`));
@@ -50,11 +58,11 @@ test.each(['feet', 'hands', 'body', 'picture'])(
 
 test('feet that are out for a whole set keep their cue and their reps, and pause nothing', () => {
   const { flow, partial, watch, view, signals } = createRig();
-  const feetOut = { problem: 'feetOut' };
+  const feetOut = unseen('feetOut');
   flow.start(planOf(), 0);
   for (let done = 0; done < 30; done++) {
     watch(3000, feetOut);
-    partial('outOfView', { hidden: 'feet' }, feetOut);
+    partial('outOfView', { hidden: 'feet' }, 'pushup', feetOut);
   }
   expect(view()).toMatchObject({
     paused: null,
@@ -69,26 +77,26 @@ test('feet that are out for a whole set keep their cue and their reps, and pause
 
 test('two people in view are named, unless one only passes by', () => {
   const { watch, view } = createLiveRig();
-  watch(1000, { crowded: true });
+  watch(1000, { ...PLANK, crowded: true });
   expect(view().cue).toBeNull();
-  watch(1000, { crowded: true });
+  watch(1000, { ...PLANK, crowded: true });
   expect(view().cue).toBe('crowded');
   watch(100);
   expect(view().cue).toBeNull();
 });
 
 test('"Go lower" goes as soon as the next rep is deep enough', () => {
-  const { happen, watch, view } = createLiveRig();
-  happen({ type: 'partial', reason: 'tooShallow' });
-  watch(300, { depth: 0.9 });
+  const { partial, watch, view } = createLiveRig();
+  partial('tooShallow');
+  watch(300, midRep({ depth: 0.9 }));
   expect(view().cue).toBe('tooShallow');
-  watch(100, { depth: 1.1, phase: 'down' });
+  watch(100, midRep({ depth: 1.1, phase: 'down' }));
   expect(view().cue).toBeNull();
 });
 
 test('a good rep takes the complaint down', () => {
-  const { happen, rep, view } = createLiveRig();
-  happen({ type: 'partial', reason: 'tooFast' });
+  const { partial, rep, view } = createLiveRig();
+  partial('tooFast');
   rep();
   expect(view().cue).toBeNull();
 });
@@ -96,20 +104,20 @@ test('a good rep takes the complaint down', () => {
 test('advice on the hips neither talks over a number nor nags', () => {
   const { rep, watch, signals } = createLiveRig();
   rep();
-  watch(600, { hipsOutOfLine: true });
+  watch(600, midRep({ hipsOutOfLine: true }));
   expect(signals).toHaveLength(1);
-  watch(5000, { hipsOutOfLine: true });
+  watch(5000, midRep({ hipsOutOfLine: true }));
   expect(signals.slice(1)).toMatchObject([{ type: 'advice', cue: 'hipsLevel' }]);
 });
 
 test('someone in view who never reaches the start position is told so', () => {
   const { flow, watch, happen, view, signals } = createRig();
   flow.start(planOf(), 0);
-  watch(1900, { atTop: false });
+  watch(1900, KNEELING);
   expect(view().cue).toBeNull();
-  watch(100, { atTop: false });
+  watch(100, KNEELING);
   expect(view().cue).toBe('getIntoPosition');
-  watch(30_000, { atTop: false });
+  watch(30_000, KNEELING);
   expect(signals).toMatchObject([{ type: 'advice', cue: 'getIntoPosition' }]);
   expect(view().reached).toBe('body');
   happen({ type: 'ready' });
