@@ -21,6 +21,7 @@ test.each([
   ['03.04.2026, 07:30', at(7, 30)],
   [' 3/4/26 ', null],
   ['46115', null],
+  ['46115 07:30:05', at(7, 30, 5)],
   ['46115.75', at(18, 0)],
 ])('%s is 3 April 2026', (text, seconds) => {
   expect(parseDate(text, 'dayFirst')).toEqual({ day: '2026-04-03', seconds });

@@ -34,9 +34,9 @@ let monthNames: [name: string, month: number][] | undefined;
 function monthNamed(word: string): number | undefined {
   monthNames ??= MONTH_LANGUAGES.flatMap((language) =>
     (['long', 'short'] as const).flatMap((month) => {
-      const { format } = new Intl.DateTimeFormat(language, { month, calendar: 'gregory' });
+      const formatter = new Intl.DateTimeFormat(language, { month, calendar: 'gregory' });
       return Array.from({ length: 12 }, (_, index): [string, number] => [
-        plainWords(format(new Date(2000, index, 15))),
+        plainWords(formatter.format(new Date(2000, index, 15))),
         index + 1,
       ]);
     }),
@@ -61,7 +61,13 @@ function numbersOf(date: string, order: DateOrder): number[] | undefined {
   return itsYear.length === 1 ? undefined : [Number(itsYear), month, Number(day)];
 }
 
-function midnightMsOf(date: string, order: DateOrder): number | undefined {
+/** Midnight, but for a serial number, whose fraction is the time. */
+function dateMsOf(date: string, order: DateOrder): number | undefined {
+  if (SERIAL.test(date)) {
+    const seconds = Math.round((Number(date.replace(',', '.')) * DAY_MS) / 1000);
+    const ms = SERIAL_EPOCH_MS + 1000 * seconds;
+    return ms >= Date.UTC(EARLIEST_YEAR, 0) ? ms : undefined;
+  }
   const [written, month, day] = numbersOf(date, order) ?? [];
   const year = written < 100 ? 2000 + written : written;
   const midnight = new Date(Date.UTC(year, month - 1, day));
@@ -71,21 +77,16 @@ function midnightMsOf(date: string, order: DateOrder): number | undefined {
 
 /** A time whose UTC fields read what the trainee's clock read. */
 function clockMsOf(text: string, order: DateOrder): number | undefined {
-  if (SERIAL.test(text)) {
-    const ms =
-      SERIAL_EPOCH_MS + 1000 * Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
-    return ms >= Date.UTC(EARLIEST_YEAR) ? ms : undefined;
-  }
   const time = TIME.exec(text);
-  const midnightMs = midnightMsOf(text.slice(0, time?.index), order);
-  if (!time || midnightMs === undefined) return midnightMs;
+  const dateMs = dateMsOf(text.slice(0, time?.index), order);
+  if (!time || dateMs === undefined) return dateMs;
 
   const [, hour, minute, second = 0, half, zone] = time;
   const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   if (hours > 23 || Number(minute) > 59 || Number(second) > 59) return undefined;
-  const ms = midnightMs + 1000 * (3600 * hours + 60 * Number(minute) + Number(second));
+  const ms = dateMs + 1000 * (3600 * hours + 60 * Number(minute) + Number(second));
   // An offset comes with the trainee's own time. UTC is not where they were.
-  const inUtc = /^(Z|UTC)$/i.test(zone ?? '') && ms !== midnightMs;
+  const inUtc = /^(Z|UTC)$/i.test(zone ?? '') && ms !== dateMs;
   return inUtc ? ms + 60_000 * utcOffsetMinOf(new Date(ms)) : ms;
 }
 

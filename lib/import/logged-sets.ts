@@ -11,7 +11,7 @@ import { RefusedCsv } from './refusal';
 export const MAX_SETS_IN_ROW = 100;
 const MAX_SETS = 50_000;
 /** Strong writes 8.0. With three decimals, 1.000 may be a thousand. */
-const WHOLE_NUMBER = /^(\d+)(?:[.,]00?)?(?: ?reps?)?$/i;
+const NUMBER = /^(\d+(?:[.,]\d\d?|(?:[.,]\d+)?e[+-]?\d+)?)(?: ?reps?)?$/i;
 /** Export CSV puts it before a note that a spreadsheet would run. */
 const FORMULA_GUARD = /^'(?=\s*[=+\-@])/;
 
@@ -52,7 +52,10 @@ function memoised<Result>(compute: (text: string) => Result) {
   };
 }
 
-const wholeNumber = (text: string) => Number(WHOLE_NUMBER.exec(plainDigits(text))?.[1]);
+function wholeNumber(text: string): number {
+  const number = Number(NUMBER.exec(plainDigits(text))?.[1].replace(',', '.'));
+  return Number.isInteger(number) ? number : NaN;
+}
 
 function whyNoNote(note: string): LeftOut['reason'] | undefined {
   if (note.includes('\uFFFD')) return 'garbledNote';

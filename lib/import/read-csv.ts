@@ -9,6 +9,8 @@ const SEPARATORS = [',', ';', '\t', '|'];
 /** The header may follow a title or other remarks, this far into the file. */
 const HEADER_SEARCH = { rows: 50, characters: 20_000 };
 const CHUNK_CHARACTERS = 50_000;
+/** Whatever the unit and the decimal sign, and not 0.0E+01. */
+const ABOVE_ZERO = /^(?!0[.,0]*e[+-]?\d+$).*[1-9]/i;
 
 /** The cells that an import reads, trimmed. A column that the file lacks is empty. */
 export type CsvRow = Record<Field, string> & {
@@ -46,7 +48,7 @@ function rowOf(cells: string[], number: number, columns: Columns): CsvRow {
     note: cell('note'),
     time: cell('time'),
     startedUtc: cell('startedUtc'),
-    weighted: columns.weights.some((index) => /[1-9]/.test(cells[index] ?? '')),
+    weighted: columns.weights.some((index) => ABOVE_ZERO.test(cells[index] ?? '')),
   };
 }
 
