@@ -1,8 +1,8 @@
 import '../global.css';
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { Launch } from '@/components/launch/Launch';
 import { LaunchDialogs } from '@/components/launch/LaunchDialogs';
-import { useLaunch } from '@/components/launch/useLaunch';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { RootView } from '@/components/ui/RootView';
 import { stackSetup } from '@/components/ui/stack-setup';
@@ -16,17 +16,16 @@ export { CrashScreen as ErrorBoundary } from '@/components/launch/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
-  const loaded = useLaunch();
   return (
     <RootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style="light" />
-      {loaded && (
+      <Launch>
         <ThemeProvider value={navigationTheme}>
           <Stack {...stackSetup} />
           <LaunchDialogs />
           <DialogHost />
         </ThemeProvider>
-      )}
+      </Launch>
       <TapShield />
     </RootView>
   );

@@ -1,22 +1,27 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { noteFault } from '@/lib/diagnostics/last-fault';
 import { pickFile, shareFile } from '@/lib/files/user-files';
 import { exportBackup, exportCsv, type Export } from '@/lib/storage/backup/export';
 import { readBackup } from '@/lib/storage/backup/file';
+import { setsAddedSince } from '@/lib/storage/backup/last-backup';
 import {
   describeExport,
   describeImport,
   describeImportFailure,
   describeShortExport,
 } from '@/lib/storage/backup/wording';
+import { useHistory } from './history';
+import { useSettings } from './settings';
 import { sessionStore } from './storage';
 import { storedData } from './stored-data';
 
 interface BackupState {
-  status: 'idle' | 'working' | 'done' | 'failed';
+  /** `unverified`: a file was handed to the system, which does not tell whether it was kept. */
+  status: 'idle' | 'working' | 'done' | 'unverified' | 'failed';
   message: string;
-  /** An export that lacks something, held back until the user asks for it. */
-  incomplete?: Export;
+  /** What the user can do about the outcome. */
+  followUp?: { label: string; run(): void };
 }
 
 const IDLE: BackupState = { status: 'idle', message: '' };
@@ -46,15 +51,36 @@ const runExport = (job: () => Promise<BackupState>) =>
 
 async function share(made: Export): Promise<BackupState> {
   await shareFile(made.file);
-  return { status: made.problems.length > 0 ? 'failed' : 'done', message: describeExport(made) };
+  const status = made.problems.length > 0 ? 'failed' : 'unverified';
+  return { status, message: describeExport(made) };
 }
 
-const exportWith = (make: typeof exportBackup) =>
-  runExport(async () => {
-    const made = await make(sessionStore, new Date());
-    if (made.problems.length === 0) return share(made);
-    return { status: 'failed', message: describeShortExport(made), incomplete: made };
-  });
+/** An export that lacks something is held back until the user asks for it. */
+const offerIncomplete = (made: Export): BackupState => ({
+  status: 'failed',
+  message: describeShortExport(made),
+  followUp: { label: 'Export what can be read', run: () => runExport(() => share(made)) },
+});
+
+async function shareCsv(): Promise<BackupState> {
+  const made = await exportCsv(sessionStore, new Date());
+  return made.problems.length > 0 ? offerIncomplete(made) : share(made);
+}
+
+async function shareBackup(): Promise<BackupState> {
+  const now = new Date();
+  const made = await exportBackup(sessionStore, now);
+  if (made.problems.length > 0) return offerIncomplete(made);
+  const outcome = await share(made);
+
+  const { settings, update } = useSettings.getState();
+  void update({ lastBackup: now.toISOString() });
+  function undo() {
+    void update({ lastBackup: settings.lastBackup });
+    backup.dismiss();
+  }
+  return { ...outcome, followUp: { label: 'I did not save it', run: undo } };
+}
 
 async function importFile(): Promise<BackupState> {
   const file = await pickFile();
@@ -63,20 +89,24 @@ async function importFile(): Promise<BackupState> {
   startWork('Importing…');
   const contents = await readBackup(file);
   const restored = await storedData.restore(contents);
-  if (restored.stopped) noteFault('Import', restored.stopped.error);
-  return {
-    status: restored.stopped ? 'failed' : 'done',
-    message: describeImport(restored, contents),
-  };
+  const failure = restored.stopped ?? restored.failed[0];
+  if (failure) noteFault('Import', failure.error);
+  return { status: failure ? 'failed' : 'done', message: describeImport(restored, contents) };
 }
 
 /** One runs at a time. None rejects: the outcome is in `useBackup`. */
 export const backup = {
-  export: () => exportWith(exportBackup),
-  exportCsv: () => exportWith(exportCsv),
-  shareIncomplete: (made: Export) => runExport(() => share(made)),
+  export: () => runExport(shareBackup),
+  exportCsv: () => runExport(shareCsv),
   import: () => run(importFile, describeImportFailure),
   dismiss() {
     if (!isWorking()) useBackup.setState(IDLE, true);
   },
 };
+
+export function useLastBackup() {
+  const lastBackup = useSettings((state) => state.settings.lastBackup);
+  const sessions = useHistory((state) => state.sessions);
+  const setsSince = useMemo(() => setsAddedSince(lastBackup, sessions), [lastBackup, sessions]);
+  return { lastBackup, setsSince };
+}

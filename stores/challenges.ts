@@ -20,14 +20,14 @@ const hasSameTargets = (challenges: Challenge[], others: Challenge[]) =>
 
 /** Follows the sets and the date from `stored` on, until the function that it returns is called. */
 export function followChallenges(stored: StoredData, { writeNow }: { writeNow: boolean }) {
-  const settingsUnread = stored.problems.some((p) => isUnread(p) && p.part === 'settings');
+  const unreadParts = stored.problems.filter(isUnread).map(({ part }) => part);
   let current = stored.challenges;
   let unsaved = false;
 
   function recount() {
     const { sessions, unread } = useHistory.getState();
     const weekStartsOn =
-      (settingsUnread ? weekStartIn(current) : undefined) ??
+      (unreadParts.includes('settings') ? weekStartIn(current) : undefined) ??
       useSettings.getState().settings.weekStartsOn;
     const unreadMonths = unread.map(({ month }) => month ?? '');
     const challenges = rollOver(current, sessions, useToday.getState(), weekStartsOn, unreadMonths);
@@ -39,7 +39,8 @@ export function followChallenges(stored: StoredData, { writeNow }: { writeNow: b
   /** Nothing waits for the write. If it fails, the next change or launch tries again. */
   function recountAndWrite() {
     recount();
-    if (!unsaved) return;
+    // A list that grew from an unread one must not replace it, even if it can be read by now.
+    if (!unsaved || unreadParts.includes('challenges')) return;
     unsaved = false;
     sessionStore.saveChallenges(current).catch((error) => {
       noteFault('Challenges', error);

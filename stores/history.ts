@@ -3,10 +3,10 @@ import { newestFirst, withSession } from '@/lib/calendar/session-order';
 import type { RepEvent, Session, SessionWithReps } from '@/lib/model/session';
 import type { Variation } from '@/lib/model/variation';
 import { addMissingSets, type AddedSets } from '@/lib/storage/add-sets';
-import { isUnread, UnreadError, type StorageProblem } from '@/lib/storage/problems';
+import { isUnread, isUnreadable, UnreadError, type StorageProblem } from '@/lib/storage/problems';
 import type { SessionEdit, SessionRef, StoredData } from '@/lib/storage/session-store';
 import { drafts } from './drafts';
-import { queued, sessionStore } from './storage';
+import { persistStorage, queued, sessionStore, useStorageProblems } from './storage';
 
 /** The saved sets. Each action that changes them rejects on failure, and can be run again. */
 interface HistoryState {
@@ -16,6 +16,8 @@ interface HistoryState {
   unread: StorageProblem[];
   /** False while some sets could not be read, so that nothing can be called a best. */
   whole: boolean;
+  /** A `save` has been asked for, and its outcome is not known yet. */
+  saving: boolean;
 
   /** The sets of a workout, or one added by hand. Stores none twice, and clears their drafts. */
   save(...sets: SessionWithReps[]): Promise<void>;
@@ -38,7 +40,11 @@ export function showStoredSessions({ sessions, problems }: StoredData) {
   useHistory.setState({ sessions, unread, whole: unread.length === 0 });
 }
 
-const readAgain = () => sessionStore.inspect().then(showStoredSessions);
+async function readAgain() {
+  showStoredSessions(await sessionStore.load());
+  const failed = useHistory.getState().unread.filter(isUnreadable);
+  useStorageProblems.setState(({ awaited }) => ({ awaited: [...awaited, ...failed] }));
+}
 
 export const useHistory = create<HistoryState>((set, get) => {
   function requireWhole() {
@@ -46,19 +52,27 @@ export const useHistory = create<HistoryState>((set, get) => {
     if (problem) throw new UnreadError(problem);
   }
 
+  const queueSave = queued(async (sets: SessionWithReps[]) => {
+    const saved = await sessionStore.saveSessions(sets);
+    persistStorage();
+    set({ sessions: saved.reduce(withSession, get().sessions) });
+    await drafts.release(sets);
+  });
+
   return {
     sessions: [],
     unread: [],
     whole: true,
+    saving: false,
 
-    save: queued(async (...sets) => {
-      const saved = await sessionStore.saveSessions(sets);
-      set({ sessions: saved.reduce(withSession, get().sessions) });
-      await drafts.release(sets);
-    }),
+    save(...sets) {
+      set({ saving: true });
+      return queueSave(sets).finally(() => set({ saving: false }));
+    },
 
     addMissing: queued(async (sets) => {
       requireWhole();
+      persistStorage();
       return addMissingSets(sessionStore, get().sessions, sets).finally(readAgain);
     }),
 

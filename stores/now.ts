@@ -5,7 +5,7 @@ import type { Day } from '@/lib/model/day';
 import type { Now } from '@/lib/stats/spans';
 import { useSettings } from './settings';
 
-/** The local date. `useLaunch` keeps it current. */
+/** The local date. `useDateChanges` keeps it current. */
 export const useToday = create<Day>(() => dayOf(new Date()));
 
 export const refreshToday = () => useToday.setState(dayOf(new Date()), true);

@@ -1,30 +1,46 @@
 import { create } from 'zustand';
 import { noteFault } from '@/lib/diagnostics/last-fault';
 import { defaultSettings, type Settings } from '@/lib/model/settings';
-import { sessionStore } from './storage';
+import { mergeSettings, withoutUnchanged } from '@/lib/model/settings-changes';
+import { localeWeekStartsOn, sessionStore } from './storage';
 
 interface SettingsState {
   settings: Settings;
-  /** Changes that are in effect but could not be stored. The next `update` tries them again. */
-  unsaved: Partial<Settings> | null;
-  /** Takes effect at once, and never rejects. */
+  /** Changes that are in effect, and that storage has yet to take. */
+  unwritten: Partial<Settings>;
+  /** Their last write failed. The next `update` or load tries again. */
+  failed: boolean;
+  /** Takes effect at once, and never rejects. Targets and goals that it does not name stay. */
   update(changes: Partial<Settings>): Promise<void>;
 }
 
 export const useSettings = create<SettingsState>((set, get) => ({
-  settings: defaultSettings(1),
-  unsaved: null,
+  settings: defaultSettings(localeWeekStartsOn),
+  unwritten: {},
+  failed: false,
 
-  async update(changes) {
-    const toStore = { ...get().unsaved, ...changes };
-    set({ settings: { ...get().settings, ...changes }, unsaved: null });
+  async update(asked) {
+    const changes = withoutUnchanged(get().settings, asked);
+    const unwritten = mergeSettings(get().unwritten, changes);
+    if (Object.keys(unwritten).length === 0) return;
+    set({ settings: mergeSettings(get().settings, changes), unwritten, failed: false });
     try {
-      await sessionStore.setSettings(toStore);
+      await sessionStore.setSettings(unwritten);
+      // A later change writes these again, with its own.
+      if (get().unwritten === unwritten) set({ unwritten: {} });
     } catch (error) {
       noteFault('Settings', error);
-      // The values now in effect, since a later change may have overtaken this one.
-      const failed = Object.entries(get().settings).filter(([name]) => name in toStore);
-      set({ unsaved: { ...get().unsaved, ...Object.fromEntries(failed) } });
+      if (get().unwritten === unwritten) set({ failed: true });
     }
   },
 }));
+
+/** What was changed while storage was being read stays in effect. */
+export function showStoredSettings(stored: Settings) {
+  const { unwritten, failed, update } = useSettings.getState();
+  useSettings.setState({ settings: mergeSettings(stored, unwritten) });
+  if (failed) void update({});
+}
+
+/** Storage is about to be cleared. */
+export const forgetSettings = () => useSettings.setState({ unwritten: {}, failed: false });

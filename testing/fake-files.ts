@@ -1,11 +1,12 @@
 // Expo's file, sharing and picker modules, refusing what their Kotlin and Swift sources refuse.
+import { isUtf8 } from 'node:buffer';
 import { Platform } from 'react-native';
 
 const CACHE = 'file:///cache';
 
 export const phoneFiles = {
-  /** Text by address. */
-  contents: new Map<string, string>(),
+  /** By address. */
+  contents: new Map<string, string | Buffer>(),
   folders: new Set([CACHE]),
   shared: [] as { uri: string; mimeType: string; text: string }[],
   /** What the user picks next, or null to cancel. */
@@ -38,20 +39,26 @@ class File extends Path {
   get size() {
     return Buffer.byteLength(contents.get(this.uri) ?? '');
   }
-  write(text: string) {
+  write(text: string | Buffer) {
     if (!folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such directory');
     contents.set(this.uri, text);
   }
   async move(target: File) {
     if (this.uri.startsWith('content:')) throw new Error('The picker grants no right to write.');
     if (contents.has(target.uri)) throw new Error('The destination already exists');
-    target.write(await this.text());
+    target.write(Buffer.from(await this.arrayBuffer()));
     contents.delete(this.uri);
     this.uri = target.uri;
   }
-  async text() {
+  async arrayBuffer() {
     if (!contents.has(this.uri)) throw new Error('No such file');
-    return contents.get(this.uri);
+    return Uint8Array.from(Buffer.from(contents.get(this.uri))).buffer;
+  }
+  /** As on iOS, which refuses what is not UTF-8. */
+  async text() {
+    const bytes = Buffer.from(await this.arrayBuffer());
+    if (!isUtf8(bytes)) throw new Error('The text encoding cannot be determined');
+    return bytes.toString();
   }
 }
 

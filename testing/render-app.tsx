@@ -3,6 +3,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
 import { drafts } from '@/stores/drafts';
+import { forgetSettings } from '@/stores/settings';
 import { sessionStore, useStorageProblems } from '@/stores/storage';
 
 /** Lets pending storage calls finish, and the renders that follow them. */
@@ -12,6 +13,7 @@ export const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 export async function relaunchApp(url = '/') {
   useStorageProblems.setState(useStorageProblems.getInitialState());
   drafts.forget();
+  forgetSettings();
   const app = renderRouter('./app', { initialUrl: url });
   await settle();
   return app;

@@ -1,9 +1,10 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Target from 'lucide-react-native/icons/target';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AwaitedDataNotice } from '@/components/launch/AwaitedDataNotice';
 import { inTabScene } from '@/components/ui/TabScene';
 import { colors } from '@/lib/theme/colors';
 
@@ -17,10 +18,18 @@ const TABS = [
   { name: 'tips', title: 'Tips', Icon: Lightbulb },
 ];
 
+const tabBarWithNotice = (props: BottomTabBarProps) => (
+  <>
+    <AwaitedDataNotice />
+    <BottomTabBar {...props} />
+  </>
+);
+
 export default function TabsLayout() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      tabBar={tabBarWithNotice}
       screenLayout={inTabScene}
       screenOptions={{
         headerShown: false,

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { InstallNotices } from '@/components/offline/InstallNotices';
+import { BackupReminder } from '@/components/settings/BackupReminder';
 import { classes } from '@/components/ui/classes';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -56,6 +57,7 @@ export function HomeScreen() {
           ))}
         </View>
       </Page>
+      <BackupReminder />
     </>
   );
 }

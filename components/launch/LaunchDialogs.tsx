@@ -4,6 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { useAttempt } from '@/components/ui/useAttempt';
 import { describeProblems } from '@/lib/storage/wording';
 import { useDrafts } from '@/stores/drafts';
+import { useLive } from '@/stores/live';
 import { useStorageProblems } from '@/stores/storage';
 import { DraftOffer } from './DraftOffer';
 
@@ -20,6 +21,7 @@ export function LaunchDialogs() {
   const discardFailed = useDrafts((state) => state.discardFailed);
   const [putOff, setPutOff] = useState<string[]>([]);
   const saving = useAttempt();
+  const inWorkout = useLive((state) => state.open);
 
   if (found.length > told) {
     return notice('A problem with your data', describeProblems(found.slice(told)), () =>
@@ -35,7 +37,8 @@ export function LaunchDialogs() {
   }
 
   const sets = offered.filter(({ session }) => !putOff.includes(session.id));
-  if (sets.length === 0) return null;
+  // A late read can find drafts at any time.
+  if (sets.length === 0 || inWorkout) return null;
   const notNow = () => setPutOff(offered.map(({ session }) => session.id));
   return (
     <Dialog

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
@@ -7,7 +7,8 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/useAttempt';
-import { backup } from '@/stores/backup';
+import { backup, useBackup } from '@/stores/backup';
+import { useHistory } from '@/stores/history';
 import { storedData } from '@/stores/stored-data';
 
 const CONFIRMATION = 'DELETE';
@@ -44,6 +45,20 @@ function DeleteAllDialog({ onClose, onDeleted }: { onClose: () => void; onDelete
   );
 }
 
+/** Goes for good as soon as there is other news: a set, an import or an export. */
+function DeletedMessage({ onOutdated }: { onOutdated: () => void }) {
+  const hasSets = useHistory((state) => state.sessions.length > 0);
+  const hasOutcome = useBackup((state) => state.status !== 'idle');
+  useEffect(() => {
+    if (hasSets || hasOutcome) onOutdated();
+  }, [hasSets, hasOutcome, onOutdated]);
+  return (
+    <Text role="alert" className="text-sm text-success">
+      All data has been deleted.
+    </Text>
+  );
+}
+
 export function DataCard() {
   const [step, setStep] = useState<'idle' | 'asking' | 'deleted'>('idle');
 
@@ -58,11 +73,7 @@ export function DataCard() {
         Camera pictures are never stored or sent. Your sets stay on this device, in your phone’s own
         backup if that is on, and in files that you export.
       </Text>
-      {step === 'deleted' && (
-        <Text role="alert" className="text-sm text-success">
-          All data has been deleted.
-        </Text>
-      )}
+      {step === 'deleted' && <DeletedMessage onOutdated={() => setStep('idle')} />}
       <Button
         label="Delete all data"
         icon={Trash}

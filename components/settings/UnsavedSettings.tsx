@@ -6,8 +6,8 @@ import { useSettings } from '@/stores/settings';
 
 /** Goes outside the scrolling page, so that it is seen whichever control was used. */
 export function UnsavedSettings() {
-  const { unsaved, update } = useSettings();
-  if (!unsaved) return null;
+  const { failed, update } = useSettings();
+  if (!failed) return null;
   return (
     <SafeAreaView edges={['left', 'right']}>
       <View className="flex-row items-center gap-4 border-b-hairline border-border bg-card px-4 py-2">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { StillWorking } from '@/components/ui/StillWorking';
 import type { useAttempt } from '@/components/ui/useAttempt';
 import { saveRemedy } from '@/lib/storage/wording';
 import { useDrafts } from '@/stores/drafts';
@@ -35,6 +36,7 @@ export function SummaryActions({ saving, canSave, isOneSet }: Props) {
       style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
       <View className="w-full max-w-3xl gap-2 self-center px-4 py-3">
+        <StillWorking />
         {failed && (
           <ErrorText>
             The {noun} could not be saved. {saveRemedy(error)}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BusyContext } from './busy';
 import { useOpenDialogs, type DialogProps } from './open-dialogs';
+import { StillWorking } from './StillWorking';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
 
@@ -27,7 +28,10 @@ function Panel({
           {title}
         </Text>
         {message !== undefined && <Text className="mb-1 text-subtle">{message}</Text>}
-        <BusyContext value={busy}>{children}</BusyContext>
+        <BusyContext value={busy}>
+          <StillWorking />
+          {children}
+        </BusyContext>
       </View>
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { makeSet } from '@/testing/history-generator';
 import { daysBetween, shiftDay } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
-import { achieved, challengeGains, challengesOn, rescoreWeek } from './progress';
+import { achieved, challengeGains, challengesOn } from './progress';
 import { daysRemaining, pastWeeks, rollOver } from './weeks';
 
 const [SUNDAY, MONDAY] = [0, 1];
@@ -51,6 +51,25 @@ describe('targets', () => {
     expect(each('target', opened([10], history(set(5, 1), set(10, 1))), 10)[2]).toBe(2);
   });
 
+  test('those of the current week follow last week’s sets, up and down', () => {
+    const raised = opened([12], [set(5, 80)], MONDAY, opened([4, 11]));
+    expect(each('target', raised, 12)[0]).toBe(88);
+    expect(each('target', opened([13], [set(5, 60)], MONDAY, raised), 13)[0]).toBe(66);
+  });
+
+  test('sets from before the first launch count as last week’s', () => {
+    expect(each('target', opened([12], history(set(4, 80), set(3, 500))), 12)[0]).toBe(88);
+  });
+
+  test('the cap on active days does not tighten as the week goes by', () => {
+    expect(each('target', opened([4, 10]), 10)[2]).toBe(3);
+  });
+
+  test('an unread month lowers none', () => {
+    const challenges = opened([4, 11], [set(5, 80)]);
+    expect(each('target', rollOver(challenges, [], jan(12), MONDAY, ['2027-01']), 12)[0]).toBe(88);
+  });
+
   test('skipped weeks get no challenges, and the next starts from the base', () => {
     const challenges = opened([4, 25], [set(5, 90)]);
     expect(spans(challenges)).toEqual([span(4, 10), span(25, 31)]);
@@ -86,14 +105,13 @@ describe('progress', () => {
     expect([4, 10].map((date) => daysRemaining(week, jan(date)))).toEqual([7, 1]);
   });
 
-  test('an edit to a past week moves it either way, and no later target', () => {
+  test('an edit to a past week moves it either way, and no target of a week that has ended', () => {
     const session = set(5, 60);
-    const before = opened([4, 11], [session]);
-    const corrected = [{ ...session, manualAdjust: -11 }];
-    const lowered = rescoreWeek(before, corrected, jan(5), jan(11));
+    const before = opened([4, 11, 18], [session]);
+    const lowered = opened([18], [{ ...session, manualAdjust: -11 }], MONDAY, before);
     expect(lowered[0]).toMatchObject({ progress: 49, status: 'missed' });
-    expect(each('target', opened([12], corrected, MONDAY, lowered), 11)[0]).toBe(66);
-    expect(rescoreWeek(lowered, [session], jan(5), jan(11))).toEqual(before);
+    expect(each('target', lowered, 11)[0]).toBe(66);
+    expect(opened([18], [session], MONDAY, lowered)).toEqual(before);
   });
 
   test('a session gains on the challenges that it moves, before and after it is saved', () => {
@@ -139,6 +157,11 @@ describe('a clock set back', () => {
     expect(each('status', challenges, 9)).toEqual(['active', 'active', 'active']);
     expect(pastWeeks(challenges, jan(9))).toEqual([]);
     expect(opened([11], [], MONDAY, challenges)).toEqual(opened([4, 11]));
+  });
+
+  test('into last week, where a set is then done, raises the target that was already made', () => {
+    const challenges = opened([10, 11], [set(10, 60)], MONDAY, opened([4, 11]));
+    expect(each('target', challenges, 11)[0]).toBe(66);
   });
 
   test('from a year ahead does not stop the weeks in between', () => {

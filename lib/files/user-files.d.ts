@@ -13,5 +13,7 @@ export function shareFile(file: TextFile): Promise<void>;
 /** Removes the app's own copy of the file that it last shared or picked. */
 export function removeSharedFiles(): void;
 
+export type PickedFile = Pick<Blob, 'size' | 'text' | 'arrayBuffer'>;
+
 /** The file that the user chooses, not yet read, or null if they cancel. */
-export function pickFile(): Promise<Pick<Blob, 'size' | 'text'> | null>;
+export function pickFile(): Promise<PickedFile | null>;

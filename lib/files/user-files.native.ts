@@ -33,5 +33,9 @@ export async function pickFile() {
   const file = new File(assets[0].uri);
   // iOS always hands over a copy, in a folder that the app does not clear. Android's is the original.
   if (Platform.OS === 'ios') await file.move(onlySharedFile('picked'));
-  return { size: assets[0].size ?? file.size, text: () => file.text() };
+  return {
+    size: assets[0].size ?? file.size,
+    text: () => file.text(),
+    arrayBuffer: () => file.arrayBuffer(),
+  };
 }

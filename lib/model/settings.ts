@@ -36,8 +36,8 @@ export const settingsSchema = z.strictObject({
   restSec: z.literal(RESTS_SEC),
   /** Null where a goal was removed, so that an import does not bring it back. */
   goals: z.partialRecord(exercise, goalSchema.nullable()),
-  /** `confirmed` is false where the system does not tell whether the file was kept. */
-  lastBackup: z.object({ at: z.iso.datetime(), confirmed: z.boolean() }).nullable(),
+  /** When the last whole backup file was made. */
+  lastBackup: z.iso.datetime().nullable(),
   offlineNoticeShown: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

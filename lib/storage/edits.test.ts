@@ -23,14 +23,25 @@ describe('a note', () => {
 
 describe('a corrected count', () => {
   test.each([' 18 ', '018', '١٨', '۱۸', '１８'])('%j is 18', (typed) => {
-    expect(checkCount(typed, { reps: 20 })).toEqual({ edit: { manualAdjust: -2 } });
+    expect(checkCount(typed, { reps: 20, source: 'camera' })).toEqual({
+      edit: { manualAdjust: -2 },
+    });
   });
 
   test.each(['', 'ten', '2.5', '2,5', '-3', '1e3', '1 8', '10000'])('%j is refused', (typed) => {
-    expect(checkCount(typed, { reps: 20 })).toEqual({ error: 'Enter a whole number, 1 to 9999.' });
+    expect(checkCount(typed, { reps: 20, source: 'camera' })).toEqual({
+      error: 'Enter a whole number, 1 to 9999.',
+    });
+  });
+
+  test('of a set without the camera replaces its number', () => {
+    expect(checkCount('18', { reps: 20, source: 'manual' }).edit).toEqual({
+      reps: 18,
+      manualAdjust: 0,
+    });
   });
 
   test('of 0 points to delete', () => {
-    expect(checkCount('0', { reps: 20 }).error).toMatch('delete it');
+    expect(checkCount('0', { reps: 20, source: 'camera' }).error).toMatch('delete it');
   });
 });

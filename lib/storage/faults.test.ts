@@ -30,7 +30,7 @@ const FAULTS = {
 
 const STARTS = {
   'a whole store': (text) => text,
-  // The operation is then the one that has to set the text aside and mend the key.
+  // The operation is then the one that has to copy the text and repair the key.
   'a damaged month': (text) => text.replace('[\n', '[\n["broken"],\n'),
 };
 
@@ -95,3 +95,42 @@ test('a save repeated while its month is unreadable is listed once and deleted f
   await store.deleteSession(added.session);
   expect(await readSets(store)).toEqual(earlier);
 });
+
+test('a workout over two months whose save fails at any call leaves nothing to come back', async () => {
+  const entries = await storedEntries(earlier);
+  for (const fault of [FAULTS.fails, FAULTS['fails after taking effect']]) {
+    let failures = 0;
+    for (let at = 0; at < 14; at++) {
+      const storage = androidStorage(entries);
+      const store = createSessionStore(storage);
+      storage.fault = fault(at);
+      if (await store.saveSessions([added, inNewMonth]).catch(() => false)) continue;
+      failures++;
+      expect(await readSets(store)).toEqual(earlier);
+      expect([...storage.entries.keys()].filter((key) => key.includes(':reps:'))).toHaveLength(30);
+    }
+    expect(failures).toBeGreaterThanOrEqual(4);
+  }
+});
+
+test.each(Object.keys(FAULTS))(
+  'a move to another month keeps the set once when each call in turn %s',
+  async (fault) => {
+    const entries = await storedEntries(earlier);
+    const move = (store) => store.updateSession(latest.session, { day: '2026-11-01' });
+    const rehearsal = androidStorage(entries);
+    await move(createSessionStore(rehearsal));
+
+    for (let at = 0; at < rehearsal.calls.length; at++) {
+      const storage = androidStorage(entries);
+      storage.fault = FAULTS[fault](at);
+      await move(createSessionStore(storage)).catch(() => {});
+
+      const restarted = createSessionStore(androidStorage(storage.entries));
+      const copies = (await restarted.load()).sessions.filter(({ id }) => id === latest.session.id);
+      expect(copies).toHaveLength(1);
+      await restarted.deleteSession(copies[0]);
+      expect(await readSets(restarted)).toEqual(older);
+    }
+  },
+);

@@ -4,7 +4,7 @@ export const APP_PREFIX = 'repcounter:';
 export const MONTH_PREFIX = `${APP_PREFIX}sessions:`;
 export const REPS_PREFIX = `${APP_PREFIX}reps:`;
 export const DRAFT_PREFIX = `${APP_PREFIX}draft:`;
-export const ASIDE_PREFIX = `${APP_PREFIX}aside:`;
+export const DAMAGED_COPY_PREFIX = `${APP_PREFIX}aside:`;
 export const SETTINGS_KEY = `${APP_PREFIX}settings`;
 export const CHALLENGES_KEY = `${APP_PREFIX}challenges`;
 
@@ -16,8 +16,8 @@ export const repsKey = (sessionId: string): string => `${REPS_PREFIX}${sessionId
 
 export const draftKey = (sessionId: string): string => `${DRAFT_PREFIX}${sessionId}`;
 
-export const asideKey = (key: string, number: number): string =>
-  `${ASIDE_PREFIX}${key.slice(APP_PREFIX.length)}:${number}`;
+export const damagedCopyKey = (key: string, number: number): string =>
+  `${DAMAGED_COPY_PREFIX}${key.slice(APP_PREFIX.length)}:${number}`;
 
 export function placeOf(key: string): Place {
   if (key.startsWith(MONTH_PREFIX)) {

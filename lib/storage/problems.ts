@@ -7,7 +7,7 @@ export interface Place {
 
 export type StorageProblem = Place &
   (
-    | /** The text was corrupt. It is set aside, and so many of its records are kept. */
+    | /** The text was corrupt. A copy of it is kept, and so many of its records were rescued. */
       { fault: 'damaged'; rescued: number }
       /** A read failed or never returned. The key is left as it is. */
     | { fault: 'unreadable'; cause: unknown }
@@ -17,6 +17,12 @@ export type StorageProblem = Place &
 
 /** Its records still exist, but are missing from what was read. */
 export const isUnread = ({ fault }: StorageProblem): boolean => fault !== 'damaged';
+
+/** Another read may work. */
+export const isUnreadable = ({ fault }: StorageProblem): boolean => fault === 'unreadable';
+
+export const isSameProblem = (a: StorageProblem, b: StorageProblem): boolean =>
+  a.fault === b.fault && a.part === b.part && a.month === b.month;
 
 /** A change was refused, because it needs data that could not be read. */
 export class UnreadError extends Error {

@@ -21,7 +21,7 @@ export interface StoredData {
   /** What this read left out. */
   problems: StorageProblem[];
   /** The text of some damaged key is being kept. */
-  hasSetAside: boolean;
+  hasDamagedCopies: boolean;
 }
 
 /**
@@ -30,19 +30,17 @@ export interface StoredData {
  */
 export interface SessionStore {
   load(): Promise<StoredData>;
-  /** As `load`, but it does not count as having read the challenges for `saveChallenges`. */
-  inspect(): Promise<StoredData>;
   /** Newest first. Reads no rep events. */
   listSessions(): Promise<Session[]>;
   /** Replaces an earlier save of the same session. Resolves with the session as it is stored. */
   saveSession(set: SessionWithReps): Promise<Session>;
-  /** The same for several sets, with one write for those that share a key. */
+  /** The same for several sets, with one write for those that share a key. All or none. */
   saveSessions(sets: readonly SessionWithReps[]): Promise<Session[]>;
   updateSession(session: SessionRef, edit: SessionEdit): Promise<Session>;
   /** Gives stored sessions a variation, with one write for those that share a key. */
   setVariation(sessions: readonly SessionRef[], variation: Variation): Promise<void>;
   deleteSession(session: SessionRef): Promise<void>;
-  /** Clears every key of the app, drafts and set-aside copies too. */
+  /** Clears every key of the app, drafts and copies of damaged text too. */
   deleteAll(): Promise<void>;
   getRepEvents(sessionId: string): Promise<RepEvent[]>;
   /** Joins each session with its reps. */
@@ -50,10 +48,10 @@ export interface SessionStore {
     sessions: readonly Session[],
   ): Promise<{ sets: SessionWithReps[]; problems: StorageProblem[] }>;
   getChallenges(): Promise<Challenge[]>;
-  /** Replaces the list. Rejects while the stored list has failed to read. */
+  /** Replaces the list. Rejects if the stored one cannot be read. */
   saveChallenges(challenges: readonly Challenge[]): Promise<void>;
   getSettings(): Promise<Settings>;
-  /** Changes the given settings and keeps the others. */
+  /** Changes the given settings, targets and goals, and keeps the others. */
   setSettings(changes: Partial<Settings>): Promise<void>;
   /** Takes only those of the given settings that have never been set. */
   fillSettings(settings: Partial<Settings>): Promise<void>;

@@ -1,8 +1,7 @@
 import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { daySchema } from '@/lib/model/day';
-import { UnreadError, type Place, type StorageProblem } from './problems';
-import { SilenceError } from './silence';
+import { isUnreadable, UnreadError, type Place, type StorageProblem } from './problems';
 
 /** Past this many, months are counted and not named. */
 const MAX_NAMED_MONTHS = 3;
@@ -23,7 +22,8 @@ const AFTER_DAMAGE: Record<Place['part'], string> = {
   settings: 'Some may be back at their defaults.',
 };
 
-const inWords = (names: string[]) =>
+/** "a, b and c" */
+export const inWords = (names: string[]) =>
   [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 
 function monthName({ month }: Place): string | undefined {
@@ -53,15 +53,15 @@ function describeDamage(part: Place['part'], problems: readonly StorageProblem[]
   return [`The data for ${namePlaces(damaged)} was damaged. ${outcome}`];
 }
 
-/** What is wrong and what to do, a paragraph for each sort of problem. */
+/** What is wrong and what to do, a paragraph for each fault. */
 export function describeProblems(problems: readonly StorageProblem[]): string {
   const parts = Object.keys(PART_NAMES) as Place['part'][];
   const paragraphs = parts.flatMap((part) => describeDamage(part, problems));
-  const unreadable = namePlaces(problems.filter(({ fault }) => fault === 'unreadable'));
+  const unreadable = namePlaces(problems.filter(isUnreadable));
   const newer = namePlaces(problems.filter(({ fault }) => fault === 'newer'));
   if (unreadable) {
     paragraphs.push(
-      `The data for ${unreadable} could not be read, and is missing for now. Nothing has been erased. Restart the app to try again.`,
+      `The data for ${unreadable} could not be read just now. Nothing has been erased.`,
     );
   }
   if (newer) {
@@ -72,9 +72,12 @@ export function describeProblems(problems: readonly StorageProblem[]): string {
   return paragraphs.join('\n\n');
 }
 
+/** For the notice that stays while these are missing. */
+export const describeAwaited = (places: readonly Place[]): string =>
+  `Still trying to read ${namePlaces(places)}. Nothing has been erased.`;
+
 /** What to do about a change that storage rejected with `error`. */
 export function saveRemedy(error: unknown): string {
-  if (error instanceof SilenceError) return 'Storage is not answering. Wait a moment and retry.';
   if (!(error instanceof UnreadError)) return 'Free some storage and retry.';
   return error.problem.fault === 'newer'
     ? 'A newer version of this app wrote the stored data. Update the app.'

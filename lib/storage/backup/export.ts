@@ -11,37 +11,39 @@ export interface Export {
   /** What it lacks because the store could not give it just now. */
   problems: StorageProblem[];
   /** Earlier damage left text that no export holds. */
-  hasSetAside: boolean;
+  hasDamagedCopies: boolean;
 }
 
 const nameOf = (what: string, now: Date, problems: StorageProblem[], extension: string) =>
   `rep-counter-${what}-${dayOf(now)}${problems.length > 0 ? '-incomplete' : ''}.${extension}`;
 
 export async function exportBackup(store: SessionStore, now: Date): Promise<Export> {
-  const { sessions, challenges, settings, hasSetAside, ...stored } = await store.inspect();
+  const { sessions, challenges, settings, hasDamagedCopies, ...stored } = await store.load();
   const { sets, ...reps } = await store.withReps(sessions);
   const problems = [...stored.problems, ...reps.problems].filter(({ part }) => part !== 'drafts');
+  // These two describe the device, not the trainee.
+  const { lastBackup: _, offlineNoticeShown: __, ...portable } = settings;
   const text = await printBackup({
     exportedAt: now.toISOString(),
     whole: problems.length === 0,
     sets,
     challenges,
     // Defaults that stand in for unread settings are not the user's.
-    settings: problems.some(({ part }) => part === 'settings') ? {} : settings,
+    settings: problems.some(({ part }) => part === 'settings') ? {} : portable,
   });
   const name = nameOf('backup', now, problems, 'json');
   return {
     file: { name, mimeType: 'application/json', text },
     sets: sets.length,
     problems,
-    hasSetAside,
+    hasDamagedCopies,
   };
 }
 
 export async function exportCsv(store: SessionStore, now: Date): Promise<Export> {
-  const { sessions, hasSetAside, ...stored } = await store.inspect();
+  const { sessions, hasDamagedCopies, ...stored } = await store.load();
   const problems = stored.problems.filter(({ part }) => part === 'sessions');
   const name = nameOf('sets', now, problems, 'csv');
   const file = { name, mimeType: 'text/csv', text: await printCsv(sessions) };
-  return { file, sets: sessions.length, problems, hasSetAside };
+  return { file, sets: sessions.length, problems, hasDamagedCopies };
 }

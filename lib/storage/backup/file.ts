@@ -1,9 +1,10 @@
 // A backup holds the same documents as the store, so the same upgrades open every older one.
 import * as z from 'zod';
+import type { PickedFile } from '@/lib/files/user-files';
 import type { Challenge } from '@/lib/model/challenge';
 import type { SessionWithReps } from '@/lib/model/session';
 import type { Settings } from '@/lib/model/settings';
-import { linesOf, parseJson, printDocument, rowsOf } from '../document';
+import { linesOf, parseJson, printDocument, rowsOf } from '../document-text';
 import type { Codec } from '../codec';
 import { challengeCodec, setCodec, settingCodec, settingRowsOf } from '../formats';
 import { inSlices } from '../slices';
@@ -12,6 +13,8 @@ const APP = 'push-up-rep-counter';
 /** Of what surrounds the documents. */
 const VERSION = 1;
 const OPENING = `{"app":"${APP}"`;
+/** So much of a file tells whether it is a backup. */
+const OPENING_LENGTH = 200;
 
 export const MAX_BACKUP_MB = 50;
 
@@ -24,7 +27,8 @@ export interface Backup {
   settings: Partial<Settings>;
 }
 
-export type Refusal = 'tooLarge' | 'empty' | 'notABackup' | 'cutOff' | 'damaged' | 'newer';
+export type Refusal =
+  'tooLarge' | 'empty' | 'notABackup' | 'notUtf8' | 'cutOff' | 'damaged' | 'newer';
 
 export class RefusedFile extends Error {
   constructor(
@@ -39,12 +43,17 @@ export class RefusedFile extends Error {
 const ours = z.looseObject({ app: z.literal(APP) });
 const heading = z.object({
   version: z.literal(VERSION),
-  exportedAt: z.string(),
+  exportedAt: z.iso.datetime(),
   whole: z.boolean(),
 });
 
+/** A file of plain ASCII stays whole in whatever encoding an editor saves it again. */
+const escapeNonAscii = (line: string) =>
+  line.replace(/[^\0-\x7f]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
 async function printPart<Item>(items: readonly Item[], codec: Codec<Item>): Promise<string> {
-  return printDocument(await inSlices(items, (slice) => linesOf(slice, codec)), codec);
+  const lines = await inSlices(items, (slice) => linesOf(slice, codec).map(escapeNonAscii));
+  return printDocument(lines, codec.format);
 }
 
 export async function printBackup({ exportedAt, whole, sets, challenges, settings }: Backup) {
@@ -55,10 +64,30 @@ export async function printBackup({ exportedAt, whole, sets, challenges, setting
 `;
 }
 
+/** Whatever the layout, and in UTF-16 too. */
+function opensLikeBackup(text: string): boolean {
+  const start = text.slice(0, OPENING_LENGTH).replace(/[\s\0\uFFFD]/g, '');
+  return start !== '' && (start.startsWith(OPENING) || OPENING.startsWith(start));
+}
+
 function whyNotJson(text: string): Refusal {
   if (text === '') return 'empty';
-  const start = text.slice(0, 200).replace(/\s/g, '');
-  return start.startsWith(OPENING) || OPENING.startsWith(start) ? 'cutOff' : 'notABackup';
+  return opensLikeBackup(text) ? 'cutOff' : 'notABackup';
+}
+
+/** For bytes that are not UTF-8, `text()` rejects on iOS, and gives U+FFFD elsewhere. */
+async function utf8TextOf(file: PickedFile): Promise<string> {
+  const [read] = await Promise.allSettled([file.text()]);
+  if (read.status === 'fulfilled' && !read.value.includes('\uFFFD')) return read.value;
+  // Only now, since a phone decodes in JavaScript, which is slow.
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  try {
+    // As a stream, so that a file cut off within a character is refused as cut off.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    const start = new TextDecoder().decode(bytes.slice(0, OPENING_LENGTH));
+    throw new RefusedFile(opensLikeBackup(start) ? 'notUtf8' : 'notABackup');
+  }
 }
 
 async function parseBackup(text: string): Promise<Backup> {
@@ -91,8 +120,8 @@ async function parseBackup(text: string): Promise<Backup> {
 }
 
 /** All of the file, or a `RefusedFile`. */
-export async function readBackup(file: Pick<Blob, 'size' | 'text'>): Promise<Backup> {
+export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.size > MAX_BACKUP_MB * 1e6) throw new RefusedFile('tooLarge');
   // Trimming also drops the byte order mark that some editors add.
-  return parseBackup((await file.text()).trim());
+  return parseBackup((await utf8TextOf(file)).trim());
 }

@@ -1,0 +1,2 @@
+export const claimData = async () => true;
+export const takeDataOver = claimData;
