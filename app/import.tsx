@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 import { ImportScreen } from '@/components/import/ImportScreen';
-import { Page } from '@/components/ui/Page';
 import { TitleBar } from '@/components/ui/TitleBar';
 
 export default function ImportRoute() {
   return (
     <>
       <TitleBar title="Import" onBack={router.back} />
-      <Page>
-        <ImportScreen />
-      </Page>
+      <ImportScreen />
     </>
   );
 }

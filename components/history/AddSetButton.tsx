@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { dayName } from '@/components/calendar/day-name';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -12,17 +11,28 @@ import { useHistory } from '@/stores/history';
 import { useToday } from '@/stores/now';
 import { AddSetDialog } from './AddSetDialog';
 
-/** It also says what it last added, since that set's row may be out of sight. */
-export function AddSetButton({ exercise = 'pushup' }: { exercise?: ExerciseId }) {
+interface Props {
+  exercise?: ExerciseId;
+  className?: string;
+}
+
+/** For a row that wraps. It also says what it added, since that set may be out of sight. */
+export function AddSetButton({ exercise = 'pushup', className }: Props) {
   const [open, setOpen] = useState(false);
   const [addedId, setAddedId] = useState<string>();
   const added = useHistory(({ sessions }) => addedId && sessions.find(({ id }) => id === addedId));
   const today = useToday();
   return (
-    <View className="max-w-full gap-2">
-      <Button label="Add a set" icon={Plus} look="outline" onPress={() => setOpen(true)} />
+    <>
+      <Button
+        label="Add a set"
+        icon={Plus}
+        look="outline"
+        className={className}
+        onPress={() => setOpen(true)}
+      />
       {added ? (
-        <Text role="alert" className="text-center text-sm text-success">
+        <Text role="alert" className="w-full text-center text-sm text-success">
           Added: {exerciseLabel(added)}, {plural(countOf(added), 'rep')} ·{' '}
           {dayName(added.day, today, 'date')}
         </Text>
@@ -34,6 +44,6 @@ export function AddSetButton({ exercise = 'pushup' }: { exercise?: ExerciseId })
           onClose={() => setOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }

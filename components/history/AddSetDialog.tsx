@@ -1,11 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { DayPicker } from '@/components/calendar/DayPicker';
+import { DayField } from '@/components/calendar/DayField';
+import { MonthPicker } from '@/components/calendar/MonthPicker';
 import { VariationPicker } from '@/components/setup/VariationPicker';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Pills } from '@/components/ui/Pills';
 import { EXERCISES } from '@/lib/exercises';
 import { manualSession } from '@/lib/import/manual-session';
+import type { Day } from '@/lib/model/day';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
 import { checkReps } from '@/lib/storage/edits';
@@ -34,6 +38,7 @@ export function AddSetDialog({ onAdded, onClose, ...props }: Props) {
   const [day, setDay] = useState(useToday());
   const [typed, setTyped] = useState('');
   const [triedSaving, setTriedSaving] = useState(false);
+  const [inCalendar, setInCalendar] = useState(false);
   const checked = checkReps(typed);
 
   function save() {
@@ -44,6 +49,20 @@ export function AddSetDialog({ onAdded, onClose, ...props }: Props) {
       .getState()
       .save({ session, reps: [] })
       .then(() => onAdded(session));
+  }
+
+  if (inCalendar) {
+    const back = () => setInCalendar(false);
+    const choose = (chosen: Day) => {
+      setDay(chosen);
+      back();
+    };
+    return (
+      <Dialog title="Which day?" onDismiss={back}>
+        <MonthPicker value={day} onChange={choose} />
+        <Button label="Back" look="outline" onPress={back} />
+      </Dialog>
+    );
   }
 
   return (
@@ -65,7 +84,7 @@ export function AddSetDialog({ onAdded, onClose, ...props }: Props) {
             onSubmitEditing={submit}
             error={typed !== '' || triedSaving ? checked.error : undefined}
           />
-          <DayPicker value={day} onChange={setDay} />
+          <DayField value={day} onChange={setDay} onOpenCalendar={() => setInCalendar(true)} />
         </>
       )}
     </FormDialog>

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { classes } from '@/components/ui/classes';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pills } from '@/components/ui/Pills';
-import { useLowScreen } from '@/components/ui/useLowScreen';
 import { EXERCISES } from '@/lib/exercises';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
@@ -59,7 +57,6 @@ function NoSets({ filter }: { filter: Filter }) {
 
 export function HistoryList() {
   const sessions = useHistory((state) => state.sessions);
-  const low = useLowScreen();
   const records = useRecords();
   const [filter, setFilter] = useState<Filter>('all');
   const rows = useMemo(() => rowsOf(sessions, filter), [sessions, filter]);
@@ -84,11 +81,11 @@ export function HistoryList() {
       keyExtractor={rowKey}
       getItemType={rowType}
       ListHeaderComponent={
-        <View className={classes('gap-3', low && 'flex-row')}>
-          <View className="grow justify-center">
+        <View className="flex-row flex-wrap gap-3">
+          <View className="max-w-full grow justify-center">
             <Pills label="Exercise" options={FILTERS} value={filter} onChange={setFilter} />
           </View>
-          <AddSetButton exercise={filter === 'all' ? undefined : filter} />
+          <AddSetButton className="grow" exercise={filter === 'all' ? undefined : filter} />
         </View>
       }
       ListEmptyComponent={<NoSets filter={filter} />}

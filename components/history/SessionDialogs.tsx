@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { MonthPicker } from '@/components/calendar/DayPicker';
+import { MonthPicker } from '@/components/calendar/MonthPicker';
 import { VariationPicker } from '@/components/setup/VariationPicker';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAttempt } from '@/components/ui/useAttempt';
-import { formatDayRange } from '@/lib/locale/dates';
+import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { countOf, type Session } from '@/lib/model/session';
 import { VARIATION_NAMES } from '@/lib/model/variation';
@@ -79,7 +79,7 @@ export function VariationDialog({ session, onClose }: Props) {
           {earlier.length > 0 && (
             <SwitchRow
               label="Also all earlier sets"
-              hint={`Marks ${plural(earlier.length, 'more set')} as ${VARIATION_NAMES[variation]}: ${formatDayRange(earlier[earlier.length - 1].day, earlier[0].day)}`}
+              hint={`Marks ${plural(earlier.length, 'more set')} as ${VARIATION_NAMES[variation]}, back to ${formatDay(earlier[earlier.length - 1].day)}`}
               on={withEarlier}
               onChange={setWithEarlier}
             />

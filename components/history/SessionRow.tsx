@@ -45,15 +45,7 @@ export function SessionRow({ session, record, first, last }: Props) {
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text className="font-semibold">{name}</Text>
-          <Text kind="caption" className="grow">
-            {origin.join(' · ')}
-          </Text>
-          <View className="flex-row items-center gap-1">
-            {record && <Glyph icon={Trophy} color={colors.amber} />}
-            <Text tabular className={classes('font-semibold', record && 'text-amber')}>
-              {reps}
-            </Text>
-          </View>
+          <Text kind="caption">{origin.join(' · ')}</Text>
         </View>
         {session.note !== '' && (
           <Text kind="caption" numberOfLines={1}>
@@ -61,6 +53,14 @@ export function SessionRow({ session, record, first, last }: Props) {
           </Text>
         )}
       </View>
+      {record && <Glyph icon={Trophy} color={colors.amber} />}
+      <Text
+        tabular
+        maxFontSizeMultiplier={1.5}
+        className={classes('font-semibold', record && 'text-amber')}
+      >
+        {reps}
+      </Text>
       <Glyph icon={ChevronRight} color={colors.subtle} />
     </Tappable>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import type { DateQuestion } from '@/lib/import/date-order';
 import type { DateOrder } from '@/lib/import/dates';
@@ -21,7 +22,7 @@ const ORDER_NAMES: [DateOrder, string][] = [
 
 function ChooseFile({ error }: { error?: string }) {
   return (
-    <>
+    <Page>
       <Card title="From a CSV file">
         <Text className="text-subtle">
           Takes push-ups and bodyweight squats from an export of Strong, Hevy, FitNotes or this app,
@@ -31,7 +32,7 @@ function ChooseFile({ error }: { error?: string }) {
         <Button label="Choose a CSV file" onPress={() => csvImport.chooseFile()} />
       </Card>
       <BackupCard />
-    </>
+    </Page>
   );
 }
 
@@ -67,17 +68,23 @@ export function ImportScreen() {
       return <ChooseFile error={state.error} />;
     case 'working':
       return (
-        <Notice message={state.message}>
-          <ActivityIndicator aria-label="Working" size="large" color={colors.accent} />
-        </Notice>
+        <Page>
+          <Notice message={state.message}>
+            <ActivityIndicator aria-label="Working" size="large" color={colors.accent} />
+          </Notice>
+        </Page>
       );
     case 'ask':
-      return <AskDateOrder question={state.question} />;
+      return (
+        <Page>
+          <AskDateOrder question={state.question} />
+        </Page>
+      );
     case 'preview':
       return <ImportPreview plan={state.plan} error={state.error} />;
     case 'done':
       return (
-        <>
+        <Page>
           <Card>
             <Text role="alert" kind="title" className="text-success">
               {state.message}
@@ -85,7 +92,7 @@ export function ImportScreen() {
             <Text className="text-subtle">They count in your stats, records and streaks.</Text>
           </Card>
           <Button label="Open History" onPress={() => router.dismissTo('/history')} />
-        </>
+        </Page>
       );
   }
 }

@@ -97,5 +97,6 @@ export async function readCsv(file: Pick<Blob, 'size' | 'text'>): Promise<CsvRow
     throw new RefusedCsv('The file could not be read. Save it as CSV UTF-8, and retry.', { cause });
   });
   if (text.trim() === '') throw new RefusedCsv('This file is empty.');
-  return parseRows(text.replace(/\r\n?/g, '\n'));
+  // Without a pattern, which on a phone would hold the screen for a long file.
+  return parseRows(text.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
 }

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Crypto from 'expo-crypto';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { cameraSource } from '@/lib/pose/camera-source';
+import { createListeners } from '@/lib/pose/listeners';
 import { useHistory } from '@/stores/history';
 import { sessionStore } from '@/stores/storage';
 import { phoneFiles } from '@/testing/fake-files';
@@ -50,6 +52,18 @@ describe('Add a set', () => {
     await press('Save');
     lacks(/by you/);
     expect((await stored('reps'))[1]).toEqual([16]);
+  });
+
+  test('is offered when the camera fails, for that exercise', async () => {
+    const { subscribe, emitStatus } = createListeners();
+    jest.spyOn(cameraSource, 'subscribe').mockImplementation(subscribe);
+    jest.spyOn(cameraSource, 'start').mockImplementation(() => emitStatus('no-camera'));
+    await renderApp({ url: '/setup?exercise=squat' });
+    await press('Add a set');
+    typeInto('Reps', '12');
+    await press('Save');
+    shows('Added: Squats, 12 reps · Today');
+    expect(await stored('day', 'exercise', 'reps')).toEqual([['2027-01-06', 'squat', 12]]);
   });
 
   test('takes no day in the future, and asks before it drops a count', async () => {

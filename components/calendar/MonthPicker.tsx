@@ -1,19 +1,16 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Stepper } from '@/components/stats/Stepper';
 import { classes } from '@/components/ui/classes';
-import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { dateOf, dayOf, monthOf, shiftDay } from '@/lib/calendar/days';
 import { formatDay } from '@/lib/locale/dates';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
-import { useNow, useToday } from '@/stores/now';
-import { dayName } from './day-name';
+import { useNow } from '@/stores/now';
 import { DAY_CELL, MAX_DAY_FONT_SCALE, MonthLayout } from './MonthLayout';
 
 interface Props {
@@ -60,41 +57,6 @@ export function MonthPicker({ value, onChange }: Props) {
           </Tappable>
         ))}
       </MonthLayout>
-    </View>
-  );
-}
-
-/** A day up to today: a tap for each day back, or a calendar for more. */
-export function DayPicker({ value, onChange }: Props) {
-  const today = useToday();
-  const [open, setOpen] = useState(false);
-
-  function toggle() {
-    Keyboard.dismiss();
-    setOpen(!open);
-  }
-
-  function choose(day: Day) {
-    onChange(day);
-    setOpen(false);
-  }
-
-  return (
-    <View className="gap-1">
-      <Text kind="caption">Date</Text>
-      <View className="flex-row items-center rounded-lg border border-border bg-background">
-        <View className="flex-1">
-          <Stepper
-            noun="day"
-            title={dayName(value, today, 'date')}
-            hasEarlier
-            hasLater={value < today}
-            onStep={(step) => onChange(shiftDay(value, step))}
-          />
-        </View>
-        <IconButton label="Calendar" aria-expanded={open} icon={CalendarDays} onPress={toggle} />
-      </View>
-      {open && <MonthPicker key={monthOf(value)} value={value} onChange={choose} />}
     </View>
   );
 }
