@@ -18,6 +18,9 @@ type CsvImportState =
 
 export const useCsvImport = create<CsvImportState>(() => ({ step: 'choose' }));
 
+/** The screen was closed during the work that is under way. */
+let abandoned = false;
+
 const show = (state: CsvImportState) => useCsvImport.setState(state, true);
 const isWorking = () => useCsvImport.getState().step === 'working';
 
@@ -27,9 +30,13 @@ function refuse(error: unknown) {
   show({ step: 'choose', error: message });
 }
 
-function work(message: string, job: () => Promise<CsvImportState>) {
+async function work(message: string, job: () => Promise<CsvImportState>) {
+  abandoned = false;
   show({ step: 'working', message });
-  return job().then(show, refuse);
+  await job().then(show, refuse);
+  // Only a failed import waits to be seen. Anything else would be out of date by then.
+  const state = useCsvImport.getState();
+  if (abandoned && !(state.step === 'preview' && state.error)) show({ step: 'choose' });
 }
 
 async function preview(rows: CsvRow[], order: DateOrder): Promise<CsvImportState> {
@@ -90,8 +97,12 @@ export const csvImport = {
     if (state.step === 'preview') void work('Importing…', () => save(state.plan));
   },
 
-  /** Drops the file. Work that is under way goes on, and the screen shows its outcome next time. */
-  dismiss() {
-    if (!isWorking()) show({ step: 'choose' });
+  /** For as long as the screen is open. Closing it drops the file, but lets an import finish. */
+  open() {
+    abandoned = false;
+    return () => {
+      abandoned = true;
+      if (!isWorking()) show({ step: 'choose' });
+    };
   },
 };

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { InstallNotices } from '@/components/offline/InstallNotices';
 import { BackupReminder } from '@/components/settings/BackupReminder';
@@ -29,6 +29,8 @@ export function HomeScreen() {
   const { height, fontScale } = useWindowDimensions();
   const low = useLowScreen();
   const roomy = height / fontScale >= ROOMY_HEIGHT;
+  // A small phone has room for one line of news, so the backup's waits for the other.
+  const [hasNotice, setHasNotice] = useState(false);
 
   return (
     <>
@@ -42,8 +44,10 @@ export function HomeScreen() {
           />
         }
       />
-      <InstallNotices />
-      <Page inTabs className={classes(low && 'flex-row py-3')}>
+      <View onLayout={({ nativeEvent }) => setHasNotice(nativeEvent.layout.height > 0)}>
+        <InstallNotices />
+      </View>
+      <Page inTabs className={classes(low && 'flex-row', low && (hasNotice ? 'py-1' : 'py-3'))}>
         <TodayCard
           day={now.today}
           figures={figures}
@@ -55,9 +59,9 @@ export function HomeScreen() {
           {EXERCISE_IDS.map((id) => (
             <ExerciseButton key={id} exercise={id} figures={figures} roomy={roomy} />
           ))}
+          {!hasNotice && <BackupReminder />}
         </View>
       </Page>
-      <BackupReminder />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { BackupCard } from '@/components/settings/BackupCard';
+import { BackupOutcome } from '@/components/settings/BackupOutcome';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -10,8 +10,10 @@ import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import type { DateQuestion } from '@/lib/import/date-order';
 import type { DateOrder } from '@/lib/import/dates';
+import { CSV_SOURCES } from '@/lib/import/wording';
 import { formatDay } from '@/lib/locale/dates';
 import { colors } from '@/lib/theme/colors';
+import { backup } from '@/stores/backup';
 import { csvImport, useCsvImport } from '@/stores/csv-import';
 import { ImportPreview } from './ImportPreview';
 
@@ -24,14 +26,17 @@ function ChooseFile({ error }: { error?: string }) {
   return (
     <Page>
       <Card title="From a CSV file">
-        <Text className="text-subtle">
-          Takes push-ups and bodyweight squats from an export of Strong, Hevy, FitNotes or this app,
-          or from a sheet with the columns Date, Exercise and Reps. You see what was found first.
-        </Text>
+        <Text className="text-subtle">{CSV_SOURCES}</Text>
         {error !== undefined && <ErrorText>{error}</ErrorText>}
         <Button label="Choose a CSV file" onPress={() => csvImport.chooseFile()} />
       </Card>
-      <BackupCard />
+      <Card title="From a backup">
+        <Text className="text-subtle">
+          Brings your sets, challenges and settings from another device.
+        </Text>
+        <BackupOutcome />
+        <Button label="Import backup" look="outline" onPress={backup.import} />
+      </Card>
     </Page>
   );
 }
@@ -61,7 +66,7 @@ function AskDateOrder({ question }: { question: DateQuestion }) {
 
 export function ImportScreen() {
   const state = useCsvImport();
-  useEffect(() => csvImport.dismiss, []);
+  useEffect(() => csvImport.open(), []);
 
   switch (state.step) {
     case 'choose':

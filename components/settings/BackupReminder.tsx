@@ -20,7 +20,7 @@ export function BackupReminder() {
       role="button"
       testID="backup-reminder"
       onPress={() => router.navigate('/backup')}
-      className="min-h-11 justify-center px-4 active:opacity-70"
+      className="-my-3 min-h-11 justify-center px-4 active:opacity-70"
     >
       <Text kind="caption" className="text-center">
         {plural(setsSince.length, 'set')} in no backup.{' '}

@@ -10,6 +10,9 @@ import { MAX_SETS_IN_ROW, type LeftOut } from './logged-sets';
 import type { ImportPlan } from './plan';
 import type { CsvRow } from './read-csv';
 
+export const CSV_SOURCES =
+  'Brings push-ups and squats from an export of Strong, Hevy, FitNotes or this app, or from a sheet with the columns Date, Exercise and Reps.';
+
 const MAX_EXAMPLES = 5;
 const MAX_QUOTED_CHARACTERS = 40;
 /** Names that the user may have expected to come in, so they are listed first. */

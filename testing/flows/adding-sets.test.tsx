@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Crypto from 'expo-crypto';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { createListeners } from '@/lib/pose/listeners';
 import { useHistory } from '@/stores/history';
@@ -180,6 +180,16 @@ describe('Import CSV', () => {
     shows(/^1 set imported\. 3 could not be saved\./);
     await press('Import 3 sets');
     expect(await stored()).toHaveLength(4);
+  });
+
+  test('goes on when its screen is closed, and leaves no old message behind', async () => {
+    await renderApp({ url: '/import' });
+    await choose('Choose a CSV file', strong);
+    fireEvent.press(screen.getByRole('button', { name: 'Import 4 sets' }));
+    await press('Back');
+    expect(await stored()).toHaveLength(4);
+    act(() => router.push('/import'));
+    shows('Choose a CSV file');
   });
 
   test('waits while part of the history cannot be read', async () => {
