@@ -66,7 +66,7 @@ function locate(people, crop) {
   return [points.buffer, Float32Array.of(person ? 1 : 0).buffer, FLAT_HEATMAP, worlds.buffer];
 }
 
-/** A dark square on each joint is body enough for the tracker's glance. */
+/** A dark square on each joint is body enough for the tracker's motion grid. */
 function paint(words, people, light) {
   words.fill(0x010101 * Math.round(200 * light));
   for (const { landmarks, reach } of people) {

@@ -37,7 +37,7 @@ type Facing = 1 | -1 | 'headOn';
 /** Which way a body on the floor lies in the picture, or null for any other body. */
 function facingIn(frame: PoseFrame): Facing | null {
   const { landmarks } = frame;
-  if (!landmarks || frame.aside) return null;
+  if (!landmarks || frame.secondary) return null;
   const handsAreLowest = SIDES.every(
     (side) => landmarks[`${side}Wrist`].y > landmarks[`${side}Ankle`].y,
   );

@@ -16,7 +16,7 @@ export function Skeleton({ box }: { box: Size }) {
     () =>
       cameraSource.subscribe({
         onFrame(frame) {
-          if (frame.aside) return;
+          if (frame.secondary) return;
           const paths = skeletonPaths(frame, box);
           bones.current?.draw(paths.bones);
           jointRims.current?.draw(paths.joints);

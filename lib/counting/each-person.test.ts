@@ -9,12 +9,12 @@ function inTurn(moves) {
   const [standing] = framesOf([{ holdSec: 1 }], 0.75);
   return framesOf([{ holdSec: 1 }, ...moves, { holdSec: 1 }], 0.25).map((frame, index) =>
     index % 2
-      ? { ...frame, personId: 2, aside: true }
+      ? { ...frame, personId: 2, secondary: true }
       : { ...frame, personId: 1, landmarks: standing.landmarks },
   );
 }
 
-test('the rep of someone watched aside counts, and the reading stays with the person shown', () => {
+test('the rep of someone who is not shown counts, though their way down is not shown', () => {
   const { reps, readings } = countSet('squat', inTurn([{ reps: 1 }]));
   expect(reps).toBe(1);
   expect(readings.filter(({ phase }) => phase === 'down')).toEqual([]);

@@ -1,35 +1,92 @@
+import type { PoseFrame } from '@/lib/pose/frame';
 import type { Reading, RepCounter } from './reading';
+import {
+  IN_VIEW_MS,
+  isInPlace,
+  mayTakeOver,
+  noteSighting,
+  traineeAfterRep,
+  type Person,
+  type Trainee,
+} from './trainee';
 
-/** More than the tracker watches at once. */
+/** More than the tracker knows at once. */
 const REMEMBERED = 8;
+/** For sources that only ever show one person, and so give no place. */
+const ONLY_PLACE = { x: 0, y: 0, size: 1 };
 
-/** Keeps people's movements apart while the tracker watches them in turn. */
+type Counted = Person & { counter: RepCounter };
+
+/** Counts each tracked person's movement apart, and reports the trainee's alone. */
 export function countEachPerson(createCounter: () => RepCounter): RepCounter {
   /** The least recently seen comes first. */
-  const counters = new Map<number | undefined, RepCounter>();
-  let shownId: number | undefined;
-  let shown: Reading | undefined;
+  const people = new Map<PoseFrame['personId'], Counted>();
+  const nobody = createCounter();
+  let trainee: Trainee | null = null;
+  /** Whom the readings are about. */
+  let shown: Counted | undefined;
+  let latest: Reading | undefined;
+  let timestampMs = NaN;
+  let nowMs = 0;
 
-  function counterOf(id: number | undefined): RepCounter {
-    const counter = counters.get(id) ?? createCounter();
-    counters.delete(id);
-    counters.set(id, counter);
-    if (counters.size > REMEMBERED) counters.delete(counters.keys().next().value);
-    return counter;
+  function personIn({ personId, place = ONLY_PLACE }: PoseFrame): Counted {
+    const person = people.get(personId) ?? {
+      counter: createCounter(),
+      firstPlace: place,
+      seenAtMs: -Infinity,
+    };
+    const seen = Object.assign(person, { place, previousMs: person.seenAtMs, seenAtMs: nowMs });
+    people.delete(personId);
+    people.set(personId, seen);
+    if (people.size > REMEMBERED) people.delete(people.keys().next().value);
+    return seen;
+  }
+
+  const isInView = (person?: Person) => person && nowMs - person.seenAtMs <= IN_VIEW_MS;
+
+  function readNobody(frame: PoseFrame): Reading {
+    return (latest = (shown?.counter ?? nobody).read({ ...frame, landmarks: null }));
+  }
+
+  /** Two people can both pass for the trainee. Then the one in the trainee's place is shown. */
+  function isBetterShown(person: Person, frame: PoseFrame): boolean {
+    if (!shown || !isInView(shown)) return true;
+    if (!trainee) return !frame.secondary;
+    return person === trainee.person ? !isInPlace(trainee, shown) : isInPlace(trainee, person);
+  }
+
+  function readPerson(frame: PoseFrame): Reading {
+    const person = personIn(frame);
+    const reading = person.counter.read(frame);
+    const earlier = trainee;
+    const isAccepted = !earlier || noteSighting(earlier, person);
+    const rep = reading.events.find((event) => event.type === 'rep');
+
+    if (rep && (isAccepted || mayTakeOver(earlier, person))) {
+      trainee = traineeAfterRep(person, isAccepted ? earlier : null);
+      const isSecondOfTwo =
+        earlier && !isAccepted && earlier.repAtMs > nowMs - 1000 * rep.durationSec;
+      // Of two reps done in step, one has been counted already.
+      if (isSecondOfTwo) reading.events = [];
+      shown = person;
+    } else if (isAccepted && isBetterShown(person, frame)) shown = person;
+    else if (!isAccepted && shown === person) shown = undefined;
+
+    if (shown === person) return (latest = reading);
+    return latest && isInView(shown) ? { ...latest, events: [] } : readNobody(frame);
   }
 
   return {
     read(frame) {
-      if (!frame.aside) {
-        shownId = frame.personId ?? shownId;
-        return (shown = counterOf(shownId).read(frame));
-      }
-      const reading = counterOf(frame.personId).read(frame);
-      // A full rep makes them the trainee. Anything less is a bystander's own business.
-      return { ...(shown ?? reading), events: reading.events.filter(({ type }) => type === 'rep') };
+      // A timestamp that repeats, goes back or is no number lets no time pass.
+      const elapsedMs = frame.timestampMs - timestampMs;
+      if (elapsedMs > 0 && elapsedMs < Infinity) nowMs += elapsedMs;
+      timestampMs = frame.timestampMs;
+      if (trainee && nowMs > trainee.untilMs) trainee = null;
+      return frame.landmarks ? readPerson(frame) : readNobody(frame);
     },
     restart() {
-      for (const counter of counters.values()) counter.restart();
+      for (const { counter } of people.values()) counter.restart();
     },
   };
 }

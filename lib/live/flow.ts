@@ -208,7 +208,7 @@ export function createLiveFlow(options: Options) {
     read(frame: PoseFrame): Depth {
       tick();
       if (frame.crowded) framing.see('crowded');
-      else if (!frame.aside) framing.see(options.framingProblem(frame, exercise()));
+      else if (!frame.secondary) framing.see(options.framingProblem(frame, exercise()));
       return running()?.read(frame) ?? null;
     },
 

@@ -23,6 +23,14 @@ export interface Landmark {
 
 export type Landmarks = Record<Joint, Landmark>;
 
+/** Where a body's hips are, in pixels. */
+export interface Place {
+  x: number;
+  y: number;
+  /** Its standing height in pixels, whatever the posture and the direction. */
+  size: number;
+}
+
 export interface PoseFrame {
   /** Only differences mean anything: the origin may change when the camera restarts. */
   timestampMs: number;
@@ -32,11 +40,13 @@ export interface PoseFrame {
   landmarks: Landmarks | null;
   /** Whose landmarks these are. The counter keeps each person's movement apart. */
   personId?: number;
-  /** They are someone else's, watched in case they begin: to be counted, but not shown. */
-  aside?: boolean;
+  /** Where they are, from the picture's centre, which stays put when the phone is turned. */
+  place?: Place;
+  /** Someone else in view is the likelier trainee, going by movement alone. */
+  secondary?: boolean;
   /** Something moves, but is too small or too poorly lit to be tracked. */
   faint?: 'small' | 'dim';
-  /** Two people are in view, and it is unclear which is the trainee. */
+  /** More than one person is tracked. */
   crowded?: boolean;
   /** The whole picture has just shifted, as when the phone slips. */
   shaken?: boolean;

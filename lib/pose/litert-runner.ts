@@ -36,8 +36,9 @@ export async function trackImage(
   tracker: Tracker,
   execute: ModelRunner,
   image: Image,
+  thumbnail?: Image,
 ): Promise<PoseFrame | null> {
-  let run = beginFrame(tracker, image);
+  let run = beginFrame(tracker, image, thumbnail);
   while (run) run = continueFrame(tracker, await execute(run));
   return tracker.frame;
 }

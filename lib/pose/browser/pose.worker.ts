@@ -1,15 +1,17 @@
 import { loadLiteRt } from '@litertjs/core';
 import { createModelRunner, trackImage, type ModelRunner } from '../litert-runner';
 import { DETECTOR_SIDE, LANDMARK_SIDE } from '../tracker/models';
+import { GRID_SIDE } from '../tracker/motion-grid';
 import { createTracker, resetTracker } from '../tracker/tracker';
+import { createBitmapReader } from './read-bitmap';
 import { sampleCrop } from './sample-crop';
 import type { Snapshot, WorkerFiles, WorkerReply, WorkerRequest } from './worker-messages';
 
 const MAX_THREADS = 4;
 
 const tracker = createTracker();
-const canvas = new OffscreenCanvas(1, 1);
-const context = canvas.getContext('2d', { willReadFrequently: true })!;
+const readImage = createBitmapReader();
+const readThumbnail = createBitmapReader();
 const crops = {
   detectorCrop: new Float32Array(3 * DETECTOR_SIDE ** 2),
   landmarkCrop: new Float32Array(3 * LANDMARK_SIDE ** 2),
@@ -44,14 +46,13 @@ async function load({ modelUrls, runtime }: WorkerFiles): Promise<WorkerReply> {
 }
 
 async function track({ bitmap, timestampMs, isFirst }: Snapshot): Promise<WorkerReply> {
-  const { width, height } = bitmap;
-  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
-  context.drawImage(bitmap, 0, 0);
-  bitmap.close();
-  const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
   if (isFirst) resetTracker(tracker);
-  const image = { pixels, width, height, bytesPerRow: 4 * width, timestampMs };
-  return { frame: await trackImage(tracker, runner, { ...image, order: 'rgba' }) };
+  // Most frames are skipped on their thumbnail alone, and are never copied whole.
+  const thumbnail = readThumbnail(bitmap, GRID_SIDE, GRID_SIDE, timestampMs);
+  const image = readImage(bitmap, bitmap.width, bitmap.height, timestampMs);
+  const frame = await trackImage(tracker, runner, image, thumbnail);
+  bitmap.close();
+  return { frame };
 }
 
 self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {

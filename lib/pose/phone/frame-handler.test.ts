@@ -47,6 +47,7 @@ function storyboard(size, nextSize) {
     [2.1, nobody],
     [12, nobody],
     [12.5, bystander, trainee],
+    [16, trainee],
     [BLIND_SEC, trainee],
     [18.1, person(nextSize)],
   ];

@@ -1,4 +1,4 @@
-import type { Joint, Landmark } from '../frame';
+import type { Joint, Landmark, Place } from '../frame';
 import { TRACKING } from './config';
 import { bodyCrop, radiusOf, toFrame, type Box, type Crop, type Point } from './crop';
 import { LANDMARK_SIDE } from './models';
@@ -31,12 +31,11 @@ const HEIGHT_METRES = 1.7;
 /** Head, hands and feet reach this share of the height past the joints. */
 const FLESH_SHARE = 0.12;
 
-export interface Body {
+/** Its place is measured from the frame's top left corner. */
+export interface Body extends Place {
   landmarks: Record<Joint, Required<Landmark>>;
   /** The model has no doubt that this is a person. */
   sure: boolean;
-  /** Standing height in pixels, whatever the posture and the direction. */
-  size: number;
   box: Box;
   /** Where to look in the next frame. */
   crop: Crop;
@@ -150,6 +149,8 @@ export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
   return {
     landmarks: landmarks as Body['landmarks'],
     sure: probability >= TRACKING.sureProbability,
+    x: next.x,
+    y: next.y,
     size,
     box: boxAround(joints, FLESH_SHARE * size),
     crop: next,

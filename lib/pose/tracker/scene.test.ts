@@ -2,6 +2,7 @@ import { away, drawScene, perform, sequence, walk } from '@/scripts/figure/scene
 import { countSet } from '@/testing/counting';
 import { trackActs } from '@/testing/ideal-models';
 import { advanceScene, createScene } from './scene';
+import { tick } from './timing';
 
 const squats = (staging) =>
   perform({
@@ -12,7 +13,7 @@ const squats = (staging) =>
 const faintness = (frames) => [...new Set(frames.map(({ faint }) => faint))];
 
 describe('someone hard to make out', () => {
-  test('is found by a close-up of where the picture stirs', async () => {
+  test('is found by a close-up of where the picture changes', async () => {
     const corner = { centreX: 0.15, floorY: 0.4, scale: 0.2 };
     const act = sequence(walk(1, { ...corner, centreX: 0.05 }, corner), squats(corner));
     expect(countSet('squat', (await trackActs([act])).frames).reps).toBe(2);
@@ -48,7 +49,7 @@ describe('the picture is shaken', () => {
     for (let timeSec = 0; timeSec < 2; timeSec += 1 / FPS) {
       const { pixels } = drawScene(timeSec, act);
       const [dx, dy] = offsetAt(timeSec);
-      // Only the spots that the tracker glances at.
+      // Only the pixels of the motion grid.
       for (let y = 7; y < HEIGHT; y += 15) {
         for (let x = 10; x < WIDTH; x += 20) {
           const at = 4 * (y * WIDTH + x);
@@ -63,7 +64,9 @@ describe('the picture is shaken', () => {
         bytesPerRow: 4 * WIDTH,
         timestampMs: 1000 * timeSec,
       };
-      advanceScene((scene ??= createScene(image)), image);
+      scene ??= createScene(image, WIDTH, HEIGHT);
+      tick(scene.timing, image.timestampMs);
+      advanceScene(scene, image);
     }
     return scene.shakenAtMs > 0;
   }

@@ -1,61 +1,45 @@
-// When a model has to run. Every other frame is skipped, which is what keeps the phone cool.
-import { heldPerson, knownBoxes, type Attention, type Person } from './attention';
+// When a model has to run. All other frames are skipped, which is what keeps the phone cool.
+import { stepMsOf } from './activity';
 import { TRACKING } from './config';
-import { stirOutside, stirsAt, type Glance } from './glance';
+import { changedAreaAt } from './motion-grid';
+import type { Person } from './people';
+import { unexplainedMotion, type Scene } from './scene';
+import { isDue } from './timing';
 
-/** Timestamps are rounded, and cameras are not quite regular. */
-const SLACK_MS = 5;
-
-/** The tracker's own time, which goes on when the camera's timestamps restart or stick. */
-export interface Clock {
-  nowMs: number;
-  /** Since the frame before. */
-  gapMs: number;
-  /** When to expect the next: the longer of the last two gaps, as frames may come unevenly. */
-  nextGapMs: number;
-  timestampMs: number;
+function intervalFor(person: Person, { people, grid, timing }: Scene): number {
+  'worklet';
+  const { activeMs, movingMs, stillMs, graceMs } = TRACKING;
+  const { lost, foundAtMs, checkedAtMs, activity, body } = person;
+  // Seeking someone takes frames from the others.
+  if (lost) return person === people.tracked[0] ? activeMs : stillMs;
+  // Someone new may be in the middle of a rep, and the model needs a few runs to settle on them.
+  if (timing.nowMs - Math.max(foundAtMs, activity.activeAtMs) < graceMs) {
+    return Math.min(activeMs, stepMsOf(activity, timing.nowMs));
+  }
+  // Swaying changes as much of the picture as a rep does, but takes longer over it.
+  const periods = (timing.nowMs - checkedAtMs) / movingMs;
+  const isMoving = changedAreaAt(grid, body) >= TRACKING.motionArea * periods;
+  return !body.sure || isMoving ? movingMs : stillMs;
 }
 
-export function tick(clock: Clock, timestampMs: number): void {
+/** Of those who need a model run, the one who has waited longest. */
+export function duePerson(scene: Scene): Person | undefined {
   'worklet';
-  const sinceMs = timestampMs - clock.timestampMs;
-  const gapMs = sinceMs > 0 && sinceMs < Infinity ? sinceMs : TRACKING.workingMs;
-  clock.nextGapMs = Math.max(clock.gapMs, gapMs);
-  clock.gapMs = gapMs;
-  clock.nowMs += gapMs;
-  clock.timestampMs = timestampMs;
+  return scene.people.tracked
+    .filter((person) => isDue(scene.timing, person.checkedAtMs, intervalFor(person, scene)))
+    .sort((a, b) => a.checkedAtMs - b.checkedAtMs)[0];
 }
 
-/** Whether the next frame would come too late. So a slow camera loses none that are needed. */
-export function isDue({ nowMs, nextGapMs }: Clock, lastMs: number, intervalMs: number): boolean {
+function searchIntervalMs(scene: Scene): number {
   'worklet';
-  return nowMs + nextGapMs > lastMs + intervalMs + SLACK_MS;
+  const { tracked } = scene.people;
+  const { movingMs, graceMs, searchMs, quietSearchMs } = TRACKING;
+  if (unexplainedMotion(scene)) return tracked.length === 0 ? movingMs : scene.searchBackoffMs;
+  if (tracked.some(({ body }) => !body.sure)) return graceMs;
+  return tracked.length === 0 || scene.motion ? searchMs : quietSearchMs;
 }
 
-function intervalFor({ lost, effort, body }: Person, glance: Glance, nowMs: number): number {
+export function isSearchDue(scene: Scene): boolean {
   'worklet';
-  const { workingMs, stirringMs, stillMs, graceMs } = TRACKING;
-  if (nowMs - effort.workedAtMs < graceMs) return Math.min(workingMs, effort.strideMs);
-  if (lost) return workingMs;
-  return !body.sure || stirsAt(glance, body) ? stirringMs : stillMs;
-}
-
-/** Of those who need a look, the one who has waited longest. */
-export function duePerson({ people }: Attention, glance: Glance, clock: Clock): Person | undefined {
-  'worklet';
-  return people
-    .filter((person) => isDue(clock, person.lookedAtMs, intervalFor(person, glance, clock.nowMs)))
-    .sort((a, b) => a.lookedAtMs - b.lookedAtMs)[0];
-}
-
-/** How long the detector may rest. */
-export function searchIntervalMs(attention: Attention, glance: Glance): number {
-  'worklet';
-  const { people, hold } = attention;
-  const { stirringMs, reviewMs, routineMs } = TRACKING;
-  if (people.some(({ body }) => !body.sure)) return reviewMs;
-  if (heldPerson(attention)) return routineMs;
-  if (!stirOutside(glance, knownBoxes(attention))) return routineMs;
-  const isAwaited = hold ? stirsAt(glance, hold.body) : people.length === 0;
-  return isAwaited ? stirringMs : reviewMs;
+  return isDue(scene.timing, scene.searchedAtMs, searchIntervalMs(scene));
 }

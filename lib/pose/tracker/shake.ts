@@ -1,23 +1,23 @@
 // Whether the phone itself has moved. Then the picture's left and right margins shift alike, which
 // neither a person, however near, nor a change of light brings about.
 import { TRACKING } from './config';
-import { GRID } from './glance';
+import { GRID_SIDE } from './motion-grid';
 
-const MARGIN = GRID / 4;
+const MARGIN = GRID_SIDE / 4;
 
 /** A picture's mean light level in each row of its two margins, and in each of its columns. */
-export interface Outline {
+export interface LightProfile {
   atMs: number;
   left: number[];
   right: number[];
   columns: number[];
 }
 
-function outlineOf(levels: Float32Array, atMs: number): Outline {
+function profileOf(levels: Float32Array, atMs: number): LightProfile {
   'worklet';
-  const side = GRID;
+  const side = GRID_SIDE;
   const margin = MARGIN;
-  const outline: Outline = { atMs, left: [], right: [], columns: [] };
+  const profile: LightProfile = { atMs, left: [], right: [], columns: [] };
   for (let i = 0; i < side; i++) {
     let left = 0;
     let right = 0;
@@ -27,18 +27,18 @@ function outlineOf(levels: Float32Array, atMs: number): Outline {
       right += levels[i * side + side - 1 - j];
       column += levels[4 * j * side + i];
     }
-    outline.left.push(left / margin);
-    outline.right.push(right / margin);
-    outline.columns.push(column / margin);
+    profile.left.push(left / margin);
+    profile.right.push(right / margin);
+    profile.columns.push(column / margin);
   }
-  return outline;
+  return profile;
 }
 
 /** One margin, then and now. */
 interface Strip {
   before: number[];
   after: number[];
-  /** The first spot and the count of those to compare, when they lie `reach` apart. */
+  /** The first cell and the count of those to compare, when they lie `reach` apart. */
   span(reach: number): number[];
 }
 
@@ -56,7 +56,7 @@ function mismatch(strip: Strip, other: number[], shift: number): number {
   return sum / span[1];
 }
 
-/** The shift, in spots, that explains at least half of the change in both strips; else 0. */
+/** The shift, in cells, that explains at least half of the change in both strips; else 0. */
 function bestShift(strips: Strip[], noise: number): number {
   'worklet';
   const changes = strips.map((strip) => mismatch(strip, strip.after, 0));
@@ -78,23 +78,32 @@ function bestShift(strips: Strip[], noise: number): number {
 }
 
 /** Adds this picture to the `recent` ones, and tells whether it has shifted against the oldest. */
-export function isShifted(recent: Outline[], levels: Float32Array, gain: number, nowMs: number) {
+export function isShifted(
+  recent: LightProfile[],
+  levels: Float32Array,
+  gain: number,
+  nowMs: number,
+) {
   'worklet';
-  const now = outlineOf(levels, nowMs);
+  const now = profileOf(levels, nowMs);
   while (recent.length > 1 && nowMs - recent[0].atMs > TRACKING.stillMs) recent.shift();
   recent.push(now);
   const then = recent[0];
-  const rows = (reach: number) => [0, GRID - reach];
+  const rows = (reach: number) => [0, GRID_SIDE - reach];
   const upright: Strip[] = [
     { before: then.left, after: now.left, span: rows },
     { before: then.right, after: now.right, span: rows },
   ];
   const across: Strip[] = [
     { before: then.columns, after: now.columns, span: () => [0, MARGIN] },
-    { before: then.columns, after: now.columns, span: (reach) => [GRID - MARGIN - reach, MARGIN] },
+    {
+      before: then.columns,
+      after: now.columns,
+      span: (reach) => [GRID_SIDE - MARGIN - reach, MARGIN],
+    },
   ];
-  // Each level is the mean of several spots, which lowers the noise.
-  const noise = TRACKING.stirLevel / gain / 4;
+  // Each level is the mean of several cells, which lowers the noise.
+  const noise = TRACKING.motionLevel / gain / 4;
   const shift = Math.hypot(bestShift(upright, noise), bestShift(across, noise));
-  return shift >= TRACKING.shakeShift * GRID;
+  return shift >= TRACKING.shakeShift * GRID_SIDE;
 }

@@ -64,6 +64,14 @@ describe.each([
   });
 });
 
+test('keeps the trainee, and loses no frame, when the picture turns in mid-set', async () => {
+  const frames = await track({ exercise: 'pushup', moves: TWO_REPS }, (image) =>
+    image.timestampMs % 2000 > 1200 ? turn(image, true) : image,
+  );
+  expect(new Set(frames.map(({ width }) => width)).size).toBe(2);
+  expect([...new Set(frames.map(({ personId }) => personId))]).toEqual([1]);
+});
+
 test('finds someone who is already lying down, and again within a second of their return', async () => {
   const moves = [HOLD, { absentSec: 2 }, { holdSec: 1 }];
   const frames = await track({ exercise: 'pushup', topDeg: 70, moves });
@@ -86,7 +94,7 @@ test('stays on the trainee while someone passes behind', async () => {
     const behind = createFigure({ ...passerBy, centreX: 0.1 + 0.16 * timeSec }).pictureAt(0);
     return { ...image, ...trainee.pictureAt(timeSec, behind) };
   });
-  for (const { landmarks, timestampMs } of frames.filter(({ aside }) => !aside)) {
+  for (const { landmarks, timestampMs } of frames.filter(({ secondary }) => !secondary)) {
     const { x, y } = trainee.poseAt(timestampMs / 1000).landmarks.rightAnkle;
     expect(Math.hypot(landmarks.rightAnkle.x - x, landmarks.rightAnkle.y - y)).toBeLessThan(25);
   }
@@ -101,7 +109,7 @@ test('counts the squatter beside a taller bystander, from the first rep', async 
     ...drawScene(image.timestampMs / 1000, bystander, perform(trainee)),
   }));
   expect(countSet('squat', frames).reps).toBe(2);
-  expect([frames[0].crowded, frames.at(-1).crowded]).toEqual([true, undefined]);
+  expect(frames[0].crowded).toBe(true);
 });
 
 test('finds someone a fifth of the picture high', async () => {

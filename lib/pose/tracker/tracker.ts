@@ -4,14 +4,11 @@
 //   for (let run = beginFrame(tracker, image); run; run = continueFrame(tracker, execute(run)));
 //   if (tracker.frame) deliver(tracker.frame);
 import type { PoseFrame } from '../frame';
-import { isCrowded, notePerson, type Person } from './attention';
 import { readBody } from './body';
 import { TRACKING } from './config';
 import { frameCrop, type Box, type Crop } from './crop';
 import { readDetections } from './detections';
-import { settle } from './glance';
 import type { Image } from './image';
-import { awaitedCrop, chooseLeads, dismissFurniture, noteFound, type Lead } from './leads';
 import {
   DETECTOR_SIDE,
   LANDMARK_SIDE,
@@ -19,6 +16,8 @@ import {
   type ModelName,
   type ModelRun,
 } from './models';
+import { clearMotion } from './motion-grid';
+import { noteChecked, type Person } from './people';
 import { aimSampler, createSampler, describeImage, type Allocate, type Sampler } from './sampler';
 import {
   advanceScene,
@@ -26,16 +25,25 @@ import {
   closeUpOf,
   createScene,
   faintnessOf,
+  resizeScene,
   type Scene,
 } from './scene';
-import { duePerson, isDue, searchIntervalMs } from './schedule';
+import { duePerson, isSearchDue } from './schedule';
+import {
+  chooseCandidates,
+  dropFurniture,
+  lastSeenCandidates,
+  noteFound,
+  type Candidate,
+} from './search';
+import { isDue, tick } from './timing';
 
 /** What is left to try of a search, in this order. */
 interface Search {
-  stir: Box | null;
-  /** The first is the one being looked at. */
-  leads: Lead[];
-  hasTriedAwaited: boolean;
+  motion: Box | null;
+  /** The landmark model is running on the first. */
+  candidates: Candidate[];
+  hasTriedLastSeen: boolean;
   closeUp: Crop | null;
 }
 
@@ -50,7 +58,7 @@ export interface Tracker {
   running: ModelName;
   /** The crop that `running` works on. */
   crop: Crop;
-  /** Whose turn this frame is. */
+  /** Whom this frame is for. */
   person: Person | undefined;
   /** Null until the detector is asked in this frame. */
   search: Search | null;
@@ -84,7 +92,7 @@ function request(tracker: Tracker, model: ModelName, inputs: ArrayBuffer[]): Mod
   return { model, inputs };
 }
 
-function lookAt(tracker: Tracker, crop: Crop): ModelRun {
+function locateIn(tracker: Tracker, crop: Crop): ModelRun {
   'worklet';
   tracker.crop = crop;
   aimSampler(tracker.landmarkSampler, crop);
@@ -100,83 +108,82 @@ function detectIn(tracker: Tracker, view: Crop): ModelRun {
 
 function startSearch(tracker: Tracker, scene: Scene): ModelRun {
   'worklet';
-  const stir = beginSearch(scene);
-  tracker.search = { stir, leads: [], hasTriedAwaited: false, closeUp: closeUpOf(scene) };
+  const motion = beginSearch(scene);
+  const closeUp = closeUpOf(scene);
+  tracker.search = { motion, candidates: [], hasTriedLastSeen: false, closeUp };
   return detectIn(tracker, frameCrop(scene.width, scene.height));
-}
-
-function isSearchDue({ attention, glance, clock, searchedAtMs }: Scene): boolean {
-  'worklet';
-  return isDue(clock, searchedAtMs, searchIntervalMs(attention, glance));
 }
 
 function finish(tracker: Tracker, scene: Scene): null {
   'worklet';
-  const { attention, clock, width, height } = scene;
-  const seen = attention.people.filter(({ seenAtMs }) => seenAtMs === clock.nowMs);
+  const { people, timing, width, height } = scene;
+  const present = people.tracked.filter(({ lost }) => !lost);
+  const seen = present.filter(({ seenAtMs }) => seenAtMs === timing.nowMs);
   const person = seen.find((one) => one === tracker.person) ?? seen[0];
-  const [shown] = attention.people;
-  // A miss of someone else says nothing about the person shown.
-  if (!person && shown && !shown.lost) return null;
+  // A frame without landmarks says that nobody is there.
+  if (!person && present.length > 0) return null;
 
   const frame: PoseFrame = {
-    timestampMs: clock.timestampMs,
+    timestampMs: timing.timestampMs,
     width,
     height,
     landmarks: person ? person.body.landmarks : null,
-    brightness: scene.glance.brightness,
+    brightness: scene.grid.brightness,
   };
-  if (person) frame.personId = person.id;
-  if (person && person !== shown) frame.aside = true;
-  if (isCrowded(attention)) frame.crowded = true;
+  if (person) {
+    const { x, y, size } = person.body;
+    frame.personId = person.id;
+    frame.place = { x: x - width / 2, y: y - height / 2, size };
+    if (person !== present[0]) frame.secondary = true;
+  }
+  if (present.filter(({ proven }) => proven).length > 1) frame.crowded = true;
   if (scene.shakenAtMs > scene.reportedAtMs) frame.shaken = true;
   const faint = faintnessOf(scene);
   if (faint) frame.faint = faint;
-  scene.reportedAtMs = clock.nowMs;
+  scene.reportedAtMs = timing.nowMs;
   tracker.frame = frame;
   return null;
 }
 
 function continueSearch(tracker: Tracker, scene: Scene, search: Search): ModelRun | null {
   'worklet';
-  const { leads, closeUp } = search;
-  if (leads.length === 0 && !search.hasTriedAwaited) {
-    search.hasTriedAwaited = true;
-    const crop = awaitedCrop(scene.attention);
-    if (crop) leads.push({ crop, clear: false, moving: false });
+  const { people, timing } = scene;
+  if (search.candidates.length === 0 && !search.hasTriedLastSeen) {
+    search.hasTriedLastSeen = true;
+    search.candidates = lastSeenCandidates(people);
   }
-  if (leads.length > 0) return lookAt(tracker, leads[0].crop);
+  if (search.candidates.length > 0) return locateIn(tracker, search.candidates[0].crop);
+  const { closeUp } = search;
   search.closeUp = null;
-  const isEmpty = scene.attention.people.length === 0;
-  return closeUp && isEmpty ? detectIn(tracker, closeUp) : finish(tracker, scene);
+  const hasFound = people.tracked.some(({ foundAtMs }) => foundAtMs === timing.nowMs);
+  return closeUp && !hasFound ? detectIn(tracker, closeUp) : finish(tracker, scene);
 }
 
 function afterDetector(tracker: Tracker, scene: Scene, outputs: ArrayBuffer[]): ModelRun | null {
   'worklet';
-  const { attention, clock } = scene;
+  const { people, timing } = scene;
   const search = tracker.search!;
   const detections = readDetections(outputs, tracker.crop);
-  search.leads = chooseLeads(attention, detections, search.stir, clock.nowMs);
-  dismissFurniture(attention, detections, clock.nowMs);
+  search.candidates = chooseCandidates(people, detections, search.motion);
+  // A close-up leaves out most of the picture.
+  if (!search.hasTriedLastSeen) dropFurniture(people, detections, timing.nowMs);
   return continueSearch(tracker, scene, search);
 }
 
 function afterLandmarks(tracker: Tracker, scene: Scene, outputs: ArrayBuffer[]): ModelRun | null {
   'worklet';
-  const { attention, glance, clock } = scene;
+  const { people, grid, timing } = scene;
   const body = readBody(outputs, tracker.crop);
   if (tracker.search) {
-    const lead = tracker.search.leads.shift()!;
-    const isTooFar = body && noteFound(attention, body, lead, clock.nowMs);
-    if (isTooFar && lead.clear && attention.people.length === 0) scene.farAtMs = clock.nowMs;
+    const candidate = tracker.search.candidates.shift()!;
+    if (body) noteFound(people, body, candidate, timing.nowMs);
     return continueSearch(tracker, scene, tracker.search);
   }
   const person = tracker.person!;
-  settle(glance, person.body.box);
-  notePerson(attention, person, body, clock.nowMs);
-  settle(glance, person.body.box);
-  const isMissed = person.lost && person === attention.people[0];
-  return isMissed || isSearchDue(scene) ? startSearch(tracker, scene) : finish(tracker, scene);
+  clearMotion(grid, person.body.box);
+  noteChecked(people, person, body, timing.nowMs);
+  clearMotion(grid, person.body.box);
+  return person.lost || isSearchDue(scene) ? startSearch(tracker, scene) : finish(tracker, scene);
 }
 
 function takeImage(tracker: Tracker, image: Image, gain: number): void {
@@ -189,30 +196,37 @@ function takeImage(tracker: Tracker, image: Image, gain: number): void {
   describeImage(tracker.landmarkSampler, image, gain);
 }
 
-/** Copies what it needs of the image, which may be released afterwards. Throws if it is too large. */
-export function beginFrame(tracker: Tracker, image: Image): ModelRun | null {
+/**
+ * Copies what it needs of the image, which may be released afterwards. Throws if it is too large.
+ * Given a `thumbnail` of it, a skipped frame leaves the image's own pixels unread.
+ */
+export function beginFrame(tracker: Tracker, image: Image, thumbnail?: Image): ModelRun | null {
   'worklet';
   const { width, height } = image;
   if (image.bytesPerRow * height >= tracker.pixels.length) {
     throw new Error(`A ${width}×${height} frame is too large to track.`);
   }
-  let { scene } = tracker;
-  if (!scene || scene.width !== width || scene.height !== height) scene = createScene(image);
-  advanceScene(scene, image);
-  const { attention, glance, clock } = scene;
-  const person = duePerson(attention, glance, clock);
+  const overview = thumbnail ?? image;
+  let scene = tracker.scene ?? createScene(overview, width, height);
+  tick(scene.timing, image.timestampMs);
+  if (scene.width !== width || scene.height !== height) {
+    scene = resizeScene(scene, overview, width, height);
+  }
+  advanceScene(scene, overview);
+  const person = duePerson(scene);
   tracker.scene = scene;
   tracker.frame = null;
   tracker.person = person;
   tracker.search = null;
 
-  if (!person && attention.people.length > 0) return null;
+  if (!person && scene.people.tracked.length > 0) return null;
   if (!person && !isSearchDue(scene)) {
-    return isDue(clock, scene.reportedAtMs, TRACKING.stillMs) ? finish(tracker, scene) : null;
+    const isReportDue = isDue(scene.timing, scene.reportedAtMs, TRACKING.stillMs);
+    return isReportDue ? finish(tracker, scene) : null;
   }
-  takeImage(tracker, image, glance.gain);
-  if (person && !person.lost) return lookAt(tracker, person.body.crop);
-  if (person) person.lookedAtMs = clock.nowMs;
+  takeImage(tracker, image, scene.grid.gain);
+  if (person && !person.lost) return locateIn(tracker, person.body.crop);
+  if (person) person.checkedAtMs = scene.timing.nowMs;
   return startSearch(tracker, scene);
 }
 

@@ -1,0 +1,150 @@
+// The people who are tracked. Which of them is the trainee shows only in their reps, so the counter
+// decides that.
+import { createActivity, noteActivity, type Activity } from './activity';
+import type { Body } from './body';
+import { TRACKING } from './config';
+import { distanceBetween, type Crop } from './crop';
+import { isFarBehind, isSamePlace, isSameSize } from './place';
+
+export interface Person {
+  id: number;
+  /** As last seen. */
+  body: Body;
+  foundAtMs: number;
+  seenAtMs: number;
+  /** When a model last ran for them, whether or not it found them. */
+  checkedAtMs: number;
+  lost: boolean;
+  /** Where the model last had no doubt of them. */
+  sureCrop: Crop;
+  /** They have been detected clearly or have been active, so they are no coat on a chair. */
+  proven: boolean;
+  activity: Activity;
+}
+
+export interface People {
+  /** The first is the primary person: the likeliest trainee, going by movement alone. */
+  tracked: Person[];
+  /** Those who were lost for good, latest first. Someone like them who turns up gets their id. */
+  gone: Person[];
+  idCount: number;
+  /** Of the frame. */
+  shortSide: number;
+}
+
+export function createPeople(shortSide: number): People {
+  'worklet';
+  return { tracked: [], gone: [], idCount: 0, shortSide };
+}
+
+/** The model can read one person at two sizes, above all close up. */
+function isDuplicate(a: Body, b: Body): boolean {
+  'worklet';
+  const head = (TRACKING.samePlace / 3) * Math.max(a.size, b.size);
+  return isSamePlace(a, b) || distanceBetween(a.landmarks.nose, b.landmarks.nose) < head;
+}
+
+export function trackedAs({ tracked }: People, body: Body, except?: Person): Person | undefined {
+  'worklet';
+  return tracked.find((one) => one !== except && !one.lost && isDuplicate(one.body, body));
+}
+
+/** Whether someone has shown themselves likelier than the primary person. */
+function outranks(person: Person, primary: Person): boolean {
+  'worklet';
+  if (person.proven !== primary.proven) return person.proven;
+  return person.activity.activeAtMs > primary.activity.activeAtMs + TRACKING.searchMs;
+}
+
+export function noteSeen(people: People, person: Person, body: Body, nowMs: number): void {
+  'worklet';
+  const { activity } = person;
+  noteActivity(activity, person.body, body, nowMs - person.seenAtMs, nowMs);
+  person.body = body;
+  person.seenAtMs = person.checkedAtMs = nowMs;
+  person.lost = false;
+  if (body.sure) person.sureCrop = body.crop;
+  if (body.sure && activity.activeAtMs === nowMs) person.proven = true;
+  if (!outranks(person, people.tracked[0])) return;
+  people.tracked = [person].concat(people.tracked.filter((other) => other !== person));
+}
+
+/** Takes what the landmark model found where `person` was. */
+export function noteChecked(people: People, person: Person, body: Body | null, nowMs: number) {
+  'worklet';
+  const other = body && trackedAs(people, body, person);
+  // The model has slid from one of the two onto the other: the one who had further to go.
+  const isTheirs =
+    body && (!other || distanceBetween(person.body, body) <= distanceBetween(other.body, body));
+  if (other && isTheirs) other.lost = true;
+  if (isTheirs) return noteSeen(people, person, body, nowMs);
+  person.checkedAtMs = nowMs;
+  person.lost = true;
+}
+
+/** Far smaller than someone who is here, or just was, and not back in a place of their own. */
+export function isInBackground(people: People, body: Body, nowMs: number): boolean {
+  'worklet';
+  if (people.gone.some((one) => one.proven && isSamePlace(one.body, body))) return false;
+  return people.tracked
+    .concat(people.gone.filter(({ seenAtMs }) => nowMs - seenAtMs < TRACKING.searchMs))
+    .some((one) => one.proven && isFarBehind(body, one.body, people.shortSide));
+}
+
+/** Of those just lost, the nearest who could have got to where `body` is. */
+export function lostNear({ tracked, shortSide }: People, body: Body): Person | undefined {
+  'worklet';
+  return tracked
+    .filter(({ lost, body: last }) => lost && distanceBetween(last, body) < last.size)
+    .filter((one) => !isFarBehind(body, one.body, shortSide))
+    .sort((a, b) => distanceBetween(a.body, body) - distanceBetween(b.body, body))[0];
+}
+
+export function addPerson(people: People, body: Body, proven: boolean, nowMs: number): void {
+  'worklet';
+  const { gone } = people;
+  const returning =
+    gone.find((one) => isSamePlace(one.body, body)) ??
+    gone.find((one) => isSameSize(one.body, body));
+  const person: Person = {
+    id: returning ? returning.id : ++people.idCount,
+    body,
+    foundAtMs: nowMs,
+    seenAtMs: nowMs,
+    checkedAtMs: nowMs,
+    lost: false,
+    sureCrop: body.crop,
+    proven,
+    activity: createActivity(body),
+  };
+  people.gone = gone.filter((one) => one !== returning);
+  people.tracked.push(person);
+  noteSeen(people, person, body, nowMs);
+  // In a crowd, those nearest the camera are kept.
+  const [primary, ...others] = people.tracked;
+  others.sort((a, b) => b.body.size - a.body.size);
+  people.tracked = [primary].concat(others).slice(0, TRACKING.maxPeople);
+}
+
+/** Stops seeking whoever has been lost for too long. */
+export function dropLost(people: People, nowMs: number): void {
+  'worklet';
+  const person = people.tracked.find((one) => one.lost && nowMs - one.seenAtMs > TRACKING.graceMs);
+  if (!person) return;
+  people.tracked = people.tracked.filter((other) => other !== person);
+  people.gone = [person].concat(people.gone).slice(0, TRACKING.maxPeople);
+}
+
+/** The picture has been turned, which moves its centre by this much. Everyone is sought from there. */
+export function recentre(people: People, dx: number, dy: number, nowMs: number): void {
+  'worklet';
+  people.tracked.forEach((person) => {
+    const { body, sureCrop } = person;
+    person.body = { ...body, x: body.x + dx, y: body.y + dy };
+    person.sureCrop = { ...sureCrop, x: sureCrop.x + dx, y: sureCrop.y + dy };
+    person.lost = true;
+    // The camera may have given no frames while it turned.
+    person.seenAtMs = nowMs;
+    person.checkedAtMs = -Infinity;
+  });
+}

@@ -1,0 +1,34 @@
+import { TRACKING } from './config';
+
+/** Timestamps are rounded, and cameras are not quite regular. */
+const SLACK_MS = 5;
+
+/** The tracker's own time, which goes on when the camera's timestamps restart or stick. */
+export interface FrameTiming {
+  nowMs: number;
+  /** Since the frame before. */
+  gapMs: number;
+  /** When to expect the next: the longer of the last two gaps, as frames may come unevenly. */
+  nextGapMs: number;
+  timestampMs: number;
+}
+
+export function tick(timing: FrameTiming, timestampMs: number): void {
+  'worklet';
+  const sinceMs = timestampMs - timing.timestampMs;
+  const gapMs = sinceMs > 0 && sinceMs < Infinity ? sinceMs : TRACKING.activeMs;
+  timing.nextGapMs = Math.max(timing.gapMs, gapMs);
+  timing.gapMs = gapMs;
+  timing.nowMs += gapMs;
+  timing.timestampMs = timestampMs;
+}
+
+/** Whether the next frame would come too late. So a slow camera loses none that are needed. */
+export function isDue(
+  { nowMs, nextGapMs }: FrameTiming,
+  lastMs: number,
+  intervalMs: number,
+): boolean {
+  'worklet';
+  return nowMs + nextGapMs > lastMs + intervalMs + SLACK_MS;
+}
