@@ -29,8 +29,7 @@ export const useLive = create<LiveState>(() => ({ ...OPENING_VIEW, open: false, 
 export const liveDepth = createStore<Depth>(() => null);
 
 /** Reps that are counted, or that one tap would keep. */
-export const hasRepsToLose = ({ open, stage, sets }: LiveState): boolean =>
-  open && sets.some(stage === 'live' ? hasReps : willBeSaved);
+export const hasRepsToLose = ({ open, sets }: LiveState): boolean => open && sets.some(hasReps);
 
 const cameraFacing = () => useSettings.getState().settings.cameraFacing;
 

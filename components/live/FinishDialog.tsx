@@ -17,7 +17,7 @@ function KeepChoices({ keepGoing }: { keepGoing: () => void }) {
         {unsaved.map((set) => (
           <Text key={set.id} className="font-semibold">
             {unsavedSetText(set)}
-            {!deservesAsking(set) && <Text kind="caption"> (too shallow to add)</Text>}
+            {!deservesAsking(set) && <Text kind="caption"> (not plainly deep enough)</Text>}
           </Text>
         ))}
       </View>

@@ -8,19 +8,19 @@ import { Banner } from '@/components/stage/Banner';
 import { CameraNotice } from '@/components/camera/CameraNotice';
 import { FormTipsButton } from '@/components/stage/FormTipsButton';
 import { SwitchExerciseButton } from './SwitchExerciseButton';
-import { useRestClock } from './useRestClock';
+import { useRestTime } from './useRestTime';
 
-const MESSAGES: Record<PauseReason | 'resting', string> = {
+const MESSAGES: Record<PauseReason | 'idle', string> = {
   user: 'Nothing is counted until you tap Resume.',
   outOfFrame: 'Your next rep carries on',
   background: 'The camera stopped when you left the app. Tap Resume to carry on.',
   camera: 'The camera stopped. Tap Resume to carry on.',
-  resting: 'The camera is off to save the battery. Tap Resume to carry on.',
+  idle: 'The camera is off to save the battery. Tap Resume to carry on.',
 };
 
 /** A pause does not stop a rest. */
 function RestLine() {
-  const rest = useRestClock();
+  const rest = useRestTime();
   if (!rest) return null;
   return (
     <Text tabular kind="figure" role="timer" className="w-full text-center text-lilac">
@@ -33,7 +33,7 @@ function RestLine() {
 }
 
 export function PausedNotice({ reason }: { reason: PauseReason }) {
-  const cause = useLive((state) => (state.camera === 'resting' ? 'resting' : reason));
+  const cause = useLive((state) => (state.camera === 'idle' ? 'idle' : reason));
   const advice = useLive((state) => framingAdvice(state.framing));
   if (cause === 'outOfFrame') {
     // This pause is ended from the floor, so the picture stays clear and the words large.

@@ -5,14 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { framingAdvice } from '@/lib/live/wording';
 import { formatNumber } from '@/lib/locale/numbers';
 import { useLive } from '@/stores/live';
-import { useRestClock } from './useRestClock';
+import { useRestTime } from './useRestTime';
 
 /** Of "+00:00", with a margin. */
 const CLOCK_WIDTH_EM = 4.1;
 
 /** Over the dimmed picture, which still shows whether the trainee fits in it. */
 export function RestTimer() {
-  const rest = useRestClock();
+  const rest = useRestTime();
   const target = useLive((state) => state.targetReps);
   const framing = useLive((state) => state.framing);
   const { cameraWidth, numberFontSize, bannerFontSize } = useStageMetrics();

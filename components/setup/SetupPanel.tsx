@@ -17,7 +17,7 @@ import { Panel } from '@/components/stage/Panel';
 import { useStageMetrics } from '@/components/stage/useStageMetrics';
 
 export function SetupPanel({ exercise }: { exercise: ExerciseId }) {
-  const canStart = useLive(({ camera }) => camera === 'running' || camera === 'resting');
+  const canStart = useLive(({ camera }) => camera === 'running' || camera === 'idle');
   const faulty = useLive(({ camera }) => isCameraFault(camera));
   const variation = useSettings(({ settings }) => variationFor(exercise, settings.variation));
   const target = useTarget(exercise, variation);

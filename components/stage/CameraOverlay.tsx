@@ -24,7 +24,7 @@ export function CameraOverlay() {
 
   if (isCameraFault(camera)) return <FaultNotice fault={camera} />;
   if (paused) return <PausedNotice reason={paused} />;
-  if (camera === 'resting') {
+  if (camera === 'idle') {
     return (
       <CameraNotice icon={Moon} title="Camera off" message="It stopped after five idle minutes.">
         <Button label="Turn camera on" look="outline" onPress={live.resume} />

@@ -12,7 +12,9 @@ export function DiscardDialog({ onKeep }: { onKeep: () => void }) {
   return (
     <Dialog
       title={`Discard this ${noun}?`}
-      message={reps > 0 ? `Your ${plural(reps, 'rep')} will not be saved.` : 'It has no reps.'}
+      message={
+        reps > 0 ? `Your ${plural(reps, 'rep')} will not be saved.` : 'Nothing in it counted.'
+      }
       busy={saving}
       onDismiss={onKeep}
     >

@@ -1,13 +1,13 @@
 import type { PoseSource, SourceFault, SourceStatus } from '@/lib/pose/source';
 
-/** `resting`: stopped after five idle minutes, until a tap. */
-export type CameraState = SourceStatus | 'resting';
+/** `idle`: stopped after five idle minutes, until a tap. */
+export type CameraState = SourceStatus | 'idle';
 
 export const isCameraOn = (state: CameraState): boolean =>
   state === 'starting' || state === 'running';
 
 export const isCameraFault = (state: CameraState): state is SourceFault =>
-  !isCameraOn(state) && state !== 'stopped' && state !== 'resting';
+  !isCameraOn(state) && state !== 'stopped' && state !== 'idle';
 
 export interface CameraSwitch {
   start(): void;

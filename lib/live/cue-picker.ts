@@ -2,7 +2,7 @@ import type { Reading } from '@/lib/counting/reading';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { isFull, type Attempt, type PartialAttempt } from './attempt';
 import type { Cue, Emit } from './signals';
-import type { Now } from './stopwatch';
+import type { TimeSource } from './stopwatch';
 
 const LOST_AFTER_MS = 2000;
 const PARTIAL_SHOWN_MS = 2500;
@@ -25,7 +25,7 @@ const cueFor = ({ reason, hidden = 'body' }: PartialAttempt): Cue =>
   reason === 'outOfView' ? `${hidden}Hidden` : reason;
 
 /** Chooses the one cue to show over a stretch of counting, within one set and between pauses. */
-export function createCuePicker(exercise: ExerciseId, now: Now, emit: Emit) {
+export function createCuePicker(exercise: ExerciseId, now: TimeSource, emit: Emit) {
   let lastUsableMs = now();
   let inViewSinceMs = now();
   let lastAloneMs = now();

@@ -208,25 +208,25 @@ describe('camera', () => {
     expect(view().faultCause).toBeNull();
   });
 
-  test('it rests after five minutes in Setup without a touch', () => {
+  test('it stops after five minutes in Setup without a touch', () => {
     const { flow, wait, view } = createRig();
     wait(60_000);
     flow.touch();
     wait(FIVE_MINUTES_MS - 1);
     expect(view().camera).toBe('running');
     wait(1);
-    expect(view().camera).toBe('resting');
+    expect(view().camera).toBe('idle');
     flow.resume();
     wait(1000);
     expect(view().camera).toBe('starting');
   });
 
-  test('it rests five minutes into an auto-pause, but never during a set', () => {
+  test('it stops five minutes into an auto-pause, but never during a set', () => {
     const { watch, wait, view } = createLiveRig();
     watch(2 * FIVE_MINUTES_MS);
     wait(60_000 + FIVE_MINUTES_MS - 1000);
     expect(view()).toMatchObject({ paused: 'outOfFrame', camera: 'running' });
     wait(1000);
-    expect(view().camera).toBe('resting');
+    expect(view().camera).toBe('idle');
   });
 });

@@ -10,7 +10,7 @@ import {
   type CameraState,
   type CameraSwitch,
 } from './camera-control';
-import { createFramingWatch, type Framing, type Problem } from './framing-watch';
+import { createFramingWatch, type Framing, type TrackingProblem } from './framing-watch';
 import { corrected, deservesAsking, kept, MAX_ACTIVE_SECONDS, withPartialsAdded } from './live-set';
 import type { Plan } from './plan';
 import {
@@ -37,7 +37,7 @@ export interface LiveView extends WorkoutView {
   faultCause: string | null;
   framing: Framing;
   /** On Summary, what mostly kept the trainee from being tracked. */
-  mainProblem: Problem | null;
+  mainProblem: TrackingProblem | null;
   secondsLeft: number;
   /** Finish has paused the workout, and waits to hear whether to keep reps that it would drop. */
   askingToKeep: boolean;
@@ -146,7 +146,7 @@ export function createLiveFlow(options: Options) {
     if (view?.paused === null && (view.restedSec ?? 0) < LONGEST_REST_SEC) lastBusyMs = now();
     else if (isCameraOn(camera.state()) && now() - lastBusyMs >= IDLE_AFTER_MS) {
       if (view?.paused === null) running()?.pause('camera');
-      camera.turnOff('resting');
+      camera.turnOff('idle');
     }
   }
 

@@ -1,6 +1,6 @@
 import type { FramingProblem } from '@/lib/counting/framing';
 import { createHold } from './hold';
-import type { Now } from './stopwatch';
+import type { TimeSource } from './stopwatch';
 
 /** A blink of the tracker shorter than this does not take "Body detected" away. */
 const GRACE_MS = 700;
@@ -9,25 +9,26 @@ const NO_FRAME_MS = 1500;
 /** Advice stays at least this long, so that it can be read. */
 const READING_MS = 1000;
 
-export type Problem = FramingProblem | 'crowded';
+export type TrackingProblem = FramingProblem | 'crowded';
 
 /** `found` is the second between being tracked and "Body detected". */
-export type Framing = 'detected' | 'found' | Problem;
+export type Framing = 'detected' | 'found' | TrackingProblem;
 
 /** Steadies each frame's problem into "Body detected", or one reason why not. */
-export function createFramingWatch(now: Now) {
+export function createFramingWatch(now: TimeSource) {
   const isHeld = createHold(now);
   let framing: Framing = 'nobody';
   let changedMs = -Infinity;
   let lastUsableMs = -Infinity;
-  let latestProblem: Problem | null = 'nobody';
-  const framesWith = new Map<Problem | null, number>();
+  let latestProblem: TrackingProblem | null = 'nobody';
+  const framesWith = new Map<TrackingProblem | null, number>();
 
   return {
     resetTally: () => framesWith.clear(),
     /** The problem in more frames than were usable, if any, leaving out an empty room. */
-    mainProblem: (): Problem | null => [...framesWith].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null,
-    see(problem: Problem | null) {
+    mainProblem: (): TrackingProblem | null =>
+      [...framesWith].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null,
+    see(problem: TrackingProblem | null) {
       if (problem === null) lastUsableMs = now();
       latestProblem = problem;
       if (problem !== 'nobody') framesWith.set(problem, (framesWith.get(problem) ?? 0) + 1);

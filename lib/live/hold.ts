@@ -1,9 +1,9 @@
-import type { Now } from './stopwatch';
+import type { TimeSource } from './stopwatch';
 
 const HOLD_MS = 1000;
 
 /** Tells when every frame of the last second has met a condition. */
-export function createHold(now: Now) {
+export function createHold(now: TimeSource) {
   let sinceMs: number | null = null;
   let lastFrameMs = -Infinity;
 

@@ -1,6 +1,6 @@
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { variationFor } from '@/lib/model/variation';
-import { isDeepPartial, isFull, isSameMovement, startOf, type Attempt } from './attempt';
+import { counts, isDeepPartial, isFull, isSameMovement, startOf, type Attempt } from './attempt';
 import {
   ATTEMPTS_OF_A_SET,
   hasReps,
@@ -32,6 +32,12 @@ function isProven({ attempts }: LiveSet): boolean {
   let inARow = 0;
   return attempts.some((attempt) => (inARow = isFull(attempt) ? inARow + 1 : 0) >= REPS_OF_A_SET);
 }
+
+const isLoneRep = ({ attempts, corrections }: LiveSet): boolean =>
+  corrections === 0 &&
+  attempts.length < ATTEMPTS_OF_A_SET &&
+  attempts.filter(counts).length === 1 &&
+  attempts.some(isFull);
 
 /**
  * Puts every attempt into a set of its exercise, and decides which sets are confirmed. Only the
@@ -184,7 +190,12 @@ export function createSetLog({ plan, time, newId }: Options) {
       const follows = last && startOf(attempt).realMs < deadlineOf(last);
       const before = follows ? last : append(exercise, startOf(attempt));
       let set = put({ ...before, attempts: [...before.attempts, attempt], end: attempt.at });
-      if (confirmsItself(set)) set = confirm(set);
+      if (confirmsItself(set)) {
+        set = confirm(set);
+        // The first set needs no second rep while it is the only one.
+        if (isLoneRep(sets[0])) put({ ...sets[0], confirmed: false });
+      }
+      // Open first, since only an open set can be the current one, which sets the real deadline.
       deadlinesMs[exercise] = Infinity;
       extendDeadline(set);
       if (set.id !== current().id) return null;

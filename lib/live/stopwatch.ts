@@ -1,5 +1,5 @@
 /** Monotonic milliseconds. Only differences mean anything. */
-export type Now = () => number;
+export type TimeSource = () => number;
 
 /** An instant of a workout, on each of its three time scales. */
 export interface TimePoint {
@@ -18,7 +18,7 @@ export const earlierBy = ({ activeMs, realMs, wallMs }: TimePoint, ms: number): 
 });
 
 /** It starts running at once, and is read from the clock, never summed from ticks. */
-export function createStopwatch(now: Now, wallNow: Now) {
+export function createStopwatch(now: TimeSource, wallNow: TimeSource) {
   let sinceMs = now();
   let since: TimePoint = { activeMs: 0, realMs: 0, wallMs: wallNow() };
   let running = true;

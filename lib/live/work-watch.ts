@@ -1,5 +1,5 @@
 import type { Reading } from '@/lib/counting/reading';
-import type { Now } from './stopwatch';
+import type { TimeSource } from './stopwatch';
 
 /** Of the way between the two thresholds. Standing at ease changes the depth by less. */
 const MIN_DEPTH_CHANGE = 0.25;
@@ -7,7 +7,7 @@ const MIN_DEPTH_CHANGE = 0.25;
 const MAX_STILL_MS = 4000;
 
 /** Tells whether the trainee is at work between two attempts: holding a plank, or in a rep. */
-export function createWorkWatch(now: Now) {
+export function createWorkWatch(now: TimeSource) {
   let moved = { toDepth: 0, atMs: -Infinity };
 
   return function isAtWork({ atTop, holding, inPosition, depth }: Reading): boolean {

@@ -17,7 +17,7 @@ import { createMilestones } from './milestones';
 import type { Plan } from './plan';
 import { createSetLog } from './set-log';
 import type { Cue, Emit } from './signals';
-import { createStopwatch, type Now } from './stopwatch';
+import { createStopwatch, type TimeSource } from './stopwatch';
 import { createWorkWatch } from './work-watch';
 
 const AUTO_PAUSE_AFTER_MS = 60_000;
@@ -55,9 +55,9 @@ export interface WorkoutView {
 
 export interface WorkoutOptions {
   createCounter(exercise: ExerciseId): RepCounter;
-  now: Now;
+  now: TimeSource;
   /** Milliseconds since 1970. */
-  wallNow: Now;
+  wallNow: TimeSource;
   newId(): string;
   emit: Emit;
 }

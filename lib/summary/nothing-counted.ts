@@ -1,7 +1,7 @@
 import { EXERCISES, type Exercise } from '@/lib/exercises';
 import { counts } from '@/lib/live/attempt';
 import type { LiveView } from '@/lib/live/flow';
-import type { Problem } from '@/lib/live/framing-watch';
+import type { TrackingProblem } from '@/lib/live/framing-watch';
 import { hiddenIn, partialsOf, partialTally, shownCount, type LiveSet } from '@/lib/live/live-set';
 import { looksLike } from '@/lib/live/wording';
 import { formatNumber, plural } from '@/lib/locale/numbers';
@@ -25,7 +25,7 @@ function whyPartial({ reason, advice }: PartialGroup, set: LiveSet): string {
   }
 }
 
-const whyUnseen = (problem: Problem, exercise: Exercise): string =>
+const whyUnseen = (problem: TrackingProblem, exercise: Exercise): string =>
   ({
     feetOut: hiddenAdvice('feet', exercise),
     handsOut: hiddenAdvice('hands', exercise),

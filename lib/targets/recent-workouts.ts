@@ -37,7 +37,7 @@ export function recentWorkouts(
 
   function addUnbroken() {
     const later = workouts.at(-1);
-    if (later?.day === unbroken.day) later.sets.unshift(...unbroken.sets);
+    if (later?.day === unbroken.day) later.sets.push(...unbroken.sets);
     else workouts.push(unbroken);
   }
 
@@ -50,9 +50,11 @@ export function recentWorkouts(
       addUnbroken();
       unbroken = { day, sets: [] };
     }
-    unbroken = { day, sets: [{ count: countOf(session), targetReps }, ...unbroken.sets] };
+    unbroken.day = day;
+    unbroken.sets.push({ count: countOf(session), targetReps });
     nextStartMs = hasTimeOfDay ? Date.parse(session.startedAt) : Infinity;
   }
   addUnbroken();
+  for (const { sets } of workouts) sets.reverse();
   return { current: workouts[0], earlier: workouts.slice(1, WORKOUTS_READ + 1) };
 }

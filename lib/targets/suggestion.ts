@@ -16,6 +16,8 @@ const OUTLIER_RATIO = 3;
 /** After a longer break, matching the usual is enough. */
 const STEP_UP_WITHIN_DAYS = 14;
 
+const MAX_PREVIEWED = 6;
+
 type Sets = PastWorkout['sets'];
 
 /** Of two, the lower, so that it is always a number that was done. */
@@ -102,7 +104,7 @@ export function createSuggestions({ current, earlier }: RecentWorkouts) {
     const left = (usualSets ?? 0) - afterWarmUp(current.sets, usualBest).length;
     const targets: number[] = [];
     for (let target = next(); target !== null; target = next(targets)) {
-      if (targets.push(target) >= left) break;
+      if (targets.push(target) >= Math.min(left, MAX_PREVIEWED)) break;
     }
     return targets;
   }

@@ -2,7 +2,7 @@ import { formatClock } from '@/lib/locale/numbers';
 import { useLive } from '@/stores/live';
 
 /** A rest with a length counts down and then overruns. One without counts up. Null during a set. */
-export function useRestClock() {
+export function useRestTime() {
   const restedSec = useLive((state) => state.restedSec);
   const leftSec = useLive((state) => state.restLeftSec);
   if (restedSec === null) return null;
