@@ -47,7 +47,10 @@ export function HomeScreen() {
       <View onLayout={({ nativeEvent }) => setHasNotice(nativeEvent.layout.height > 0)}>
         <InstallNotices />
       </View>
-      <Page inTabs className={classes(low && 'flex-row', low && (hasNotice ? 'py-1' : 'py-3'))}>
+      <Page
+        inTabs
+        className={classes(low && 'flex-row py-3', hasNotice && (low ? 'py-0.5' : 'py-3'))}
+      >
         <TodayCard
           day={now.today}
           figures={figures}

@@ -6,7 +6,7 @@ import { groupBy } from './group-by';
 /** Other apps give every set its workout's start, and the camera counted it somewhat later. */
 const WORKOUT_MS = 2 * 3_600_000;
 
-interface Likeness {
+interface MatchRule {
   keyOf(session: Session): string;
   fits(candidate: Candidate, stored: Session): boolean;
 }
@@ -14,12 +14,10 @@ interface Likeness {
 const startMs = ({ startedAt }: Session) => Date.parse(startedAt);
 
 /** The ways in which a stored set can be a file's set, the surest first. */
-const LIKENESSES: Likeness[] = [
-  // An earlier import of the same row.
-  { keyOf: ({ id }) => id, fits: () => true },
+const MATCH_RULES: MatchRule[] = [
   // This app exported it, and its count or variation may have been corrected since.
   { keyOf: (session) => `${session.exercise} ${startMs(session)}`, fits: ({ exact }) => exact },
-  // It was logged in two places.
+  // It was imported before, or logged in two places.
   {
     keyOf: (session) => [session.day, session.exercise, session.variation, countOf(session)].join(),
     fits: ({ session, exact }, stored) =>
@@ -33,7 +31,7 @@ const LIKENESSES: Likeness[] = [
 export async function missingFrom(stored: readonly Session[], candidates: Candidate[]) {
   const unmatched = new Set(stored);
   let missing = candidates;
-  for (const { keyOf, fits } of LIKENESSES) {
+  for (const { keyOf, fits } of MATCH_RULES) {
     const byKey = groupBy(unmatched, keyOf);
     missing = await inSlices(missing, (slice) =>
       slice.filter((candidate) => {
@@ -44,5 +42,7 @@ export async function missingFrom(stored: readonly Session[], candidates: Candid
       }),
     );
   }
-  return missing.map(({ session }) => session);
+  // Last, since a set that was changed after its import keeps the id of what it no longer is.
+  const ids = new Set(stored.map(({ id }) => id));
+  return missing.map(({ session }) => session).filter(({ id }) => !ids.has(id));
 }

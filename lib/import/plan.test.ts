@@ -184,6 +184,18 @@ describe('the export of this app', () => {
     expect(await plan(await printCsv(stored), stored)).toMatchObject({ sessions: [], known: 9 });
   });
 
+  test.each(['strong', 'sheet'])(
+    'adds nothing, nor does %s, once one of two equal sets from there is corrected',
+    async (name) => {
+      for (const corrected of [0, 1]) {
+        const stored = await added(sample(name));
+        stored[corrected].reps = 21;
+        expect(await added(await printCsv([...stored].reverse()), stored)).toEqual([]);
+        expect(await added(sample(name), stored)).toEqual([]);
+      }
+    },
+  );
+
   test('gives another phone the same sets, times and notes', async () => {
     const stored = await history();
     const facts = (sessions) =>
