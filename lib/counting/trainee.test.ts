@@ -76,14 +76,19 @@ describe('they stay the trainee', () => {
     expect(await repsOf([sequence(loiter(7, RIGHT), squats(3, RIGHT)), trainee])).toBe(2);
   });
 
-  test.each([0.85, 1.3])('when a passer-by of scale %s draws the model off them', async (scale) => {
+  test.each([
+    [0.85, 4.5],
+    [0.85, 5.2],
+    [1.3, 5],
+    [1.3, 5.6],
+  ])('when a passer-by of scale %s draws the model off them at %s s', async (scale, atSec) => {
     const trainee = sequence(squats(2, LEFT), loiter(3, LEFT), squats(3, LEFT));
     const path = [DOOR, { centreX: 0.8 }].map((place) => ({
       ...place,
       scale,
       floorY: 0.5 + scale / 2,
     }));
-    const passerBy = sequence(away(5), walk(3, ...path), loiter(1, path[1]));
+    const passerBy = sequence(away(atSec), walk(3, ...path), loiter(1, path[1]));
     expect(await repsOf([trainee, passerBy])).toBe(5);
   });
 

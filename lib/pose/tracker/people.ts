@@ -3,7 +3,7 @@
 import { createActivity, noteActivity, type Activity } from './activity';
 import type { Body } from './body';
 import { TRACKING } from './config';
-import { distanceBetween, type Crop } from './crop';
+import { distanceBetween, type Crop, type Point } from './crop';
 import { isFarBehind, isSamePlace, isSameSize } from './place';
 
 export interface Person {
@@ -17,6 +17,8 @@ export interface Person {
   lost: boolean;
   /** Where the model last had no doubt of them. */
   sureCrop: Crop;
+  /** Where they were at the last search for people. */
+  searchedAt: Point;
   /** They have been detected clearly or have been active, so they are no coat on a chair. */
   proven: boolean;
   activity: Activity;
@@ -82,6 +84,12 @@ export function noteChecked(people: People, person: Person, body: Body | null, n
   person.lost = true;
 }
 
+/** The model can follow a passer-by away from someone, who is then left standing untracked. */
+export function hasWalkedOff({ body, searchedAt }: Person): boolean {
+  'worklet';
+  return distanceBetween(body, searchedAt) > body.size / 2;
+}
+
 /** Far smaller than someone who is here, or just was, and not back in a place of their own. */
 export function isInBackground(people: People, body: Body, nowMs: number): boolean {
   'worklet';
@@ -114,6 +122,7 @@ export function addPerson(people: People, body: Body, proven: boolean, nowMs: nu
     checkedAtMs: nowMs,
     lost: false,
     sureCrop: body.crop,
+    searchedAt: body,
     proven,
     activity: createActivity(body),
   };

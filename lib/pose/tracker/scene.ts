@@ -92,6 +92,7 @@ export function beginSearch(scene: Scene): Box | null {
   scene.searchBackoffMs =
     motion && !isEmpty ? Math.min(searchMs, 2 * scene.searchBackoffMs) : 2 * movingMs;
   scene.searchedAtMs = timing.nowMs;
+  people.tracked.forEach((person) => (person.searchedAt = person.body));
   clearMotion(grid, { left: 0, top: 0, right: width, bottom: height });
   return motion;
 }

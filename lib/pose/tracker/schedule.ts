@@ -2,7 +2,7 @@
 import { stepMsOf } from './activity';
 import { TRACKING } from './config';
 import { changedAreaAt } from './motion-grid';
-import type { Person } from './people';
+import { hasWalkedOff, type Person } from './people';
 import { unexplainedMotion, type Scene } from './scene';
 import { isDue } from './timing';
 
@@ -34,6 +34,7 @@ function searchIntervalMs(scene: Scene): number {
   'worklet';
   const { tracked } = scene.people;
   const { movingMs, graceMs, searchMs, quietSearchMs } = TRACKING;
+  if (tracked.some(hasWalkedOff)) return movingMs;
   if (unexplainedMotion(scene)) return tracked.length === 0 ? movingMs : scene.searchBackoffMs;
   if (tracked.some(({ body }) => !body.sure)) return graceMs;
   return tracked.length === 0 || scene.motion ? searchMs : quietSearchMs;
