@@ -29,7 +29,10 @@ test('a year goes from one browser to another through a backup, and out as CSV',
   await seedStore(page, { sets, settings: { hapticsOn: false } });
   await page.goto('/settings');
   const backup = await download(page, 'Export backup');
-  await expect(message(page)).toContainText('holds 1,100 sets');
+  await expect(message(page)).toContainText('with 1,100 sets');
+  // The seed is stored as release 1.1.0 stored it, with the rep events in localStorage.
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(':reps:');
+  expect(JSON.parse(backup.toString()).sets.rows.flatMap(([, reps]) => reps)).toHaveLength(33_000);
 
   const other = await browser.newPage();
   await other.goto('/settings');
@@ -45,6 +48,6 @@ test('a year goes from one browser to another through a backup, and out as CSV',
   expect(withoutDate(await download(other, 'Export backup'))).toEqual(withoutDate(backup));
   const csv = (await download(other, 'Export CSV')).toString();
   expect(csv.trim().split('\r\n')).toHaveLength(1101);
-  expect(csv).toMatch(/^\uFEFFDate,[^]*,"'=très bien 💪"\r\n$/);
+  expect(csv).toMatch(/^\uFEFFDate,[^]*,"'=très bien 💪",Full,camera\r\n$/);
   await other.close();
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { generateHistory, makeSet, storedEntries } from '@/testing/history-generator';
+import { generateHistory, makeSet } from '@/testing/history-generator';
 import { dayOf } from '@/lib/calendar/days';
 import { test } from './support/camera';
 import { button, openTab, tap } from '@/testing/browser/controls';
@@ -61,30 +61,37 @@ test('acceptance 10: ten more push-ups complete a challenge at 45 of 50', async 
   await expect(pushupChallenge(page)).toContainText('Completed');
 });
 
-test('two tabs that save in turn keep both sessions', async ({ page, context }) => {
-  const [seven, nine] = [7, 9].map((reps) => makeSet({ day: today, reps }));
-  await seedStore(page, { more: (store) => store.saveDraft(seven) });
+test('one tab owns the data, and hands it over with its checkpoint', async ({ page, context }) => {
+  await seedStore(page, { more: (store) => store.saveDraft(makeSet({ day: today, reps: 7 })) });
   await page.goto('/history');
-  await expect(page.getByText('Push-ups: 7 reps')).toBeVisible();
+  await expect(button(page, 'Save')).toBeVisible();
 
   const other = await context.newPage();
-  await other.addInitScript(
-    ([[key, value]]) => {
-      for (const old of Object.keys(localStorage))
-        if (old.includes(':draft:')) localStorage.removeItem(old);
-      localStorage.setItem(key, value);
-    },
-    await storedEntries([], (store) => store.saveDraft(nine)),
-  );
   await other.goto('/history');
-  await expect(other.getByText('Push-ups: 9 reps')).toBeVisible();
-
-  await tap(page, 'Save');
+  await expect(button(other, 'Use it here')).toBeVisible();
+  await expect(button(other, 'Save')).toBeHidden();
+  await tap(other, 'Use it here');
+  await expect(button(page, 'Use it here')).toBeVisible();
   await tap(other, 'Save');
-  await expect(other.getByRole('dialog')).toBeHidden();
+  await expect(button(other, /^Push-ups, 7 reps/)).toBeVisible();
+  await other.reload();
+  await expect(button(other, /^Push-ups, 7 reps/)).toBeVisible();
 
-  await page.reload();
-  await expect(page.getByRole('button', { name: /^Push-ups, [79] reps/ })).toHaveCount(2);
+  await other.close();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(button(page, /^Push-ups, 7 reps/)).toBeVisible();
+});
+
+test('the first save asks for persistent storage, and a launch does not', async ({ page }) => {
+  await seedStore(page, { more: (store) => store.saveDraft(makeSet({ day: today, reps: 7 })) });
+  let asked = 0;
+  await page.exposeFunction('onPersist', () => ++asked);
+  await page.addInitScript('navigator.storage.persist = () => onPersist()');
+  await page.goto('/');
+  await expect(button(page, 'Save')).toBeVisible();
+  expect(asked).toBe(0);
+  await tap(page, 'Save');
+  await expect.poll(() => asked).toBe(1);
 });
 
 test('History draws only the rows in view, and reaches the oldest', async ({ page }) => {
