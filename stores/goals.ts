@@ -9,6 +9,6 @@ export function markGoalsCelebrated(sets: Session[]) {
     const { settings, update } = useSettings.getState();
     const goal = settings.goals[exercise];
     if (goal && goalReachedBy(goal, exercise, sets))
-      void update({ goals: { ...settings.goals, [exercise]: { ...goal, celebrated: true } } });
+      void update({ goals: { [exercise]: { ...goal, celebrated: true } } });
   }
 }

@@ -106,11 +106,8 @@ export const live = {
     const { stage, exercise } = useLive.getState();
     if (stage !== 'setup') return;
     const { settings, update } = useSettings.getState();
-    const ofExercise = {
-      ...settings.targets[exercise],
-      [variationFor(exercise, settings.variation)]: target,
-    };
-    void update({ targets: { ...settings.targets, [exercise]: ofExercise } });
+    const variation = variationFor(exercise, settings.variation);
+    void update({ targets: { [exercise]: { [variation]: target } } });
     begin();
   },
 
