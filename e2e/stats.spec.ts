@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { makeSet } from '@/testing/history-generator';
-import { simulate, SIMULATED_TODAY, through } from '@/testing/trainee';
+import { sessionsOf, simulate, SIMULATED_TODAY, through } from '@/testing/trainee';
 import { seedStore } from '@/testing/browser/seed';
 
 const TODAY = '2027-01-21';
@@ -61,23 +61,28 @@ test('acceptance 8: sets of 12 and 20 push-ups total 32, best 20, on 1 day', asy
   });
 });
 
-test('the first screenful holds both verdicts, lines, totals and best sets', async ({ page }) => {
+test('the first screenful holds the filters and a verdict, and each chart is drawn once', async ({
+  page,
+}) => {
   const trainees = [
     { exercise: 'pushup', level: through([365, 12], [0, 46]) },
     { exercise: 'squat', level: through([365, 13], [180, 50], [0, 30]) },
   ] as const;
   const sets = trainees.flatMap(({ exercise, level }) =>
-    simulate({ days: 365, level }).map(({ day, reps }) => makeSet({ day, reps, exercise })),
+    sessionsOf(simulate({ days: 365, level })).map(({ day, reps }) =>
+      makeSet({ day, reps, exercise }),
+    ),
   );
   await page.clock.setSystemTime(`${SIMULATED_TODAY}T18:00:00`);
   await seedStore(page, { sets });
   await page.goto('/history/stats');
   await expect(page.getByTestId(/^verdict-/)).toHaveText([/^Getting stronger/, /^Trending down/]);
+  await expect(page.getByRole('img', { name: /^(Best set of each day|Reps a)/ })).toHaveCount(3);
 
   for (const [width, height] of SCREENS) {
     await page.setViewportSize({ width, height });
-    const parts = page.getByTestId(/^(verdict|line|total|best)-/);
-    await expect(parts).toHaveCount(8);
+    const parts = page.getByTestId(/^(verdict|total|best)-pushup/).or(page.getByRole('radiogroup'));
+    await expect(parts).toHaveCount(5);
     for (const part of await parts.all()) await expect(part).toBeInViewport({ ratio: 0.99 });
   }
 });
@@ -88,7 +93,7 @@ test.describe('in German', () => {
   test('a tap on a bar shows its week and value in the locale', async ({ page }) => {
     const sets = [
       makeSet({ day: '2026-12-08', reps: 20, manualAdjust: 1200 }),
-      makeSet({ day: TODAY, reps: 30 }),
+      makeSet({ day: TODAY, reps: 30, exercise: 'squat' }),
     ];
     await seedStore(page, { sets });
     await page.goto('/history/stats');

@@ -3,7 +3,7 @@
 
 const utc = (day) => new Date(`${day}T00:00:00Z`);
 
-function dayAfter(day, days = 1) {
+export function dayAfter(day, days = 1) {
   const date = utc(day);
   date.setUTCDate(date.getUTCDate() + days);
   return date.toISOString().slice(0, 10);
@@ -53,13 +53,19 @@ export function tally(sessions) {
   return {
     reps,
     sets: sessions.length,
-    activeSeconds: sum(sessions.map((session) => session.activeSeconds)),
+    activeSeconds: sum(sessions.map((session) => session.activeSeconds ?? 0)),
+    timedSets: sessions.filter((session) => session.activeSeconds !== null).length,
     averageSet: reps / sessions.length || 0,
     activeDays: new Set(sessions.map((session) => session.day)).size,
     repsOf: { pushup: sum(counts('pushup')), squat: sum(counts('squat')) },
-    bestOf: { pushup: Math.max(0, ...counts('pushup')), squat: Math.max(0, ...counts('squat')) },
   };
 }
+
+export const bestSet = (sessions, { exercise, variation }) =>
+  Math.max(
+    0,
+    ...sessions.filter((s) => s.exercise === exercise && s.variation === variation).map(count),
+  );
 
 export function buckets(sessions, { first, last }, unit, weekStartsOn) {
   const found = [];
@@ -83,14 +89,15 @@ export function streak(sessions, today, unit, weekStartsOn) {
 }
 
 export function records(sessions) {
-  const place = ({ day, startedAt }) => day + startedAt;
+  const place = ({ startedAt }) => startedAt;
   return sessions
     .map((session) => ({
       session,
       reps: count(session),
-      previous: tally(sessions.filter((other) => place(other) < place(session))).bestOf[
-        session.exercise
-      ],
+      previous: bestSet(
+        sessions.filter((other) => place(other) < place(session)),
+        session,
+      ),
     }))
     .filter(({ reps, previous }) => reps > previous)
     .sort((a, b) => (place(a.session) < place(b.session) ? 1 : -1));

@@ -1,9 +1,8 @@
-// Simulated trainees for the strength line: a true level, a habit, and the luck of each day.
+// Simulated trainees for the verdict: a true level, a habit, and the luck of each day.
 import type { Day } from '@/lib/model/day';
 import type { Session } from '@/lib/model/session';
+import type { Variation } from '@/lib/model/variation';
 import { dayNumbered, dayNumberOf } from '@/lib/stats/day-number';
-import { strengthLineOf } from '@/lib/stats/strength/line';
-import { verdictOf, type Verdict } from '@/lib/stats/strength/verdict';
 import { makeSet, seededRandom } from './history-generator';
 
 export const SIMULATED_TODAY = '2027-01-06';
@@ -22,12 +21,17 @@ export interface Trainee {
   level: (ago: number) => number;
   seed?: number;
   daysAWeek?: number;
+  /** Each week's first training day is always the same weekday. */
+  onMondays?: boolean;
   /** Luck is multiplied by this share of the level. */
   noise?: number;
   luck?: keyof typeof LUCK;
   rests?: (ago: number) => boolean;
-  /** The share of training days with only 40% to 70% of the effort. */
+  onKnees?: (ago: number) => boolean;
+  /** The share of training days with only 40% to 70% of the reps. */
   easyShare?: number;
+  /** The sets of the week's `nth` training day, given the most that could be done. One, by default. */
+  workout?: (best: number, nth: number, ago: number) => number[];
 }
 
 /** A level that runs straight between stops, oldest first, and is flat beyond them. */
@@ -42,42 +46,44 @@ export const through =
 
 export const dayAgo = (ago: number): Day => dayNumbered(dayNumberOf(SIMULATED_TODAY) - ago);
 
-/** One set of push-ups on each training day, newest first. Only its day and count are its own. */
-export function simulate(trainee: Trainee): Session[] {
-  const { days, level, rests, seed = 1, daysAWeek = 4 } = trainee;
+/** The sets of each training day, oldest first. Days are given by their numbers. */
+export type Log = { at: number; sets: number[]; variation?: Variation }[];
+
+const TODAY_NUMBER = dayNumberOf(SIMULATED_TODAY);
+
+export function simulate(trainee: Trainee): Log {
+  const { days, level, rests, workout, seed = 1, daysAWeek = 4 } = trainee;
   const { noise = 0.12, luck = 'even', easyShare = 0 } = trainee;
   const random = seededRandom(seed);
-  const { session } = makeSet({ day: SIMULATED_TODAY, reps: 0 });
-  const sessions: Session[] = [];
-  let owed = 0;
+  const log: Log = [];
+  let [owed, done] = [0, 0];
   for (let ago = days - 1; ago >= 0; ago--) {
     // Each week has its number of training days, at random places.
     const daysLeft = (ago % 7) + 1;
-    if (daysLeft === 7 || ago === days - 1) owed = Math.ceil((daysAWeek * daysLeft) / 7);
-    if (random() >= owed / daysLeft) continue;
-    owed--;
-    const effort = random() < easyShare ? 0.4 + 0.3 * random() : 1;
-    const reps = Math.max(1, Math.round(effort * level(ago) * (1 + noise * LUCK[luck](random))));
-    if (!rests?.(ago)) sessions.push({ ...session, day: dayAgo(ago), reps });
+    if (daysLeft === 7 || ago === days - 1) {
+      [owed, done] = [Math.ceil((daysAWeek * daysLeft) / 7), 0];
+    }
+    const isFixed = trainee.onMondays && daysLeft === 7;
+    if (!isFixed && random() >= (owed - done) / daysLeft) continue;
+    const share = random() < easyShare ? 0.4 + 0.3 * random() : 1;
+    const best = share * level(ago) * (1 + noise * LUCK[luck](random));
+    const sets = (workout?.(best, done, ago) ?? [best]).map((reps) =>
+      Math.max(1, Math.round(reps)),
+    );
+    done++;
+    const variation = trainee.onKnees?.(ago) ? 'knees' : 'full';
+    if (!rests?.(ago)) log.push({ at: TODAY_NUMBER - ago, sets, variation });
   }
-  return sessions.reverse();
+  return log;
 }
 
-/** On how many days of the last year the verdict was `truth`, and how often it changed. */
-export function judgeYear(trainee: Trainee, truth: Verdict['kind']) {
-  const sessions = simulate(trainee);
-  const kinds: Verdict['kind'][] = [];
-  let line;
-  for (let ago = 364; ago >= 0; ago--) {
-    const today = dayAgo(ago);
-    const newest = sessions.findIndex(({ day }) => day <= today);
-    if (!line || sessions[newest]?.day === today) {
-      line = strengthLineOf(newest < 0 ? [] : sessions.slice(newest), 'pushup');
-    }
-    kinds.push(verdictOf(line, today).kind);
-  }
-  return {
-    share: kinds.filter((kind) => kind === truth).length / kinds.length,
-    changes: kinds.slice(1).filter((kind, index) => kind !== kinds[index]).length,
-  };
-}
+const TEMPLATE = makeSet({ day: SIMULATED_TODAY, reps: 0 }).session;
+
+/** As push-ups, newest first. Only a set's id, day, count and variation are its own. */
+export const sessionsOf = (log: Log): Session[] =>
+  log
+    .flatMap(({ at, sets, variation = 'full' }) => {
+      const day = dayNumbered(at);
+      return sets.map((reps, set) => ({ ...TEMPLATE, id: `${day} ${set}`, day, reps, variation }));
+    })
+    .reverse();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/lib/theme/colors';
-import { labelledSlots, type ValueAxis } from './axes';
+import { labelledSlots, type Peak, type ValueAxis } from './axes';
 
 const MAX_FONT_SCALE = 1.2;
 const LABEL_HEIGHT = 20;
@@ -32,16 +32,16 @@ interface Props {
   slots: number;
   slotLabel: (slot: number) => string;
   onPick: (slot: number) => void;
-  /** Each slot's highest value. One above the axis is drawn at the top, and written out. */
-  peaks?: readonly number[];
-  /** Room between the axis's top and that number, for a mark of its own. */
-  offScaleRoom?: number;
+  /** The highest value. Above the axis, it is drawn at the top and written out. */
+  peak?: Peak;
+  /** Room above the axis, for marks that lie beyond it. */
+  headroom?: number;
   children: (area: PlotArea) => ReactNode;
 }
 
 /** The axes, grid and touch handling of every chart. Its children draw the marks. */
 export function Plot(props: Props) {
-  const { summary, height, axis, slots, slotLabel, onPick, peaks = [], children } = props;
+  const { summary, height, axis, slots, slotLabel, onPick, peak, headroom = 0, children } = props;
   const [outerWidth, setOuterWidth] = useState(0);
   const { ticks, format } = axis;
   const tickLabels = ticks.map(format);
@@ -51,8 +51,8 @@ export function Plot(props: Props) {
   const slotWidth = (width - 2 * side) / slots;
   const x = (slot: number) => side + (slot + 0.5) * slotWidth;
   const ceiling = ticks[ticks.length - 1];
-  const offScale = peaks.findIndex((peak) => peak > ceiling);
-  const top = INSET + (offScale >= 0 ? LABEL_HEIGHT + (props.offScaleRoom ?? 0) : 0);
+  const offScale = peak && peak.value > ceiling ? peak.slot : -1;
+  const top = INSET + headroom + (offScale >= 0 ? LABEL_HEIGHT : 0);
   const y = scaleLinear([ticks[0], ceiling], [height - INSET, top]).clamp(true);
   // Labels differ in length, so a few are tried.
   const labelLengths = () =>
@@ -92,11 +92,9 @@ export function Plot(props: Props) {
               {slotLabel(slot)}
             </AxisLabel>
           ))}
-          {offScale >= 0 && (
+          {peak && offScale >= 0 && (
             <AxisLabel centred left={Math.max(12, x(offScale))} top={0}>
-              <Text className="text-[12px] font-semibold leading-[20px]">
-                {format(peaks[offScale])}
-              </Text>
+              <Text className="text-[12px] font-semibold leading-[20px]">{format(peak.value)}</Text>
             </AxisLabel>
           )}
           {/* Empty and on top, so that `locationX` is measured from the plot's own edge. */}

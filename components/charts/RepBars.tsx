@@ -3,7 +3,7 @@ import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Bucket } from '@/lib/stats/buckets';
 import type { Now, Unit } from '@/lib/stats/spans';
-import { reachFor, ticksAround } from './axes';
+import { peakOf, reachFor, ticksAround } from './axes';
 import { BarBreak } from './BarBreak';
 import { axisLabels, byExercise, during } from './bucket-text';
 import { KEY_HEIGHT, KEY_WIDTH, Legend } from './Legend';
@@ -56,7 +56,7 @@ export function RepBars(props: Props) {
   const { buckets, unit, exercises, now } = props;
   const [slot, pick] = usePickedSlot(buckets);
   const picked: Bucket | undefined = buckets[slot];
-  const peaks = buckets.map(({ reps }) => reps);
+  const totals = buckets.map(({ reps }) => reps);
 
   return (
     <>
@@ -66,9 +66,9 @@ export function RepBars(props: Props) {
       />
       <Plot
         summary={summaryOf(props)}
-        height={140}
-        axis={{ ticks: ticksAround(0, reachFor(peaks)), format: (tick) => formatNumber(tick) }}
-        peaks={peaks}
+        height={116}
+        axis={{ ticks: ticksAround(0, reachFor(totals)), format: (tick) => formatNumber(tick) }}
+        peak={peakOf(totals)}
         slots={buckets.length}
         slotLabel={axisLabels(buckets, unit)}
         onPick={pick}

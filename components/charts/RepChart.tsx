@@ -8,7 +8,7 @@ import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { MeasuredRep } from '@/lib/model/session';
 import { colors } from '@/lib/theme/colors';
-import { reachFor, ticksAround } from './axes';
+import { peakOf, reachFor, ticksAround } from './axes';
 import { BarBreak } from './BarBreak';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
@@ -59,7 +59,7 @@ export function RepChart({ reps, exercise }: Props) {
         {...shared}
         summary={`Time of ${plural(reps.length, 'rep')}: from ${seconds(Math.min(...times))} to ${seconds(slowest)}.`}
         axis={{ ticks: ticksAround(0, reachFor(times)), format: (tick) => seconds(tick, 0) }}
-        peaks={times}
+        peak={peakOf(times)}
       >
         {(area) => (
           <>

@@ -1,146 +1,145 @@
 import { useState } from 'react';
 import { Line, Path } from 'react-native-svg';
 import { extent } from 'simple-statistics';
+import { Text } from '@/components/ui/Text';
 import { formatDay, type DayStyle } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
+import { countOf, type Session } from '@/lib/model/session';
 import { dayNumbered, dayNumberOf } from '@/lib/stats/day-number';
 import type { SetRecord } from '@/lib/stats/records';
-import type { Span } from '@/lib/stats/spans';
-import { stretchOf, type StrengthLine } from '@/lib/stats/strength/line';
-import type { DayReps } from '@/lib/stats/strength/training-days';
+import { holds, type Span } from '@/lib/stats/spans';
+import type { Strength } from '@/lib/stats/strength/strength';
+import { bestOfEach, type DayReps } from '@/lib/stats/strength/training-days';
+import { followsBreak } from '@/lib/stats/strength/verdict';
 import { colors } from '@/lib/theme/colors';
-import { strengthRange, ticksAround } from './axes';
+import { strengthTicks } from './axes';
 import { KEY_HEIGHT, KEY_WIDTH, Legend } from './Legend';
 import { Plot } from './Plot';
-import { Readout } from './Readout';
 import { circlePath, starPath } from './shapes';
-import { BestSetDots, daysIn, StrengthCurve } from './StrengthMarks';
+import { BestSetDots, BestSetLine, RecordMarks } from './StrengthMarks';
 
 const MIN_DAYS = 7;
-/** Up to this many records are all stars. Of more, only the highest is, and the rest are dots. */
-const MAX_STARS = 4;
-/** A freak set is drawn this far above the axis, so that it lies on no grid line. */
+/** What is too high for the axis is drawn this far above it, on no grid line. */
 const OFF_SCALE_LIFT = 12;
+/** The longer the chart, the more days each point of its line is the best of. */
+const SCALES: { upToDays: number; days: number; name: string }[] = [
+  { upToDays: 21, days: 1, name: 'Daily best' },
+  { upToDays: 200, days: 7, name: 'Weekly best' },
+  { upToDays: 1500, days: 30, name: 'Monthly best' },
+  { upToDays: Infinity, days: 91, name: 'Quarterly best' },
+];
+const GOAL_STROKE = { stroke: colors.success, strokeWidth: 1.5, strokeDasharray: '5 4' };
+const KEY_LINE = `M0,${KEY_HEIGHT / 2}h${KEY_WIDTH}`;
 
 function labelStyle(days: number): DayStyle {
   if (days <= 7) return 'weekday';
   return days <= 200 ? 'dayMonth' : 'shortMonthYear';
 }
 
-function summaryOf(name: string, bests: DayReps[], corners: DayReps[], records: number): string {
-  const [low, high] = extent(bests.map(({ reps }) => reps)).map((reps) => formatNumber(reps));
-  const typical = corners.map(({ reps }) => formatNumber(reps));
-  const course = typical.filter((text, index) => text !== typical[index - 1]).join(', then ');
-  return [
-    `Best set of each day, ${name}: between ${low} and ${high}.`,
-    course && `Typically ${course}.`,
-    `${plural(records, 'record')}.`,
-  ].join(' ');
+const pointOf = (set: Session): DayReps => ({ at: dayNumberOf(set.day), reps: countOf(set) });
+
+function recordNote(record?: SetRecord): string {
+  if (!record) return '';
+  return record.previous > 0
+    ? ` · record, up from ${formatNumber(record.previous)}`
+    : ' · first set';
 }
 
 interface Props {
   name: string;
-  line: StrengthLine;
-  /** It must hold one of the line's `bests`. */
+  strength: Strength;
   span: Span;
-  /** The exercise's records within the span, latest first. */
+  /** Those of the same exercise and variation within the span, latest first. */
   records: SetRecord[];
+  goal?: number;
 }
 
-/** One exercise's strength line, over each day's best set. It goes inside a card. */
-export function StrengthChart({ name, line, span, records }: Props) {
+/** The best sets of one exercise and variation, with its records and goal. It goes inside a card. */
+export function StrengthChart({ name, strength: { days, outlier }, span, records, goal }: Props) {
   const [tapped, setTapped] = useState<number>();
-  const last = dayNumberOf(span.last);
+  const [start, last] = [span.first, span.last].map(dayNumberOf);
+  const bests = days.filter(({ at }) => start <= at && at <= last);
+  if (bests.length === 0) return <Text kind="caption">No sets in this period.</Text>;
+
+  const apart = outlier && holds(span, outlier.day) ? [pointOf(outlier)] : [];
   // The time before a first set is not worth the width.
-  const first = Math.max(dayNumberOf(span.first), Math.min(line.bests[0].at, last - MIN_DAYS + 1));
+  const began = Math.min(days[0].at, apart[0]?.at ?? Infinity);
+  const first = Math.max(start, Math.min(began, last - MIN_DAYS + 1));
   const slots = last - first + 1;
-  const bests = daysIn(line.bests, first, last);
-  const corners = stretchOf(line, first, last);
-  const marks = records.map(({ session, reps }) => ({ at: dayNumberOf(session.day), reps }));
+  const scale = SCALES.find(({ upToDays }) => slots <= upToDays)!;
+  const latest = bests[bests.length - 1];
+  const line = bestOfEach(scale.days, bests, latest.at + 1);
+  const returns = days.filter((_, index) => followsBreak(days, index)).map(({ at }) => at);
+  const marks = records.map(({ session }) => pointOf(session));
+  const onAxis = [...bests, ...marks.filter((_, index) => records[index].session !== outlier)];
+  const ticks = strengthTicks(extent(onAxis.map(({ reps }) => reps)), goal);
+  const ceiling = ticks[ticks.length - 1];
 
-  const picked = bests.find(({ at }) => at === tapped) ?? bests[bests.length - 1];
-  const [typical] = stretchOf(line, picked.at, picked.at);
-  const record = records.find((_, index) => marks[index].at === picked.at);
-  const notes = [
-    typical && `Typical ${formatNumber(typical.reps)}`,
-    record && record.previous > 0 && `Record, up from ${formatNumber(record.previous)}`,
-    record?.previous === 0 && 'First set',
-  ];
-
-  const believed = [...daysIn(line.fitted, first, last), ...corners];
-  const shown = (believed.length > 0 ? believed : bests).map(({ reps }) => reps);
-  const [low, high] = strengthRange(extent(shown), bests);
-  const ticks = ticksAround(Math.min(low, ...[...bests, ...marks].map(({ reps }) => reps)), high);
-  const highest = bests.reduce((top, best) => (best.reps > top.reps ? best : top));
-  const peaks = Array<number>(slots).fill(0);
-  peaks[highest.at - first] = highest.reps;
-
+  const pickable = [...apart, ...bests];
+  const picked = pickable.find(({ at }) => at === tapped) ?? latest;
+  const record =
+    records[marks.findIndex(({ at, reps }) => at === picked.at && reps === picked.reps)];
   function pickNearest(slot: number) {
     const distance = ({ at }: DayReps) => Math.abs(at - first - slot);
-    setTapped(bests.reduce((near, best) => (distance(best) < distance(near) ? best : near)).at);
+    setTapped(pickable.reduce((near, best) => (distance(best) < distance(near) ? best : near)).at);
   }
+
+  const [low, high] = extent(bests.map(({ reps }) => reps)).map((reps) => formatNumber(reps));
+  const goalKey = goal === undefined ? [] : [`Goal ${formatNumber(goal)}`];
+  const summary = [
+    `Best set of each day, ${name}: between ${low} and ${high}`,
+    plural(records.length, 'record'),
+    ...goalKey,
+  ];
 
   return (
     <>
-      <Readout
-        value={`${name}: best set ${formatNumber(picked.reps)}`}
-        when={formatDay(dayNumbered(picked.at))}
-        detail={notes.filter(Boolean).join(' · ') || 'Not on the line'}
-      />
+      <Text tabular aria-live="polite" kind="caption">
+        <Text className="text-sm font-semibold">{formatNumber(picked.reps)}</Text> on{' '}
+        {formatDay(dayNumbered(picked.at))}
+        {recordNote(record)}
+      </Text>
       <Plot
-        summary={summaryOf(name, bests, corners, records.length)}
-        height={140}
+        summary={`${summary.join('. ')}.`}
+        height={116}
         axis={{ ticks, format: (tick) => formatNumber(tick) }}
-        peaks={peaks}
-        offScaleRoom={OFF_SCALE_LIFT}
+        peak={apart[0] && { slot: apart[0].at - first, value: apart[0].reps }}
+        headroom={Math.max(goal ?? 0, apart[0]?.reps ?? 0) > ceiling ? OFF_SCALE_LIFT : 0}
         slots={slots}
         slotLabel={(slot) => formatDay(dayNumbered(first + slot), labelStyle(slots))}
         onPick={pickNearest}
       >
-        {({ x, y, height }) => {
+        {({ x, y, width, height }) => {
+          const heightOf = (reps: number) => y(reps) - (reps > ceiling ? OFF_SCALE_LIFT : 0);
           const place = ({ at, reps }: DayReps): [number, number] => [
             x(at - first),
-            y(reps) - (reps > ticks[ticks.length - 1] ? OFF_SCALE_LIFT : 0),
+            heightOf(reps),
           ];
-          const stars = marks.length <= MAX_STARS ? marks : marks.slice(0, 1);
           const [pickedX, pickedY] = place(picked);
           return (
             <>
               <Line x1={pickedX} x2={pickedX} y2={height} stroke={colors.border} />
-              <BestSetDots bests={bests} place={place} />
-              <Path
-                d={marks.map((mark) => circlePath(...place(mark), 2.5)).join('')}
-                fill={colors.amber}
-              />
-              <StrengthCurve {...{ line, first, last, place }} color={colors.accent} />
+              {goal !== undefined && (
+                <Path testID="goal-line" d={`M0,${heightOf(goal)}h${width}`} {...GOAL_STROKE} />
+              )}
+              <BestSetDots points={bests} place={place} />
+              <BestSetLine points={line} place={place} returns={returns} />
               <Path d={circlePath(pickedX, pickedY, 4)} fill={colors.foreground} />
-              <Path
-                testID="record-stars"
-                d={stars.map((star) => starPath(...place(star), 7)).join('')}
-                fill={colors.amber}
-                stroke={colors.card}
-              />
+              <RecordMarks points={marks} place={place} />
             </>
           );
         }}
       </Plot>
+      <Legend
+        keys={[
+          { label: scale.name, mark: <Path d={KEY_LINE} stroke={colors.accent} strokeWidth={3} /> },
+          {
+            label: 'Record',
+            mark: <Path d={starPath(KEY_WIDTH / 2, KEY_HEIGHT / 2, 7)} fill={colors.amber} />,
+          },
+          ...goalKey.map((label) => ({ label, mark: <Path d={KEY_LINE} {...GOAL_STROKE} /> })),
+        ]}
+      />
     </>
   );
 }
-
-const KEY_CENTRE = [KEY_WIDTH / 2, KEY_HEIGHT / 2] as const;
-
-export const StrengthLegend = () => (
-  <Legend
-    keys={[
-      {
-        label: 'Typical',
-        mark: (
-          <Path d={`M0,${KEY_HEIGHT / 2}h${KEY_WIDTH}`} stroke={colors.accent} strokeWidth={3} />
-        ),
-      },
-      { label: 'Day’s best', mark: <Path d={circlePath(...KEY_CENTRE, 3)} fill={colors.subtle} /> },
-      { label: 'Record', mark: <Path d={starPath(...KEY_CENTRE, 7)} fill={colors.amber} /> },
-    ]}
-  />
-);

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { labelledSlots, reachFor, ticksAround } from './axes';
+import { labelledSlots, reachFor, strengthTicks, ticksAround } from './axes';
 
 const SEED = { seed: 5 };
 
@@ -33,4 +33,11 @@ test('labels keep apart, and the last slot has one', () => {
     });
   });
   fc.assert(apart, SEED);
+});
+
+test('a strength axis holds every set, and a goal unless that would flatten them', () => {
+  expect(strengthTicks([15, 49]).at(-1)).toBeGreaterThanOrEqual(49);
+  expect(strengthTicks([10, 12], 25).at(-1)).toBeGreaterThanOrEqual(25);
+  expect(strengthTicks([30, 40], 20)[0]).toBeLessThanOrEqual(20);
+  expect(strengthTicks([10, 12], 100).at(-1)).toBeLessThan(20);
 });

@@ -26,6 +26,16 @@ export function ticksAround(low: number, high: number): number[] {
   }
 }
 
+export interface Peak {
+  slot: number;
+  value: number;
+}
+
+export function peakOf(values: readonly number[]): Peak {
+  const value = Math.max(...values);
+  return { slot: values.indexOf(value), value };
+}
+
 /** The highest value that an axis must reach. A lone outlier is left to run off the top. */
 export function reachFor(values: readonly number[]): number {
   const largest = values.filter((value) => value > 0).sort((a, b) => b - a);
@@ -44,21 +54,15 @@ export function labelledSlots(slots: number, width: number, labelWidth: number):
   return labelled;
 }
 
-/** A day this many times above or below the rest of a strength chart is left at its edge. */
-const STRAY_FACTOR = 2;
 /** A strength chart is at least this share of its top high, so that noise looks small. */
 const MIN_STRENGTH_RANGE = 0.3;
+/** A goal beyond this many times the best set on show would flatten the chart. */
+const MAX_GOAL_FACTOR = 2.5;
 
-/** A strength chart's bottom and top: around the line and its days, and other days near them. */
-export function strengthRange(
-  [low, high]: [number, number],
-  days: readonly { reps: number }[],
-): [number, number] {
-  let [bottom, top] = [low, high];
-  for (const { reps } of days) {
-    if (reps > top && reps <= high * STRAY_FACTOR) top = reps;
-    if (reps < bottom && reps >= low / STRAY_FACTOR) bottom = reps;
-  }
+/** Ticks that hold every set from `low` to `high`, and a goal that is within reach. */
+export function strengthTicks([low, high]: [number, number], goal = high): number[] {
+  const bottom = Math.min(low, goal);
+  const top = goal <= MAX_GOAL_FACTOR * high ? Math.max(high, goal) : high;
   const margin = Math.max(0, MIN_STRENGTH_RANGE * top - (top - bottom)) / 2;
-  return [bottom - margin, top + margin];
+  return ticksAround(bottom - margin, top + margin);
 }

@@ -8,10 +8,10 @@ import type { PerExercise } from '@/lib/stats/tally';
 
 /** Completes "749 reps": "on Wed 6 Jan", "this week", "in the week of 28 Dec", "in May 2026". */
 export function during({ first, last }: Span, unit: Unit, now: Now): string {
-  if (first === last)
-    return first === now.today ? 'today' : `on ${formatDay(first, 'weekdayDate')}`;
   const whole = spanAround(first, unit, now);
-  if (first === whole.first && first <= now.today && now.today <= last) return `this ${unit}`;
+  if (first === whole.first && first <= now.today && now.today <= last)
+    return unit === 'day' ? 'today' : `this ${unit}`;
+  if (first === last) return `on ${formatDay(first, 'weekdayDate')}`;
   if (first !== whole.first || last !== whole.last) {
     return `from ${formatDay(first, 'dayMonth')} to ${formatDay(last)}`;
   }

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
 import { formatNumber } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
+import { withVariation } from '@/lib/stats/exercise-label';
 import type { Today } from '@/lib/stats/today';
 import { Pictogram } from './Pictogram';
 
@@ -20,11 +21,12 @@ interface Props {
 export function ExerciseButton({ exercise, figures, roomy }: Props) {
   const { name } = EXERCISES[exercise];
   const { fontScale } = useWindowDimensions();
-  const best = figures.bestOf[exercise];
+  const { reps: best, variation } = figures.bestOf[exercise];
+  const bestSet = withVariation(formatNumber(best), variation);
   const today = figures.totals.repsOf[exercise];
   let note = 'Count your first set';
-  if (today > 0) note = `${formatNumber(today)} today · best set ${formatNumber(best)}`;
-  else if (best > 0) note = `Best set ${formatNumber(best)}`;
+  if (today > 0) note = `${formatNumber(today)} today · best set ${bestSet}`;
+  else if (best > 0) note = `Best set ${bestSet}`;
 
   return (
     <Tappable

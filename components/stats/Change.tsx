@@ -4,25 +4,23 @@ import { formatPercent } from '@/lib/locale/numbers';
 import { colors } from '@/lib/theme/colors';
 import { LOOKS } from './looks';
 
-/** Less would show as a change of 0%. */
-const SAME_WITHIN = 0.0005;
-/** Under this, a change keeps a decimal. */
-const SMALL = 0.1;
+/** A smaller change says nothing. */
+const MIN_SHARE = 0.05;
 
 interface Props {
   from: number;
   to: number;
   format: (value: number) => string;
-  moreIsBetter: boolean;
+  moreIsBetter?: boolean;
 }
 
 /** "12% from 120", behind an arrow. A rise from 0 has no percentage. */
 export function Change({ from, to, format, moreIsBetter }: Props) {
-  if (Math.abs(to - from) <= SAME_WITHIN * from) return <Text kind="caption">No change</Text>;
+  const share = Math.abs(to - from) / from;
+  if (share < MIN_SHARE || format(to) === format(from)) return null;
   const { Icon } = LOOKS[to > from ? 'up' : 'down'];
   const color = moreIsBetter && to > from ? colors.success : colors.subtle;
-  const share = Math.abs(to - from) / from;
-  const percent = from > 0 && formatPercent(share, share < SMALL ? 1 : 0);
+  const percent = from > 0 && formatPercent(share);
   const against = `from ${format(from)}`;
   return (
     <View

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { DAY_CELL, MAX_DAY_FONT_SCALE, MonthLayout } from '@/components/calendar/MonthLayout';
 import { classes } from '@/components/ui/classes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { daysBetween, shiftDay, weekStartOf } from '@/lib/calendar/days';
 import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
@@ -13,9 +13,6 @@ import type { Now } from '@/lib/stats/spans';
 /** By shade: the first is a day of rest. White text keeps its contrast on all of them. */
 export const SHADE_CLASSES = ['', 'bg-action/30', 'bg-action/60', 'bg-action'];
 
-const CELL = 'w-[14.28%] items-center justify-center';
-const MAX_FONT_SCALE = 1.4;
-
 interface Props {
   days: Bucket[];
   now: Now;
@@ -24,22 +21,10 @@ interface Props {
 }
 
 export function MonthGrid({ days, now, chosen, onChoose }: Props) {
-  const weekStart = weekStartOf(days[0].first, now.weekStartsOn);
-  const blanks = daysBetween(weekStart, days[0].first);
   const shades = shadesOf(days);
 
   return (
-    <View className="-mx-2 flex-row flex-wrap">
-      {Array.from({ length: 7 }, (_, index) => (
-        <View key={index} aria-hidden className={classes(CELL, 'pb-1')}>
-          <Text kind="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatDay(shiftDay(weekStart, index), 'weekdayInitial')}
-          </Text>
-        </View>
-      ))}
-      {Array.from({ length: blanks }, (_, index) => (
-        <View key={index} className={CELL} />
-      ))}
+    <MonthLayout first={days[0].first} weekStartsOn={now.weekStartsOn} className="-mx-2">
       {days.map(({ first: day, sets, reps }, index) => {
         const circle = (
           <View
@@ -50,7 +35,7 @@ export function MonthGrid({ days, now, chosen, onChoose }: Props) {
             )}
           >
             <Text
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
               className={classes(
                 'text-sm',
                 sets > 0 ? 'font-semibold' : 'text-subtle',
@@ -69,16 +54,16 @@ export function MonthGrid({ days, now, chosen, onChoose }: Props) {
             aria-label={`${formatDay(day, 'full')}, ${plural(reps, 'rep')}`}
             aria-expanded={day === chosen}
             onPress={() => onChoose(day)}
-            className={classes(CELL, 'h-11 active:opacity-70')}
+            className={classes(DAY_CELL, 'h-11 active:opacity-70')}
           >
             {circle}
           </Tappable>
         ) : (
-          <View key={day} aria-hidden className={classes(CELL, 'h-11')}>
+          <View key={day} aria-hidden className={classes(DAY_CELL, 'h-11')}>
             {circle}
           </View>
         );
       })}
-    </View>
+    </MonthLayout>
   );
 }

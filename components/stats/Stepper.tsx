@@ -6,7 +6,6 @@ import { Text } from '@/components/ui/Text';
 
 interface Props {
   title: string;
-  caption?: string;
   /** Completes the buttons' names: "Earlier month". */
   noun: string;
   hasEarlier: boolean;
@@ -15,7 +14,7 @@ interface Props {
   onStep: (step: number) => void;
 }
 
-export function Stepper({ title, caption, noun, hasEarlier, hasLater, onStep }: Props) {
+export function Stepper({ title, noun, hasEarlier, hasLater, onStep }: Props) {
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -27,11 +26,6 @@ export function Stepper({ title, caption, noun, hasEarlier, hasLater, onStep }: 
       />
       <View accessible aria-live="polite" className="flex-1">
         <Text className="text-center font-semibold">{title}</Text>
-        {caption !== undefined && (
-          <Text kind="caption" className="text-center">
-            {caption}
-          </Text>
-        )}
       </View>
       <IconButton
         repeatable

@@ -3,7 +3,7 @@ import { RepBars } from '@/components/charts/RepBars';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatDayRange } from '@/lib/locale/dates';
-import { formatDuration, formatNumber } from '@/lib/locale/numbers';
+import { formatDuration, formatNumber, plural } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Period } from '@/lib/stats/periods';
@@ -13,11 +13,9 @@ import { Change } from './Change';
 import { FigureGrid, GridFigure } from './FigureGrid';
 
 const TOTALS = [
-  { key: 'reps', label: 'Reps', format: formatNumber, moreIsBetter: true },
-  { key: 'activeDays', label: 'Days trained', format: formatNumber, moreIsBetter: true },
-  { key: 'sets', label: 'Sets', format: formatNumber, moreIsBetter: true },
-  // The same reps done more slowly are no gain.
-  { key: 'activeSeconds', label: 'Active time', format: formatDuration, moreIsBetter: false },
+  { key: 'reps', label: 'Reps', format: formatNumber },
+  { key: 'activeDays', label: 'Days trained', format: formatNumber },
+  { key: 'sets', label: 'Sets', format: formatNumber },
 ] as const;
 
 /** It means something only within one exercise. */
@@ -25,8 +23,30 @@ const AVERAGE_SET = {
   key: 'averageSet',
   label: 'Average set',
   format: (reps: number) => formatNumber(reps, Number.isInteger(reps) ? 0 : 1),
-  moreIsBetter: true,
 } as const;
+
+/** Only the camera times a set, so periods are compared only when it timed them all. */
+function ActiveTime({ totals, previous }: Report) {
+  const { activeSeconds, timedSets, sets } = totals;
+  if (sets > 0 && timedSets === 0) return null;
+  const comparable = previous && previous.sets > 0 && previous.timedSets === previous.sets;
+  return (
+    <GridFigure
+      label="Active time"
+      value={formatDuration(activeSeconds)}
+      testID="period-activeSeconds"
+    >
+      {timedSets < sets ? (
+        <Text kind="caption">in {plural(timedSets, 'timed set')}</Text>
+      ) : (
+        // The same reps done more slowly are no gain.
+        comparable && (
+          <Change from={previous.activeSeconds} to={activeSeconds} format={formatDuration} />
+        )
+      )}
+    </GridFigure>
+  );
+}
 
 function comparison(previous: Span, compared: boolean, began: Day): string {
   const dates = formatDayRange(previous.first, previous.last);
@@ -54,25 +74,21 @@ export function VolumeCard({ exercises, period, report, began, now }: Props) {
   return (
     <Card title="Volume">
       <FigureGrid>
-        {figures.map(({ key, label, ...change }) => (
-          <GridFigure
-            key={key}
-            label={label}
-            value={change.format(totals[key])}
-            testID={`period-${key}`}
-          >
-            {compared && <Change from={previous[key]} to={totals[key]} {...change} />}
+        {figures.map(({ key, label, format }) => (
+          <GridFigure key={key} label={label} value={format(totals[key])} testID={`period-${key}`}>
+            {compared && (
+              <Change from={previous[key]} to={totals[key]} format={format} moreIsBetter />
+            )}
           </GridFigure>
         ))}
+        <ActiveTime {...report} />
       </FigureGrid>
       {period.previous && (compared || trained) && (
         <Text kind="caption">{comparison(period.previous, compared, began)}</Text>
       )}
-      {trained && (
-        <View className="gap-3 border-t-hairline border-border pt-3">
-          <RepBars {...{ buckets, exercises, now }} unit={period.unit} />
-        </View>
-      )}
+      <View className="gap-3 border-t-hairline border-border pt-3">
+        <RepBars {...{ buckets, exercises, now }} unit={period.unit} />
+      </View>
     </Card>
   );
 }

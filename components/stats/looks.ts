@@ -14,5 +14,4 @@ export const LOOKS = {
   early: { Icon: Hourglass, color: colors.lilac },
   back: { Icon: RotateCcw, color: colors.lilac },
   idle: { Icon: CirclePause, color: colors.subtle },
-  untrained: { Icon: Hourglass, color: colors.subtle },
 };

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { MeasuredRep, Session } from '@/lib/model/session';
+import type { Variation } from '@/lib/model/variation';
+import { setsOf } from '@/lib/stats/best-set';
 import { attemptsOf, motionOf, type Form } from '@/lib/stats/form';
 import type { Report } from '@/lib/stats/report';
 import { useHistory } from '@/stores/history';
@@ -15,24 +17,29 @@ async function repsOf(session: Session): Promise<MeasuredRep[]> {
   return reps;
 }
 
-async function readForm(sets: Session[], exercise: ExerciseId): Promise<Form | null> {
-  const attempts = attemptsOf(sets, exercise);
+async function readForm(sets: Session[]): Promise<Form | null> {
+  const attempts = attemptsOf(sets);
   return attempts && { attempts, motion: motionOf(await Promise.all(attempts.sample.map(repsOf))) };
 }
 
 /** Form in a period and in the one before. While it reads, the last answer stays, so nothing jumps. */
-export function useForm({ sets, previousSets }: Report, exercise: ExerciseId) {
+export function useForm(
+  { sets, previousSets }: Report,
+  exercise: ExerciseId,
+  variation: Variation,
+) {
   const [forms, setForms] = useState<{ now: Form | null; before: Form | null }>();
 
   useEffect(() => {
     let wanted = true;
-    void Promise.all([readForm(sets, exercise), readForm(previousSets, exercise)]).then(
+    const read = (all: Session[]) => readForm(setsOf(all, exercise, variation));
+    void Promise.all([read(sets), read(previousSets)]).then(
       ([now, before]) => wanted && setForms({ now, before }),
     );
     return () => {
       wanted = false;
     };
-  }, [sets, previousSets, exercise]);
+  }, [sets, previousSets, exercise, variation]);
 
   return forms;
 }

@@ -33,7 +33,7 @@ export function Pills<Value>({ label, options, value, onChange, joined }: Props<
             className={classes(
               'min-h-11 min-w-11 grow items-center justify-center rounded-full px-3 active:opacity-70',
               chosen ? 'bg-action' : 'bg-track',
-              joined && 'min-w-[24%] rounded-lg px-1',
+              joined && 'min-w-[19%] rounded-lg px-1',
             )}
           >
             <Text className={classes('text-sm font-semibold', !chosen && 'text-subtle')}>

@@ -15,6 +15,8 @@ const DAY_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   /** "Jan 2027" */
   shortMonthYear: { month: 'short', year: 'numeric' },
+  /** "January" */
+  monthName: { month: 'long' },
   /** "Jan" */
   month: { month: 'short' },
   /** "Wednesday" */

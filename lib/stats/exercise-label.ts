@@ -1,9 +1,11 @@
 import { EXERCISES } from '@/lib/exercises';
 import type { Session } from '@/lib/model/session';
-import { VARIATION_NAMES } from '@/lib/model/variation';
+import { VARIATION_NAMES, type Variation } from '@/lib/model/variation';
+
+/** "Best set", or "Best set (knees)". */
+export const withVariation = (label: string, variation: Variation): string =>
+  variation === 'full' ? label : `${label} (${VARIATION_NAMES[variation].toLowerCase()})`;
 
 /** "Push-ups", or "Push-ups (knees)". */
-export function exerciseLabel({ exercise, variation }: Pick<Session, 'exercise' | 'variation'>) {
-  const { name } = EXERCISES[exercise];
-  return variation === 'full' ? name : `${name} (${VARIATION_NAMES[variation].toLowerCase()})`;
-}
+export const exerciseLabel = ({ exercise, variation }: Pick<Session, 'exercise' | 'variation'>) =>
+  withVariation(EXERCISES[exercise].name, variation);

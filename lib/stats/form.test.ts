@@ -9,7 +9,7 @@ const repsOf = (durations, { minAngle = 80, gapSec = 0 } = {}) =>
   }));
 
 const set = (reps, partials, more) => ({
-  exercise: 'pushup',
+  source: 'camera',
   reps,
   manualAdjust: 0,
   partials: { ...noPartials(), ...partials },
@@ -55,20 +55,24 @@ describe('attempts', () => {
       set(5, { notStraightened: 3, tooFast: 1 }),
       set(0, { outOfView: 4 }, { manualAdjust: 20 }),
     ];
-    expect(attemptsOf(sets, 'pushup')).toMatchObject({
+    expect(attemptsOf(sets)).toMatchObject({
       sets: 2,
       total: 20,
       countedShare: 0.75,
       commonestMiss: { reason: 'notStraightened', count: 3 },
     });
-    expect(attemptsOf(sets.slice(2), 'pushup')).toBeNull();
+    expect(attemptsOf(sets.slice(2))).toBeNull();
   });
 
-  test('of one exercise are not crowded out by another, or by sets counted by hand', () => {
+  test('are not crowded out by sets that were counted by hand or imported', () => {
     const squat = set(8, {}, { exercise: 'squat' });
     const byHand = set(0, {}, { exercise: 'squat', manualAdjust: 5 });
-    const sets = [...Array(40).fill(set(10)), ...Array(40).fill(byHand), squat];
-    expect(attemptsOf(sets, 'squat')).toMatchObject({
+    const sets = [
+      ...Array(40).fill(set(10, {}, { source: 'import' })),
+      ...Array(40).fill(byHand),
+      squat,
+    ];
+    expect(attemptsOf(sets)).toMatchObject({
       sets: 1,
       commonestMiss: null,
       sample: [squat],
@@ -77,14 +81,14 @@ describe('attempts', () => {
 
   test('are sampled from the whole period', () => {
     const sets = Array.from({ length: 59 }, (_, index) => set(index + 1));
-    const sampled = attemptsOf(sets, 'pushup').sample.map(({ reps }) => reps);
+    const sampled = attemptsOf(sets).sample.map(({ reps }) => reps);
     expect(sampled).toEqual(Array.from({ length: 30 }, (_, index) => 2 * index + 1));
   });
 });
 
 describe('a change of form', () => {
   const form = (sets, misses, minAngle) => ({
-    attempts: attemptsOf(Array(sets).fill(set(20, { tooShallow: misses })), 'pushup'),
+    attempts: attemptsOf(Array(sets).fill(set(20, { tooShallow: misses }))),
     motion: motionOf(Array(sets).fill(repsOf([1], { minAngle }))),
   });
 

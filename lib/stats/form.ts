@@ -1,5 +1,4 @@
 import { mean, median, sum } from 'simple-statistics';
-import type { ExerciseId } from '@/lib/model/exercise-id';
 import {
   PARTIAL_REASONS,
   type MeasuredRep,
@@ -55,12 +54,11 @@ function spreadEvenly<Item>(items: Item[], count: number): Item[] {
   return Array.from({ length: count }, (_, index) => items[Math.round(index * stride)]);
 }
 
-/** Null when the camera saw no attempt at the exercise. */
-export function attemptsOf(sessions: readonly Session[], exercise: ExerciseId): Attempts | null {
-  const seen = sessions.filter(
+/** From sets of one exercise and variation. Null when the camera saw no attempt in them. */
+export function attemptsOf(sets: readonly Session[]): Attempts | null {
+  const seen = sets.filter(
     (set) =>
-      set.exercise === exercise &&
-      (set.reps > 0 || FAULTS.some((fault) => set.partials[fault] > 0)),
+      set.source === 'camera' && (set.reps > 0 || FAULTS.some((fault) => set.partials[fault] > 0)),
   );
   if (seen.length === 0) return null;
 

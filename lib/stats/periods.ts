@@ -1,7 +1,8 @@
 import { daysBetween, shiftDay } from '@/lib/calendar/days';
-import { presentOf, shiftBy, type Now, type Span, type Unit } from './spans';
+import type { Day } from '@/lib/model/day';
+import { shiftBy, spanAround, type Now, type Span, type Unit } from './spans';
 
-export type PeriodKind = 'week' | 'month' | 'year' | 'all';
+export type PeriodKind = 'week' | 'month' | 'weeks' | 'year' | 'all';
 
 export interface Period extends Span {
   kind: PeriodKind;
@@ -15,6 +16,7 @@ export interface Period extends Span {
 export const PERIOD_SIZES = {
   week: { length: 7, unit: 'day' },
   month: { length: 30, unit: 'day' },
+  weeks: { length: 8, unit: 'week' },
   year: { length: 12, unit: 'month' },
 } as const;
 
@@ -36,8 +38,13 @@ export function periodOf(kind: PeriodKind, stepsBack: number, history: Span, now
   }
 
   const { length, unit } = PERIOD_SIZES[kind];
-  const present = presentOf(history, now.today);
-  const endAt = (steps: number) => shiftBy(present, -steps * length, unit);
-  const spanAt = (steps: number) => ({ first: shiftDay(endAt(steps + 1), 1), last: endAt(steps) });
-  return { kind, ...spanAt(stepsBack), unit, previous: spanAt(stepsBack + 1) };
+  // Weeks are the calendar's, so the latest is unfinished.
+  const end = unit === 'week' ? spanAround(history.last, unit, now).last : history.last;
+  const back = (day: Day, steps: number) => shiftBy(day, -steps * length, unit);
+  const spanAt = (steps: number, last: Day) => ({
+    first: shiftDay(back(end, steps + 1), 1),
+    last: back(last, steps),
+  });
+  const last = stepsBack === 0 ? history.last : end;
+  return { kind, ...spanAt(stepsBack, last), unit, previous: spanAt(stepsBack + 1, last) };
 }

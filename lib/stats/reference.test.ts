@@ -51,6 +51,8 @@ const trainee = (dates) =>
         // Each set is done in a zone of its own, which is the worst that travel can do.
         zone,
         exercise: fc.constantFrom('pushup', 'squat'),
+        variation: fc.constantFrom('full', 'knees'),
+        activeSeconds: fc.constantFrom(300, null),
         reps: fc.integer({ min: 0, max: 30 }),
         manualAdjust: fc.integer({ min: -5, max: 5 }),
       }),
@@ -62,7 +64,7 @@ const trainee = (dates) =>
 function sessionAt(nowMs, { hoursAgo, zone, ...fields }) {
   const start = new Date(nowMs - hoursAgo * HOUR_MS - 60_000);
   const day = inTimeZone(zone, () => dayOf(start));
-  return makeSet({ ...fields, day, startedAt: start.toISOString(), activeSeconds: 300 }).session;
+  return makeSet({ activeSeconds: 300, ...fields, day, startedAt: start.toISOString() }).session;
 }
 
 function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {
@@ -74,6 +76,10 @@ function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {
   const back = (unit, steps) => naive.spanBack(today, unit, steps, weekStartsOn);
   const tallyIn = (span) => naive.tally(naive.within(unordered, span));
   const bucketsIn = (span, unit) => naive.buckets(unordered, span, unit, weekStartsOn);
+  function lastBest(exercise) {
+    const { variation = 'full' } = sessions.find((set) => set.exercise === exercise) ?? {};
+    return { variation, reps: naive.bestSet(unordered, { exercise, variation }) };
+  }
 
   expect(todayOf(sessions, now)).toEqual({
     totals: tallyIn(back('day', 0)),
@@ -82,12 +88,11 @@ function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {
       week: naive.streak(unordered, today, 'week', weekStartsOn),
     }),
     week: bucketsIn(back('week', 0), 'day'),
-    bestOf: naive.tally(unordered).bestOf,
+    bestOf: { pushup: lastBest('pushup'), squat: lastBest('squat') },
   });
   expect(overviewOf(sessions, now)).toMatchObject({
     allTime: naive.tally(unordered),
     thisMonth: tallyIn(back('month', 0)),
-    weeks: bucketsIn({ first: back('week', 7).first, last: back('week', 0).last }, 'week'),
   });
 
   const history = spanOfHistory(sessions, today);
@@ -105,6 +110,19 @@ function expectSameAsNaive({ date, hour, weekStartsOn, stepsBack, sets }) {
       records: records.filter(({ session }) => naive.within([session], span).length > 0),
     });
   }
+
+  const weekOf = (steps) => naive.spanBack(end, 'week', steps, weekStartsOn);
+  const weeks = {
+    first: weekOf(8 * stepsBack + 7).first,
+    last: stepsBack ? weekOf(8 * stepsBack).last : end,
+  };
+  expect(report(periodOf('weeks', stepsBack, history, now))).toMatchObject({
+    buckets: bucketsIn(weeks, 'week'),
+    previous: tallyIn({
+      first: naive.dayAfter(weeks.first, -56),
+      last: naive.dayAfter(weeks.last, -56),
+    }),
+  });
 
   const all = periodOf('all', 0, history, now);
   const allTime = report(all);
@@ -161,10 +179,11 @@ test('a set left in tomorrow by a flight from UTC+14 to UTC−11 counts, but not
   });
 });
 
-test('a set from a clock that was years ahead moves neither the periods nor the verdict', () => {
+test('a set from a clock that was years ahead is in the totals, and in no period', () => {
   const now = { today: '2027-01-06', weekStartsOn: 1 };
-  const sessions = ['2031-05-01', '2026-11-21'].map((day) => makeSet({ day, reps: 9 }).session);
-  const { history, verdicts } = overviewOf(sessions, now);
-  expect(periodOf('month', 0, history, now).last).toBe(now.today);
-  expect(verdicts.pushup).toMatchObject({ kind: 'idle', idleDays: 46 });
+  const days = ['9999-12-31', '2027-01-07', '2026-11-21'];
+  const sessions = days.map((day) => makeSet({ day, reps: 9 }).session);
+  const { history, future, allTime } = overviewOf(sessions, now);
+  expect([future, allTime.reps]).toEqual([[sessions[0]], 27]);
+  for (const kind of ['month', 'all']) expect(periodOf(kind, 0, history, now).last).toBe(days[1]);
 });

@@ -64,16 +64,16 @@ export const holds = ({ first, last }: Span, day: Day): boolean => first <= day 
 export const sessionsIn = (sessions: readonly Session[], { first, last }: Span): Session[] =>
   sessionsBetween(sessions, first, last);
 
-/** From the first session to today, or to a later session: travel west leaves one in tomorrow. */
-export function spanOfHistory(sessions: readonly Session[], today: Day): Span {
-  const oldest = sessions[sessions.length - 1]?.day ?? today;
-  const newest = sessions[0]?.day ?? today;
-  return { first: oldest < today ? oldest : today, last: newest > today ? newest : today };
-}
-
 /** Time zones lie up to 26 hours apart. */
 const MAX_TRAVEL_DAYS = 2;
 
-/** Today, or the day of a set that travel left just after it. A later one had a wrong clock. */
-export const presentOf = (history: Span, today: Day): Day =>
-  history.last <= shiftDay(today, MAX_TRAVEL_DAYS) ? history.last : today;
+/**
+ * From the first session to today, or to one that travel west left just after it. A later one
+ * came from a wrong clock, and lies outside.
+ */
+export function spanOfHistory(sessions: readonly Session[], today: Day): Span {
+  const reach = shiftDay(today, MAX_TRAVEL_DAYS);
+  const oldest = sessions[sessions.length - 1]?.day ?? today;
+  const newest = sessions.find(({ day }) => day <= reach)?.day ?? today;
+  return { first: oldest < today ? oldest : today, last: newest > today ? newest : today };
+}

@@ -14,19 +14,20 @@ export function perExercise<Value>(make: (exercise: ExerciseId) => Value): PerEx
 export interface Tally {
   reps: number;
   sets: number;
+  /** Of the `timedSets` alone, which are those that the camera counted. */
   activeSeconds: number;
+  timedSets: number;
   /** Reps a set; 0 without sets. */
   averageSet: number;
   activeDays: number;
   repsOf: PerExercise<number>;
-  bestOf: PerExercise<number>;
 }
 
 export function tally(sessions: readonly Session[]): Tally {
   const repsOf = perExercise(() => 0);
-  const bestOf = perExercise(() => 0);
   let reps = 0;
   let activeSeconds = 0;
+  let timedSets = 0;
   let activeDays = 0;
   let day: Day | undefined;
 
@@ -34,13 +35,13 @@ export function tally(sessions: readonly Session[]): Tally {
     const count = countOf(session);
     reps += count;
     repsOf[session.exercise] += count;
-    if (count > bestOf[session.exercise]) bestOf[session.exercise] = count;
     activeSeconds += session.activeSeconds ?? 0;
+    if (session.activeSeconds !== null) timedSets++;
     if (session.day !== day) activeDays++;
     day = session.day;
   }
 
   const sets = sessions.length;
   const averageSet = sets > 0 ? reps / sets : 0;
-  return { reps, sets, activeSeconds, averageSet, activeDays, repsOf, bestOf };
+  return { reps, sets, activeSeconds, timedSets, averageSet, activeDays, repsOf };
 }

@@ -1,10 +1,11 @@
 import { mean } from 'simple-statistics';
 import type { Challenge } from '@/lib/model/challenge';
 import type { Session } from '@/lib/model/session';
+import { bestSetOf, lastVariationOf } from './best-set';
 import { bucketsOf } from './buckets';
 import { sessionsIn, spanAround, type Now } from './spans';
 import { streaksOf } from './streaks';
-import { tally } from './tally';
+import { perExercise, tally } from './tally';
 
 /** The figures on Home. */
 export function todayOf(sessions: readonly Session[], now: Now) {
@@ -12,7 +13,11 @@ export function todayOf(sessions: readonly Session[], now: Now) {
     totals: tally(sessionsIn(sessions, spanAround(now.today, 'day', now))),
     streaks: streaksOf(sessions, now),
     week: bucketsOf(sessions, spanAround(now.today, 'week', now), 'day', now),
-    bestOf: tally(sessions).bestOf,
+    /** Of the variation last trained. */
+    bestOf: perExercise((exercise) => {
+      const variation = lastVariationOf(sessions, exercise);
+      return { variation, reps: bestSetOf(sessions, exercise, variation) };
+    }),
   };
 }
 

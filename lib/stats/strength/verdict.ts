@@ -1,137 +1,135 @@
-import type { Day } from '@/lib/model/day';
-import { dayNumberOf } from '../day-number';
-import { typicalOn, type StrengthLine } from './line';
-import type { DayReps } from './training-days';
+import { median } from 'simple-statistics';
+import { bestOf, bestOfEach, type DayReps, type TrainingDay } from './training-days';
+import { EASY, RECENT_DAYS, trendOf, type Trend } from './trend';
 
-/** A verdict needs this much training, from the start or since a break. */
-export const MIN_EVIDENCE = { days: 14, trainingDays: 5 };
+/** A rise or fall needs this much training, from the start or since a break. */
+const MIN_EVIDENCE = { days: 14, trainingDays: 5 };
 const IDLE_DAYS = 14;
-/** A change is at least a whole rep, and this share. */
-const MIN_CHANGE = 0.06;
-/** A level stretch is a pause in a rise or fall until it lasts a quarter as long, within limits. */
-const PAUSE = { share: 1 / 4, minDays: 42, maxDays: 112 };
-/** A past peak is named when it is this many times today's level. */
-const PEAK_FACTOR = 1.1;
+/** A break is at least this long, and this many times the median of the gaps before it. */
+const BREAK = { days: 21, factor: 4, gaps: 9 };
+/** Two best sets differ plainly when one is this many times the other. */
+const PLAINLY_MORE = 1.12;
+/** The least change that is told: of a best set, and of a day's reps. */
+const MIN_CHANGE = { set: 1.05, day: 1.2 };
+/** How far back daily reps are compared. */
+const DAILY_DAYS = 182;
+/** A fall is from a level that was reached in this many weeks, not from one good day. */
+const MIN_HIGHER_WEEKS = 3;
 
-type Direction = 'up' | 'down' | 'steady';
-
-/** A stretch of the line that goes one way. */
-interface Phase {
-  direction: Direction;
-  from: DayReps;
-  to: DayReps;
+/** Every count in it was done: a set, or under `dailyReps` a day. */
+export interface Verdict {
+  kind: Trend['direction'] | 'early' | 'back' | 'idle';
+  /** The best set of the last `recentDays` days or, with null, since the start or the break. */
+  recent: DayReps;
+  recentDays: number | null;
+  /** The earlier best set that it rose from, fell from or has held. */
+  from?: DayReps;
+  /** The best set of the four weeks before the break that this run of training follows. */
+  beforeBreak?: DayReps;
+  /** A day's reps then and now, where only they have grown. */
+  dailyReps?: { from: DayReps; to: DayReps };
+  first: DayReps;
+  last: DayReps;
+  record: DayReps;
 }
 
-/** The line's latest phase, which ends on the last training day. */
-export interface Trend {
-  kind: Direction;
-  from: DayReps;
-  to: DayReps;
-  /** The phase that it turned from. */
-  before?: Phase;
-  /** The day on which a rise or fall paused, if it has. */
-  pausedAt?: number;
-  /** The line's highest point, if that is well above its end. */
-  peak?: DayReps;
+const bestWithin = (days: readonly DayReps[], count: number, last: number) =>
+  bestOf(days.filter(({ at }) => last - count < at && at <= last));
+
+export function followsBreak(days: readonly DayReps[], index: number): boolean {
+  const gap = index > 0 ? days[index].at - days[index - 1].at : 0;
+  if (gap < BREAK.days) return false;
+  const earlier = days.slice(Math.max(0, index - 1 - BREAK.gaps), index);
+  const gaps = earlier.slice(1).map(({ at }, place) => at - earlier[place].at);
+  return gaps.length === 0 || gap >= BREAK.factor * median(gaps);
 }
 
-/** What the strength line says today. */
-export type Verdict =
-  | Trend
-  | { kind: 'untrained' }
-  | { kind: 'early'; from: DayReps; to: DayReps }
-  | { kind: 'back'; left: DayReps; breakDays: number; bestSince: number }
-  | { kind: 'idle'; last: DayReps; idleDays: number; peak?: DayReps };
+const isEnough = (days: readonly DayReps[]) =>
+  days.length >= MIN_EVIDENCE.trainingDays &&
+  days[days.length - 1].at - days[0].at + 1 >= MIN_EVIDENCE.days;
 
-/** The Hermes that the benchmarks run has no `Array.at`. */
-const lastOf = <Item>(items: Item[]): Item | undefined => items[items.length - 1];
-
-function directionOf(from: DayReps, to: DayReps): Direction {
-  const least = Math.max(1, MIN_CHANGE * Math.min(from.reps, to.reps));
-  if (Math.abs(to.reps - from.reps) < least) return 'steady';
-  return to.reps > from.reps ? 'up' : 'down';
-}
-
-/** Joins each phase to the one before it where `joins` says so. */
-function joined(phases: Phase[], joins: (earlier: Phase, later: Phase) => boolean): Phase[] {
-  const result: Phase[] = [];
-  for (const phase of phases) {
-    const earlier = lastOf(result);
-    if (earlier && joins(earlier, phase)) earlier.to = phase.to;
-    else result.push({ ...phase });
+/** The days since the last break. One that has proved a short holiday at no cost is passed over. */
+function latestRun(days: readonly TrainingDay[]) {
+  for (let index = days.length - 1; index > 0; index--) {
+    if (!followsBreak(days, index)) continue;
+    const [run, left, back] = [days.slice(index), days[index - 1].at, days[index].at];
+    const beforeBreak = bestWithin(days, RECENT_DAYS, left);
+    const onReturn = bestWithin(run, MIN_EVIDENCE.days, back + MIN_EVIDENCE.days - 1);
+    const wasFree =
+      back - left < 2 * RECENT_DAYS && beforeBreak.reps < PLAINLY_MORE * onReturn.reps;
+    if (!wasFree || !isEnough(run)) return { run, beforeBreak };
   }
-  return result;
+  return { run: days };
 }
 
-/** −1, 0 or 1. The ends of a level leg differ by rounding error. */
-const lean = ({ from, to }: Pick<Phase, 'from' | 'to'>) =>
-  Math.sign(Math.round(1000 * (to.reps - from.reps)));
+/** Of the last four weeks, or of eight if those hold a plainly better set from day `since` on. */
+function recentBest(run: readonly DayReps[], today: number, since: number) {
+  const [four, eight] = [1, 2].map((blocks) => bestWithin(run, blocks * RECENT_DAYS, today));
+  const wasEasy = eight.at >= since && eight.reps >= PLAINLY_MORE * four.reps;
+  const length = wasEasy ? 2 * RECENT_DAYS : RECENT_DAYS;
+  return { recent: wasEasy ? eight : four, recentDays: run[0].at > today - length ? null : length };
+}
 
-function phasesOf(corners: DayReps[]): Phase[] {
-  const days = ({ from, to }: Phase) => to.at - from.at;
-  const isPause = (run: Phase, leg: Phase) =>
-    lean(leg) === 0 &&
-    days(leg) < Math.max(PAUSE.minDays, Math.min(PAUSE.maxDays, PAUSE.share * days(run)));
-  const legs = corners
-    .slice(1)
-    .map((to, index): Phase => ({ direction: 'steady', from: corners[index], to }));
-
-  // Legs are joined before they are judged, so that small steps add up to a change.
-  const stretches = joined(legs, (run, leg) => lean(run) === lean(leg) || isPause(run, leg));
-  return joined(
-    stretches.map(({ from, to }) => ({ direction: directionOf(from, to), from, to })),
-    (earlier, later) => earlier.direction === later.direction,
+/** A rise or fall is told only where real sets show it. */
+function isShown(
+  { direction, from }: Trend,
+  run: readonly DayReps[],
+  recent: number,
+  today: number,
+) {
+  if (direction === 'up') return recent >= MIN_CHANGE.set * from.reps;
+  const higher = bestOfEach(7, run).filter(
+    ({ at, reps }) => at >= from.at - RECENT_DAYS && reps > recent,
   );
+  const wasEasy = recent < EASY.share * bestWithin(run, 2 * RECENT_DAYS, today).reps;
+  const isLower = from.reps >= MIN_CHANGE.set * recent && higher.length >= MIN_HIGHER_WEEKS;
+  return direction === 'down' && isLower && !wasEasy;
 }
 
-function peakOf(corners: DayReps[], now: DayReps): DayReps | undefined {
-  // Of a level top, the end: that is when the peak was last held.
-  const peak = corners.reduce((from, to) => (lean({ from, to }) >= 0 ? to : from));
-  return peak.reps >= Math.max(now.reps + 1, PEAK_FACTOR * now.reps) ? peak : undefined;
+/** A middling day now against the biggest of four earlier weeks, if it is plainly more. */
+function dailyGrowth(run: readonly TrainingDay[], today: number): Verdict['dailyReps'] {
+  const totals = run
+    .filter(({ at }) => at > today - DAILY_DAYS)
+    .map(({ at, total }) => ({ at, reps: total }));
+  const from = bestWithin(totals, RECENT_DAYS, totals[0].at + RECENT_DAYS - 1);
+  const recent = totals
+    .filter(({ at }) => at > today - RECENT_DAYS)
+    .sort((a, b) => a.reps - b.reps);
+  const to = recent[(recent.length - 1) >> 1];
+  return to.reps >= MIN_CHANGE.day * from.reps ? { from, to } : undefined;
 }
 
-export function verdictOf(line: StrengthLine, today: Day): Verdict {
-  const { bests, fitted, corners, breaks } = line;
-  if (bests.length === 0) return { kind: 'untrained' };
-  const on = (at: number) => ({ at, reps: typicalOn(line, at) });
-  const to = on(bests[bests.length - 1].at);
-  const peak = peakOf(corners, to);
-  const idleDays = dayNumberOf(today) - to.at;
-  if (idleDays >= IDLE_DAYS) return { kind: 'idle', last: to, idleDays, peak };
+/** From the training days of one exercise and variation up to `today`. There must be one. */
+export function verdictOf(days: readonly TrainingDay[], today: number): Verdict {
+  const { run, beforeBreak } = latestRun(days);
+  const last = days[days.length - 1];
+  const facts = { first: days[0], last, record: bestOf(days), beforeBreak };
+  if (today - last.at >= IDLE_DAYS) {
+    const recent = bestWithin(days, RECENT_DAYS, last.at);
+    return { ...facts, kind: 'idle', recent, recentDays: RECENT_DAYS };
+  }
 
-  const lastBreak = lastOf(breaks);
-  const resumed = lastBreak?.back ?? bests[0].at;
-  const since = (days: DayReps[]) => days.filter(({ at }) => at >= resumed);
-  const isEnough =
-    to.at - resumed + 1 >= MIN_EVIDENCE.days && since(fitted).length >= MIN_EVIDENCE.trainingDays;
-  const phases = phasesOf(corners);
-  const phase = lastOf(phases);
-  if (!isEnough || !phase) {
-    if (!lastBreak) return { kind: 'early', from: on(resumed), to };
-    const bestSince = Math.max(...since(bests).map(({ reps }) => reps));
+  const trend = trendOf(run);
+  const { direction, from } = trend;
+  const best = recentBest(run, today, direction === 'up' ? from.at : Infinity);
+  if (isEnough(run) && isShown(trend, run, best.recent.reps, today)) {
+    return { ...facts, ...best, kind: direction, from };
+  }
+  // That nothing changes takes longer to show.
+  if (!isEnough(run) || last.at - run[0].at < RECENT_DAYS) {
+    const recent = bestOf(run);
+    const start = recent.reps > run[0].reps ? run[0] : undefined;
     return {
-      kind: 'back',
-      left: on(lastBreak.left),
-      breakDays: resumed - lastBreak.left,
-      bestSince,
+      ...facts,
+      kind: beforeBreak ? 'back' : 'early',
+      recent,
+      recentDays: null,
+      from: start,
     };
   }
-
-  const { direction, from } = phase;
-  const bend = corners[corners.length - 2];
-  const pausedAt = lean({ from: bend, to }) === 0 ? bend.at : undefined;
-  const start = on(Math.max(from.at, resumed));
-  // What a break cost is no trend.
-  if (direction === 'down' && pausedAt !== undefined && directionOf(start, to) === 'steady') {
-    return { kind: 'steady', from: start, to, before: phase, peak };
-  }
-  const before = lastOf(phases.slice(0, -1));
-  // Nor was anything held through a break.
-  if (direction === 'steady') return { kind: direction, from: start, to, before, peak };
-  // A fall that starts about as high as the line ever was starts from its peak.
-  const fromPeak = direction === 'down' && peak && directionOf(from, peak) === 'steady';
-  return { kind: direction, from, to, before, pausedAt, peak: fromPeak ? from : peak };
+  const held = recentBest(run, today, from.at);
+  const [low, high] = [from.reps, held.recent.reps].sort((a, b) => a - b);
+  const isHeld = from.at <= today - (held.recentDays ?? Infinity) && high < PLAINLY_MORE * low;
+  const dailyReps = dailyGrowth(run, today);
+  return { ...facts, ...held, kind: 'steady', from: isHeld ? from : undefined, dailyReps };
 }
-
-export const isTrend = (verdict: Verdict): verdict is Trend =>
-  ['up', 'down', 'steady'].includes(verdict.kind);

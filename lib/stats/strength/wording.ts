@@ -2,100 +2,83 @@ import { formatDay } from '@/lib/locale/dates';
 import { formatNumber, plural } from '@/lib/locale/numbers';
 import { dayNumbered } from '../day-number';
 import type { DayReps } from './training-days';
-import { MIN_EVIDENCE, type Trend, type Verdict } from './verdict';
+import type { Verdict } from './verdict';
 
+/** How long ago a set is still named by its day, and then by its month without the year. */
+const NAMED_BY = { dayWithin: 56, monthWithin: 300 };
 const MONTH_DAYS = 30.44;
-const YEAR_DAYS = 365.25;
-/** A turn within this many days is news, and gets a date. */
-const RECENT_DAYS = 90;
 
-/** "6 days", "7 weeks", "18 months", "2.5 years" */
+const TITLES = {
+  up: 'Getting stronger',
+  down: 'Trending down',
+  steady: 'Holding steady',
+  early: 'Too early to tell',
+  back: 'Back in training',
+};
+
 function lengthOf(days: number): string {
-  if (days < 21) return plural(days, 'day');
-  if (days < RECENT_DAYS) return plural(Math.round(days / 7), 'week');
+  if (days < 90) return plural(days, 'day');
   const months = Math.round(days / MONTH_DAYS);
-  if (months < 24) return plural(months, 'month');
-  const years = Math.round((2 * days) / YEAR_DAYS) / 2;
-  return `${formatNumber(years, Number.isInteger(years) ? 0 : 1)} years`;
+  return months < 24 ? plural(months, 'month') : plural(Math.round(months / 12), 'year');
 }
 
 const count = ({ reps }: DayReps) => formatNumber(reps);
-const spanOf = ({ from, to }: Pick<Trend, 'from' | 'to'>) => lengthOf(to.at - from.at + 1);
 
-/** The day of a bend is an estimate. */
-const when = (at: number, latest: DayReps) =>
-  latest.at - at < RECENT_DAYS
-    ? `around ${formatDay(dayNumbered(at), 'dayMonth')}`
-    : `in ${formatDay(dayNumbered(at), 'monthYear')}`;
-
-const peakNote = (peak: DayReps, latest: DayReps) =>
-  `It peaked at ${count(peak)} ${when(peak.at, latest)}.`;
-
-/** The one thing most worth knowing beyond the latest phase. */
-function noteOn({ kind, from, to, before, pausedAt, peak }: Trend): string | undefined {
-  const fallsFromPeak = kind === 'down' && peak?.at === from.at;
-  if (peak && !fallsFromPeak) return peakNote(peak, to);
-  if (kind === 'down' && before?.direction === 'up') {
-    const rise = `after a rise from ${count(before.from)}`;
-    return `It ${fallsFromPeak ? 'peaked' : 'turned'} ${when(from.at, to)}, ${rise}.`;
-  }
-  if (kind === 'up' && before?.direction === 'down') {
-    return `It turned ${when(from.at, to)}, after a fall from ${count(before.from)}.`;
-  }
-  if (pausedAt !== undefined) return `It levelled off ${when(pausedAt, to)}.`;
-  if (!before) return undefined;
-  if (kind === 'steady') {
-    return `Before that it ${before.direction === 'up' ? 'rose' : 'fell'} from ${count(before.from)}.`;
-  }
-  return to.at - from.at < RECENT_DAYS ? `It turned ${when(from.at, to)}.` : undefined;
+/** "26 on 12 Nov", "26 in November", "26 in November 2025" */
+function dated(done: DayReps, today: number): string {
+  const day = dayNumbered(done.at);
+  if (today - done.at < NAMED_BY.dayWithin)
+    return `${count(done)} on ${formatDay(day, 'dayMonth')}`;
+  const style = today - done.at < NAMED_BY.monthWithin ? 'monthName' : 'monthYear';
+  return `${count(done)} in ${formatDay(day, style)}`;
 }
 
-function movement(stretch: Pick<Trend, 'from' | 'to'>, verb: string): string {
-  const { from, to } = stretch;
-  return `Typical best set ${verb} from ${count(from)} to ${count(to)} over ${spanOf(stretch)}.`;
-}
-
-const level = (stretch: Pick<Trend, 'from' | 'to'>) =>
-  `Typical best set has been about ${count(stretch.to)} for ${spanOf(stretch)}.`;
-
-function titleAndSentences(verdict: Verdict): [string, ...(string | undefined)[]] {
-  switch (verdict.kind) {
-    case 'up':
-      return ['Getting stronger', movement(verdict, 'rose'), noteOn(verdict)];
-    case 'down':
-      return ['Trending down', movement(verdict, 'fell'), noteOn(verdict)];
-    case 'steady':
-      return ['Holding steady', level(verdict), noteOn(verdict)];
-    case 'untrained':
-      return ['No sets yet', 'Start one from Home to begin your strength line.'];
-    case 'early': {
-      const { from, to } = verdict;
-      const { trainingDays, days } = MIN_EVIDENCE;
-      const soFar = count(from) === count(to) ? level(verdict) : movement(verdict, 'went');
-      return [
-        'Too early to tell',
-        from.at === to.at ? `Your first day’s best set is ${count(to)}.` : soFar,
-        `A trend takes ${formatNumber(trainingDays)} training days across ${plural(days, 'day')}.`,
-      ];
-    }
-    case 'back':
-      return [
-        'Back in training',
-        `Typical best set was ${count(verdict.left)} before a break of ${lengthOf(verdict.breakDays)}.`,
-        `Your best since is ${formatNumber(verdict.bestSince)}.`,
-      ];
-    case 'idle': {
-      const { last, idleDays, peak } = verdict;
-      return [
-        `Last trained ${idleDays < RECENT_DAYS ? plural(idleDays, 'day') : lengthOf(idleDays)} ago`,
-        `On ${formatDay(dayNumbered(last.at))}, your typical best set was ${count(last)}.`,
-        peak && peakNote(peak, { ...last, at: last.at + idleDays }),
-      ];
-    }
+function bestSetSentence(verdict: Verdict, today: number): string {
+  const { kind, recent, recentDays, from, beforeBreak, last } = verdict;
+  const weeks = recentDays && plural(recentDays / 7, 'week');
+  if (kind === 'idle') {
+    return `Your best set in the ${weeks} to ${formatDay(dayNumbered(last.at))} was ${count(recent)}.`;
   }
+  const span = weeks
+    ? `in the last ${weeks} was`
+    : beforeBreak
+      ? 'since your break is'
+      : 'so far is';
+  const opening = `Your best set ${span} ${count(recent)}`;
+  if (!from) return `${opening}.`;
+  if (kind === 'steady') return `${opening}. You did ${dated(from, today)}.`;
+  return `${opening}, ${kind === 'down' ? 'down' : 'up'} from ${dated(from, today)}.`;
 }
 
-export function wordsFor(verdict: Verdict): { title: string; detail: string } {
-  const [title, ...sentences] = titleAndSentences(verdict);
-  return { title, detail: sentences.filter(Boolean).join(' ') };
+/** The one thing most worth knowing beyond that. */
+function contextSentence(verdict: Verdict, today: number): string {
+  const { kind, recent, from, beforeBreak, dailyReps, first, record } = verdict;
+  if (kind === 'early') return 'A trend takes a few weeks to show.';
+  if (dailyReps) {
+    return `But your daily reps have grown, from ${dated(dailyReps.from, today)} to ${count(dailyReps.to)}.`;
+  }
+  const short = beforeBreak ? beforeBreak.reps - recent.reps : 0;
+  if (beforeBreak && kind !== 'idle' && short > 0) {
+    return `That is ${formatNumber(short)} short of the ${dated(beforeBreak, today)}, before your break.`;
+  }
+  if (beforeBreak && kind === 'back') return `Before it you did ${dated(beforeBreak, today)}.`;
+  return [
+    kind !== 'down' &&
+      first.reps < Math.min(recent.reps, from?.reps ?? Infinity) &&
+      `You began at ${count(first)}.`,
+    record.reps > Math.max(recent.reps, from?.reps ?? 0) &&
+      `Your record was ${dated(record, today)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** There is no verdict while every set is dated in the future, or corrected to 0. */
+export function wordsFor(verdict: Verdict | null, today: number) {
+  if (!verdict) return { title: TITLES.early, detail: 'There are no reps up to today to go by.' };
+  const { kind, last } = verdict;
+  return {
+    title: kind === 'idle' ? `Last trained ${lengthOf(today - last.at)} ago` : TITLES[kind],
+    detail: `${bestSetSentence(verdict, today)} ${contextSentence(verdict, today)}`.trim(),
+  };
 }

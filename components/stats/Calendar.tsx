@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES } from '@/lib/exercises';
@@ -18,6 +17,15 @@ import { SessionLink } from './SessionLink';
 import { Stepper } from './Stepper';
 import { StreakFigures } from './StreakFigures';
 
+/** A set without the camera has no duration, and may have no time of day. */
+const timesOf = (session: Session) =>
+  [
+    session.hasTimeOfDay && formatStartTime(session),
+    session.activeSeconds !== null && `lasted ${formatClock(session.activeSeconds)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
 interface Props {
   sessions: readonly Session[];
   /** The one that `sessions` are limited to. */
@@ -27,7 +35,7 @@ interface Props {
   opensOn: Day;
 }
 
-export function CalendarCard({ sessions, exercise, history, now, opensOn }: Props) {
+export function Calendar({ sessions, exercise, history, now, opensOn }: Props) {
   const [turnedTo, turn] = useState(opensOn);
   const [chosen, setChosen] = useState<Day>();
   const streaks = useMemo(() => exercise && streaksOf(sessions, now), [exercise, sessions, now]);
@@ -38,7 +46,7 @@ export function CalendarCard({ sessions, exercise, history, now, opensOn }: Prop
   const open = trained.find(({ first }) => first === chosen) ?? trained.at(-1);
 
   return (
-    <Card title="Calendar">
+    <>
       {exercise && streaks && (
         <FigureGrid>
           <StreakFigures streaks={streaks} of={EXERCISES[exercise].name} />
@@ -67,14 +75,10 @@ export function CalendarCard({ sessions, exercise, history, now, opensOn }: Prop
             {formatDay(open.first, 'full')}
           </Text>
           {sessionsIn(sessions, open).map((session) => (
-            <SessionLink
-              key={session.id}
-              session={session}
-              detail={`${formatStartTime(session)} · lasted ${formatClock(session.activeSeconds ?? 0)}`}
-            />
+            <SessionLink key={session.id} session={session} detail={timesOf(session)} />
           ))}
         </View>
       )}
-    </Card>
+    </>
   );
 }

@@ -1,16 +1,18 @@
 import { useWindowDimensions, View } from 'react-native';
-import { Card } from '@/components/ui/Card';
 import { classes } from '@/components/ui/classes';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/exercises';
 import { plural } from '@/lib/locale/numbers';
 import type { ExerciseId } from '@/lib/model/exercise-id';
+import type { Variation } from '@/lib/model/variation';
+import { setsOf } from '@/lib/stats/best-set';
+import { exerciseLabel } from '@/lib/stats/exercise-label';
 import { formChange, MIN_SETS, type Form, type FormChange } from '@/lib/stats/form';
 import type { Report } from '@/lib/stats/report';
 import { LARGE_TEXT } from './FigureGrid';
 import { formVerdict, MEASURES, sourceOf } from './form-text';
 import { LOOKS } from './looks';
 import { useForm } from './useForm';
+import type { Selection } from './useSelection';
 import { VerdictText } from './VerdictText';
 
 interface TableProps {
@@ -73,8 +75,9 @@ function FormTable({ now, before, change }: TableProps) {
   );
 }
 
-function ExerciseForm({ exercise, report }: { exercise: ExerciseId; report: Report }) {
-  const forms = useForm(report, exercise);
+function ExerciseForm(props: { exercise: ExerciseId; variation: Variation; report: Report }) {
+  const { exercise, variation, report } = props;
+  const forms = useForm(report, exercise, variation);
   if (!forms) return null;
   const { now, before } = forms;
   const change = now && before && formChange(before, now);
@@ -82,7 +85,7 @@ function ExerciseForm({ exercise, report }: { exercise: ExerciseId; report: Repo
   return (
     <View testID={`form-${exercise}`} className="gap-2 border-t-hairline border-border pt-3">
       <Text role="heading" aria-level={3} className="font-semibold">
-        {EXERCISES[exercise].name}
+        {exerciseLabel(props)}
       </Text>
       {verdict && (
         <VerdictText {...LOOKS[verdict.kind]} {...verdict} testID={`form-verdict-${exercise}`} />
@@ -100,18 +103,21 @@ function ExerciseForm({ exercise, report }: { exercise: ExerciseId; report: Repo
 }
 
 /** What only the camera knows: the attempts that counted, depth, tempo and how a set fades. */
-export function FormCard(props: { exercises: readonly ExerciseId[]; report: Report }) {
-  const { exercises, report } = props;
+export function FormReport(
+  props: Pick<Selection, 'exercises' | 'variations'> & { report: Report },
+) {
+  const { exercises, variations, report } = props;
+  const done = exercises.filter((id) => setsOf(report.sets, id, variations[id].shown).length > 0);
   return (
-    <Card title="Form">
+    <>
       <Text kind="caption">
-        Depth is the joint’s angle at the bottom, so smaller is deeper. Tempo is the time of one
-        rep.
+        {done.length > 0
+          ? 'Depth is the joint’s angle at the bottom, so smaller is deeper. Tempo is the time of one rep.'
+          : 'No sets in this period.'}
       </Text>
-      {exercises.map(
-        (id) =>
-          report.totals.repsOf[id] > 0 && <ExerciseForm key={id} exercise={id} report={report} />,
-      )}
-    </Card>
+      {done.map((id) => (
+        <ExerciseForm key={id} exercise={id} variation={variations[id].shown} report={report} />
+      ))}
+    </>
   );
 }

@@ -2,7 +2,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/lib/locale/dates';
 import { formatNumber } from '@/lib/locale/numbers';
@@ -12,10 +11,10 @@ import { SessionLink } from './SessionLink';
 const SHOWN_AT_FIRST = 4;
 const SHOWN_PER_TAP = 20;
 
-export function RecordsCard({ records }: { records: SetRecord[] }) {
+export function RecordList({ records }: { records: SetRecord[] }) {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
-    <Card title="Records">
+    <>
       {records.length === 0 ? (
         <Text kind="caption">None in this period. Beat your best set to add one.</Text>
       ) : (
@@ -37,6 +36,6 @@ export function RecordsCard({ records }: { records: SetRecord[] }) {
           onPress={() => setShown(shown + SHOWN_PER_TAP)}
         />
       )}
-    </Card>
+    </>
   );
 }
