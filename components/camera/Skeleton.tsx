@@ -4,6 +4,7 @@ import Svg, { G } from 'react-native-svg';
 import { LivePath, type LivePathHandle } from '@/components/ui/LivePath';
 import { cameraSource } from '@/lib/pose/camera-source';
 import { colors } from '@/lib/theme/colors';
+import { useLive } from '@/stores/live';
 import { skeletonPaths, type Size } from './skeleton-paths';
 
 /** The tracked body, over a preview of size `box`. Frames reach it without a React render. */
@@ -16,8 +17,11 @@ export function Skeleton({ box }: { box: Size }) {
     () =>
       cameraSource.subscribe({
         onFrame(frame) {
-          if (frame.secondary) return;
-          const paths = skeletonPaths(frame, box);
+          const { traineeId } = useLive.getState();
+          const isOther = traineeId ? frame.personId !== traineeId : frame.secondary;
+          if (frame.landmarks && isOther) return;
+          const shown = traineeId === null ? { ...frame, landmarks: null } : frame;
+          const paths = skeletonPaths(shown, box);
           bones.current?.draw(paths.bones);
           jointRims.current?.draw(paths.joints);
           joints.current?.draw(paths.joints);

@@ -1,7 +1,8 @@
 import type { PoseFrame } from '@/lib/pose/frame';
-import type { Reading, RepCounter } from './reading';
+import type { Reading, RepCounter, TraineeChoice } from './reading';
 import {
   IN_VIEW_MS,
+  isContested,
   isInPlace,
   mayTakeOver,
   noteSighting,
@@ -15,7 +16,7 @@ const REMEMBERED = 8;
 /** For sources that only ever show one person, and so give no place. */
 const ONLY_PLACE = { x: 0, y: 0, size: 1 };
 
-type Counted = Person & { counter: RepCounter };
+type Counted = Person & { id: PoseFrame['personId']; counter: RepCounter };
 
 /** Counts each tracked person's movement apart, and reports the trainee's alone. */
 export function countEachPerson(createCounter: () => RepCounter): RepCounter {
@@ -31,6 +32,7 @@ export function countEachPerson(createCounter: () => RepCounter): RepCounter {
 
   function personIn({ personId, place = ONLY_PLACE }: PoseFrame): Counted {
     const person = people.get(personId) ?? {
+      id: personId,
       counter: createCounter(),
       firstPlace: place,
       seenAtMs: -Infinity,
@@ -55,35 +57,40 @@ export function countEachPerson(createCounter: () => RepCounter): RepCounter {
     return person === trainee.person ? !isInPlace(trainee, shown) : isInPlace(trainee, person);
   }
 
-  function readPerson(frame: PoseFrame): Reading {
+  function readPerson(frame: PoseFrame, given?: TraineeChoice): Reading {
     const person = personIn(frame);
     const reading = person.counter.read(frame);
-    const earlier = trainee;
-    const isAccepted = !earlier || noteSighting(earlier, person);
     const rep = reading.events.find((event) => event.type === 'rep');
+    const isOwnChoice = !trainee || noteSighting(trainee, person);
+    let isAccepted = given ? given.personId === frame.personId : isOwnChoice;
 
-    if (rep && (isAccepted || mayTakeOver(earlier, person))) {
-      trainee = traineeAfterRep(person, isAccepted ? earlier : null);
-      const isSecondOfTwo =
-        earlier && !isAccepted && earlier.repAtMs > nowMs - 1000 * rep.durationSec;
+    if (rep && isAccepted) trainee = traineeAfterRep(person, trainee);
+    else if (rep && trainee && !given) {
       // Of two reps done in step, one has been counted already.
-      if (isSecondOfTwo) reading.events = [];
-      shown = person;
-    } else if (isAccepted && isBetterShown(person, frame)) shown = person;
-    else if (!isAccepted && shown === person) shown = undefined;
+      const isInStep = trainee.repAtMs > nowMs - 1000 * rep.durationSec;
+      if (isInStep) reading.events = [];
+      else trainee.contestedAtMs = nowMs;
+      isAccepted = mayTakeOver(trainee, person);
+      if (isAccepted) trainee = traineeAfterRep(person, null);
+    }
+    if (!isAccepted && shown === person) shown = undefined;
+    if (isAccepted && (rep || given || isBetterShown(person, frame))) shown = person;
 
     if (shown === person) return (latest = reading);
     return latest && isInView(shown) ? { ...latest, events: [] } : readNobody(frame);
   }
 
   return {
-    read(frame) {
+    read(frame, given) {
       // A timestamp that repeats, goes back or is no number lets no time pass.
       const elapsedMs = frame.timestampMs - timestampMs;
       if (elapsedMs > 0 && elapsedMs < Infinity) nowMs += elapsedMs;
       timestampMs = frame.timestampMs;
       if (trainee && nowMs > trainee.untilMs) trainee = null;
-      return frame.landmarks ? readPerson(frame) : readNobody(frame);
+      const reading = frame.landmarks ? readPerson(frame, given) : readNobody(frame);
+      if (!trainee) return reading;
+      const personId = shown && isInView(shown) ? shown.id : null;
+      return { ...reading, trainee: { personId, isContested: isContested(trainee, nowMs) } };
     },
     restart() {
       for (const { counter } of people.values()) counter.restart();

@@ -26,6 +26,14 @@ export type CounterEvent = RepResult | { type: 'ready' };
 
 export type RepPhase = 'up' | 'down';
 
+/** Who the trainee is, among the people tracked. */
+export interface TraineeChoice {
+  /** Null while they are out of view. */
+  personId: PoseFrame['personId'] | null;
+  /** Someone else has just done a rep while they did none, and it was not counted. */
+  isContested: boolean;
+}
+
 /** What the counter makes of one frame. */
 export interface Reading {
   /** The exercise's joints are tracked. */
@@ -46,10 +54,13 @@ export interface Reading {
   /** "Keep hips level" applies. It is already steady enough to show as it is. */
   hipsOutOfLine: boolean;
   events: CounterEvent[];
+  /** Absent until someone has done a rep. */
+  trainee?: TraineeChoice;
 }
 
 export interface RepCounter {
-  read(frame: PoseFrame): Reading;
+  /** A `trainee` that another exercise's counter chose overrules this one's own choice. */
+  read(frame: PoseFrame, trainee?: TraineeChoice): Reading;
   /** Forgets any rep under way and waits for the top position again, as after a pause. */
   restart(): void;
 }

@@ -2,6 +2,7 @@
 import { away, loiter, perform, sequence, walk } from '@/scripts/figure/scenes';
 import { countSet } from '@/testing/counting';
 import { trackActs } from '@/testing/ideal-models';
+import { createCountingRig } from '@/testing/live-rig';
 
 const LEFT = { centreX: 0.25, scale: 0.85 };
 const RIGHT = { centreX: 0.75, scale: 0.85 };
@@ -96,6 +97,42 @@ describe('they stay the trainee', () => {
     const far = { centreX: 0.6, scale: 0.42 };
     const back = walk(2, { ...far, centreX: 1.1 }, far);
     expect(await repsOf([sequence(leaves, away(3), back, squats(3, far))])).toBe(5);
+  });
+});
+
+describe('in a workout', () => {
+  const MAT = { centreX: 0.35, scale: 0.6 };
+  const BESIDE = { centreX: 0.85, scale: 0.7 };
+  const plank = (holdSec) => perform({ exercise: 'pushup', moves: [{ holdSec }], ...MAT });
+
+  /** The view after each frame. */
+  async function viewsOf(acts, plan) {
+    const rig = createCountingRig(plan);
+    const { frames } = await trackActs(acts);
+    const views = frames.map((frame, index) => {
+      rig.freeze(frame.timestampMs - (frames[index - 1]?.timestampMs ?? 0));
+      rig.flow.read(frame);
+      return rig.view();
+    });
+    return { views, frames, sets: rig.sets() };
+  }
+
+  test("a bystander's other exercise is no set, and draws neither a cue nor the skeleton", async () => {
+    const bystander = sequence(loiter(6, BESIDE), squats(5, BESIDE));
+    const trainee = sequence(pushups(3, MAT), plank(12));
+    const { views, frames, sets } = await viewsOf([bystander, trainee], { severalSets: true });
+    expect(sets).toEqual(['3 pushup']);
+    expect(views.at(-1).traineeId).toBe(frames.find(({ place }) => place.x < 0).personId);
+    expect(views.slice(-100).map(({ cue }) => cue)).not.toContain('crowded');
+  });
+
+  test("a bystander's rep that is not counted is explained", async () => {
+    const acts = [
+      sequence(squats(2, LEFT), loiter(1, LEFT)),
+      sequence(loiter(6, RIGHT), squats(4, RIGHT)),
+    ];
+    const { views } = await viewsOf(acts, { exercise: 'squat' });
+    expect(views.at(-1)).toMatchObject({ count: 2, cue: 'crowded' });
   });
 });
 

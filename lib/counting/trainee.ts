@@ -28,6 +28,8 @@ export interface Trainee {
   repAtMs: number;
   untilMs: number;
   seenAtMs: number;
+  /** When someone else last ended a rep that began after theirs. */
+  contestedAtMs: number;
   /** Where others were seen together with them. */
   bystanders: Map<Person, { place: Place; seenAtMs: number }>;
 }
@@ -74,11 +76,22 @@ export function noteSighting(trainee: Trainee, person: Person): boolean {
 /** Someone nearer takes over with a rep, since the trainee so far may be a figure on a screen. */
 export const mayTakeOver = (trainee: Trainee, { place }: Person) => isNearer(place, trainee.place);
 
+export const isContested = (trainee: Trainee, nowMs: number) =>
+  nowMs - trainee.contestedAtMs < AFTER_ONE_REP_MS;
+
 /** The trainee once `person` has done a rep. `earlier` is given if they were the trainee already. */
 export function traineeAfterRep(person: Person, earlier: Trainee | null): Trainee {
   const { place, seenAtMs } = person;
   const bystanders = earlier?.bystanders ?? new Map();
   bystanders.delete(person);
   const untilMs = seenAtMs + (earlier ? AFTER_SEVERAL_MS : AFTER_ONE_REP_MS);
-  return { person, place, repAtMs: seenAtMs, untilMs, seenAtMs, bystanders };
+  return {
+    person,
+    place,
+    repAtMs: seenAtMs,
+    untilMs,
+    seenAtMs,
+    contestedAtMs: -Infinity,
+    bystanders,
+  };
 }

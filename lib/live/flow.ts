@@ -65,6 +65,7 @@ export const OPENING_VIEW: LiveView = {
   paused: null,
   otherExercise: null,
   otherReps: 0,
+  traineeId: undefined,
   reached: 'nothing',
 };
 

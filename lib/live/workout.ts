@@ -51,6 +51,8 @@ export interface WorkoutView {
   otherReps: number;
   /** How far the trainee got, which explains a count of zero. */
   reached: 'nothing' | 'body' | 'startPosition';
+  /** Whose skeleton to draw, once reps have shown that. Null while they are out of view. */
+  traineeId: number | null | undefined;
 }
 
 export interface WorkoutOptions {
@@ -81,6 +83,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
   let cues = createCuePicker(plan.exercise, now, emit);
   let reached: WorkoutView['reached'] = 'nothing';
   let phase: RepPhase = 'up';
+  let trainee: Reading['trainee'];
   let paused: PauseReason | null = null;
   let isWaitingForFrame = false;
   /** The ends of the last sets whose rest was announced as begun, and as over. */
@@ -145,7 +148,10 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
     if (log.isOpen() && reading.events.some(({ type }) => type === 'ready'))
       emit({ type: 'ready' });
     if (isAtWork(reading)) log.keepOpen();
-    cues.observe({ ...reading, usable: isSeen }, frame.crowded ?? false);
+    cues.observe(
+      { ...reading, usable: isSeen },
+      (trainee ?? reading.trainee)?.isContested ?? frame.crowded ?? false,
+    );
     cues.update(situation());
   }
 
@@ -203,7 +209,13 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
     read(frame: PoseFrame): Depth {
       if (paused !== null && paused !== 'outOfFrame') return null;
       if (paused === null && isWaitingForFrame) run();
-      const readings = counters.map(({ exercise, read }) => ({ exercise, ...read(frame) }));
+      // Whoever does the planned exercise is the trainee for the other one too.
+      const planned = counters[EXERCISE_IDS.indexOf(plan.exercise)].read(frame);
+      trainee = planned.trainee;
+      const readings = counters.map(({ exercise, read }) => ({
+        exercise,
+        ...(exercise === plan.exercise ? planned : read(frame, trainee)),
+      }));
       for (const { exercise, events } of readings) {
         for (const event of events) if (event.type !== 'ready') take(exercise, event);
       }
@@ -253,6 +265,7 @@ export function createWorkout(plan: Plan, options: WorkoutOptions) {
         otherExercise: offer?.exercise ?? null,
         otherReps: offer ? shownCount(offer) : 0,
         reached,
+        traineeId: paused ? undefined : trainee?.personId,
       };
     },
   };
