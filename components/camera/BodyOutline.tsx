@@ -5,7 +5,7 @@ import { EXERCISES } from '@/lib/exercises';
 import type { Outline } from '@/lib/exercises/exercise';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import { cameraSource } from '@/lib/pose/camera-source';
-import { SIDES, type PoseFrame } from '@/lib/pose/frame';
+import type { Landmark, PoseFrame } from '@/lib/pose/frame';
 import { colors } from '@/lib/theme/colors';
 import { fitPicture, headSide, type Size } from './skeleton-paths';
 
@@ -38,10 +38,10 @@ type Facing = 1 | -1 | 'headOn';
 function facingIn(frame: PoseFrame): Facing | null {
   const { landmarks } = frame;
   if (!landmarks || frame.secondary) return null;
-  const handsAreLowest = SIDES.every(
-    (side) => landmarks[`${side}Wrist`].y > landmarks[`${side}Ankle`].y,
-  );
-  return headSide(frame) || (handsAreLowest ? 'headOn' : null);
+  const { leftShoulder, rightShoulder, leftHip } = landmarks;
+  const lengthTo = ({ x, y }: Landmark) => Math.hypot(x - leftShoulder.x, y - leftShoulder.y);
+  // Only a torso that points at the camera looks shorter than it is wide.
+  return lengthTo(leftHip) < lengthTo(rightShoulder) ? 'headOn' : headSide(frame) || null;
 }
 
 /** Shows how large the body should be in the picture, and in which position. */

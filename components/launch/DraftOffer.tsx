@@ -17,8 +17,8 @@ import { countsText } from '@/lib/targets/workout-text';
 import { drafts } from '@/stores/drafts';
 import { useHistory } from '@/stores/history';
 
-/** Of the screen's height, what the title and the buttons take. The list scrolls in the rest. */
-const SURROUNDINGS_HEIGHT = 360;
+/** What the title and the buttons take. The list scrolls in the rest. */
+const SURROUNDINGS_HEIGHT = 240;
 const MIN_LIST_HEIGHT = 64;
 
 /** Sets of one exercise, variation and day share a line, so that many leave room for Save. */
@@ -79,7 +79,8 @@ export function DraftOffer({ sets, saving, onPutOff }: Props) {
       <ScrollView
         tabIndex={0}
         style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, height - SURROUNDINGS_HEIGHT) }}
-        contentContainerClassName="gap-2"
+        className="border-y-hairline border-border web:outline-none"
+        contentContainerClassName="gap-2 py-2"
         nestedScrollEnabled
       >
         {[...new Set(confirmed.map(lineOf))].map((line) => (
@@ -102,18 +103,38 @@ export function DraftOffer({ sets, saving, onPutOff }: Props) {
         <>
           <ErrorText>Discard {them}? This cannot be undone.</ErrorText>
           {/* Keep comes where Discard was, so that a double tap destroys nothing. */}
-          <Button label="Discard" look="destructive" onPress={() => drafts.discard(sets)} />
-          <Button label="Keep" look="outline" onPress={() => setDiscarding(false)} />
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              className="grow"
+              label="Keep"
+              look="outline"
+              onPress={() => setDiscarding(false)}
+            />
+            <Button
+              className="grow"
+              label="Discard"
+              look="destructive"
+              onPress={() => drafts.discard(sets)}
+            />
+          </View>
         </>
       ) : (
         <>
           {failed && <ErrorText>It could not be saved. {saveRemedy(error)}</ErrorText>}
-          <Button
-            label={failed ? 'Retry' : 'Save'}
-            disabled={!sets.some(isChosen)}
-            onPress={() => attempt(save)}
-          />
-          <Button label="Discard" look="outline" onPress={() => setDiscarding(true)} />
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              className="grow"
+              label="Discard"
+              look="outline"
+              onPress={() => setDiscarding(true)}
+            />
+            <Button
+              className="grow"
+              label={failed ? 'Retry' : 'Save'}
+              disabled={!sets.some(isChosen)}
+              onPress={() => attempt(save)}
+            />
+          </View>
           {failed && <Button label="Ask me next time" look="ghost" onPress={onPutOff} />}
         </>
       )}

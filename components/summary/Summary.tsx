@@ -17,7 +17,7 @@ import { SetVariation } from './SetVariation';
 import { SummaryActions } from './SummaryActions';
 import { UnsavedSets } from './UnsavedSets';
 import { WorkoutComparison } from './WorkoutComparison';
-import { WorkoutSets } from './WorkoutSets';
+import { WorkoutSets, WorkoutTotals } from './WorkoutSets';
 
 export function Summary() {
   const sets = useLive((state) => state.sets);
@@ -35,13 +35,15 @@ export function Summary() {
         {/* The actions below clear the home bar. */}
         <Page inTabs>
           {!canSave && <NothingCounted set={last} />}
-          <GoalCards sets={counted} />
-          {isOneSet && (
+          {isOneSet ? (
             <SetFigures {...storedForm(last)}>
               {canSave && <Corrections set={last} />}
               {canSave && <SetVariation set={last} />}
             </SetFigures>
+          ) : (
+            <WorkoutTotals sets={confirmed} />
           )}
+          <GoalCards sets={counted} />
           <RecordCards sets={counted} />
           <UnsavedSets sets={others} canKeep={canSave} />
           {isOneSet ? (
@@ -54,7 +56,7 @@ export function Summary() {
           <ChallengeGains sets={counted} />
           {isOneSet && canSave && <RepByRep {...storedForm(last)} />}
         </Page>
-        <SummaryActions saving={saving} canSave={canSave} isOneSet={isOneSet} />
+        <SummaryActions saving={saving} canSave={canSave} isOneSet={isOneSet} leftOut={others} />
       </View>
     </BusyContext>
   );

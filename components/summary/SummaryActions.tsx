@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { StillWorking } from '@/components/ui/StillWorking';
+import { Text } from '@/components/ui/Text';
 import type { useAttempt } from '@/components/ui/useAttempt';
+import type { LiveSet } from '@/lib/live/live-set';
 import { saveRemedy } from '@/lib/storage/wording';
+import { unsavedSetText } from '@/lib/summary/unsaved-sets';
 import { useDrafts } from '@/stores/drafts';
 import { live } from '@/stores/live';
 import { DiscardDialog } from './DiscardDialog';
@@ -14,9 +17,11 @@ interface Props {
   saving: ReturnType<typeof useAttempt>;
   canSave: boolean;
   isOneSet: boolean;
+  /** What Save does not store. Their card may be out of sight. */
+  leftOut: LiveSet[];
 }
 
-export function SummaryActions({ saving, canSave, isOneSet }: Props) {
+export function SummaryActions({ saving, canSave, isOneSet, leftOut }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
   const { attempt, failed, error } = saving;
   const checkpointed = useDrafts((state) => state.stored);
@@ -46,6 +51,11 @@ export function SummaryActions({ saving, canSave, isOneSet }: Props) {
           <ErrorText>
             No copy could be stored, so this {noun} lasts only while the app stays open.
           </ErrorText>
+        )}
+        {canSave && leftOut.length > 0 && (
+          <Text numberOfLines={1} className="text-sm text-amber">
+            Save leaves out {leftOut.map(unsavedSetText).join(', ')}
+          </Text>
         )}
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -11,7 +11,7 @@ import { live } from '@/stores/live';
 export function UnsavedSets({ sets, canKeep }: { sets: LiveSet[]; canKeep: boolean }) {
   if (sets.length === 0) return null;
   return (
-    <Card testID="also-seen" title={canKeep ? 'Also seen, and saved only if kept' : 'Also seen'}>
+    <Card testID="also-seen" title="Also seen">
       {sets.map((set) => (
         <View key={set.id} className="flex-row items-center gap-3">
           <View accessible className="flex-1">

@@ -55,7 +55,7 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
       testID={`set-${number}`}
       role="group"
       aria-label={title}
-      className="gap-1 border-t-hairline border-border pt-2"
+      className="gap-2 border-t-hairline border-border pt-2"
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
@@ -92,8 +92,7 @@ function SetRow({ set, number }: { set: LiveSet; number: number }) {
   );
 }
 
-/** The totals of a workout, then each set with its own correction and removal. */
-export function WorkoutSets({ sets }: { sets: readonly LiveSet[] }) {
+export function WorkoutTotals({ sets }: { sets: readonly LiveSet[] }) {
   const exercises = [...new Set(sets.map(({ exercise }) => exercise))];
   const totalOf = (id: string) =>
     sum(sets.filter(({ exercise }) => exercise === id).map(shownCount));
@@ -110,6 +109,14 @@ export function WorkoutSets({ sets }: { sets: readonly LiveSet[] }) {
           />
         ))}
       </View>
+    </Card>
+  );
+}
+
+/** Each set with its own correction, variation and removal. */
+export function WorkoutSets({ sets }: { sets: readonly LiveSet[] }) {
+  return (
+    <Card title="Sets">
       {sets.map((set, index) => (
         <SetRow key={set.id} set={set} number={index + 1} />
       ))}

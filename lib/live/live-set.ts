@@ -30,7 +30,7 @@ export interface LiveSet {
   /** Its duration runs from its first rep to its last, and not from `start` to `end`. */
   timedByReps: boolean;
   start: TimePoint;
-  /** When it closed or, while it is open, lately. */
+  /** Its last change or, for a set that runs by the timer, the timer's last reading. */
   end: TimePoint;
   attempts: readonly Attempt[];
   /** The sum of the +1 and −1 taps. */

@@ -111,6 +111,13 @@ describe('resting', () => {
     expect(sets()).toEqual(['1 pushup?', '2 pushup']);
   });
 
+  test('after a set of only corrections it runs from the last of them', () => {
+    const { correct, watch, view } = createWorkoutRig();
+    correct(1);
+    watch(20_000, AWAY);
+    expect(view().restedSec).toBe(20);
+  });
+
   test('corrections go to the set just done', () => {
     const { correct, view, sets } = createRestingRig();
     correct(1);

@@ -225,11 +225,11 @@ export function createSetLog({ plan, time, newId }: Options) {
       if (isOpen(set)) extendDeadline(put({ ...set, end: time() }));
     },
 
-    /** Brings the open set's duration up to date: always, or only if it lags far behind. */
+    /** Brings a set that runs by the timer up to date: always, or only if it lags far behind. */
     updateEnd(onlyIfLagging = false) {
       const [set, end] = [current(), time()];
       const isDue = !onlyIfLagging || end.activeMs - set.end.activeMs >= END_LAG_MS;
-      if (isDue && isOpen(set)) put({ ...set, end });
+      if (isDue && !set.timedByReps && isOpen(set)) put({ ...set, end });
     },
 
     close: () => void (deadlinesMs = {}),

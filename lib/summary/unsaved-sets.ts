@@ -8,7 +8,7 @@ import type { Draft } from '@/lib/model/session';
 export const WHY_UNCONFIRMED: Record<NonNullable<Draft['unconfirmed']>, string> = {
   otherExercise: 'Not the exercise that you chose',
   onlyPartials: 'Partial reps, which did not count',
-  loneRep: 'One rep by itself, which may be no set',
+  loneRep: 'One rep with no second',
 };
 
 /** "Squats: 25 reps", or "Push-ups: 19 partial reps". */
