@@ -40,6 +40,14 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['locales', 'serialize', 'deserialize', 'fromJSONSchema'].map((property) => ({
+          object: 'z',
+          property,
+          message: 'metro.config.js leaves it out of every bundle, which Jest does not show.',
+        })),
+      ],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...primitiveZones] }],
       'no-restricted-imports': [
         'error',

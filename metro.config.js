@@ -6,9 +6,9 @@ config.resolver.assetExts.push('tflite', 'rgba');
 
 // Metro keeps all that a library exports. These parts, 0.4 MB together, are never called.
 const UNUSED_MODULES = [
-  // Its messages in other languages, its schema compiler, and its conversions of schemas.
+  // Its messages in other languages, and its conversions of schemas. ESLint refuses their use.
   /zod\/v4\/locales\/index\.js$/,
-  /zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.js$/,
+  /zod\/v4\/\w+\/(serialize|deserialize|from-json-schema|json-schema-generator)\.js$/,
   // markdown-it's table of names such as &eacute;, which the tips do not use.
   /entities\/lib\/maps\/entities\.json$/,
 ];
