@@ -44,7 +44,7 @@ test('the tabs are accessible with a history', async ({ page }) => {
 test('Session Detail, Settings and their dialogs are accessible', async ({ page }) => {
   await seedStore(page, { sets });
   await checkAt(page, `/session/${sets[0].session.id}`);
-  for (const dialog of ['Correct rep count', 'Edit note', 'Delete set']) {
+  for (const dialog of ['Correct rep count', 'Change date', 'Edit note', 'Delete set']) {
     await checkAfter(page, 'button', dialog);
     await page.getByRole('button', { name: 'Cancel' }).click();
   }
