@@ -231,6 +231,12 @@ test('an iPhone on plain HTTP is told of the Home Screen and of HTTPS, clear of 
   await tap(page, 'Push-ups');
   await expect(page.getByText('The camera needs HTTPS')).toBeVisible();
   await expect(button(page, 'Start')).toBeDisabled();
+  await tap(page, 'Add a set');
+  await page.getByLabel('Reps', { exact: true }).fill('12');
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goto(host.url.replace('localhost', 'laptop.test'));
+  await expect(page.getByTestId('today-reps')).toHaveText('12');
   await browser.close();
   host.close();
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { createRepCounter } from '@/lib/counting/counter';
 import { EXERCISES } from '@/lib/exercises';
@@ -9,6 +8,7 @@ import type { PoseFrame } from '@/lib/pose/frame';
 import { createLiveFlow, type LiveFlow } from '@/lib/live/flow';
 import type { Depth } from '@/lib/live/workout';
 import type { ExerciseId } from '@/lib/model/exercise-id';
+import { newId } from '@/lib/storage/new-id';
 import { useSettings } from './settings';
 
 const TICK_MS = 100;
@@ -32,7 +32,7 @@ export function runLive(exercise: ExerciseId, observer: Observer) {
     framingProblem: (frame, id) => framingProblem(frame, EXERCISES[id]),
     now: () => performance.now(),
     wallNow: () => Date.now(),
-    newId: randomUUID,
+    newId,
     emit: announcer.announce,
   });
 

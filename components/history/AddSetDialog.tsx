@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { DayField } from '@/components/calendar/DayField';
 import { MonthPicker } from '@/components/calendar/MonthPicker';
@@ -13,6 +12,7 @@ import type { Day } from '@/lib/model/day';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
 import { checkReps } from '@/lib/storage/edits';
+import { newId } from '@/lib/storage/new-id';
 import { useHistory } from '@/stores/history';
 import { useToday } from '@/stores/now';
 import { useSettings } from '@/stores/settings';
@@ -32,7 +32,7 @@ interface Props {
 
 export function AddSetDialog({ onAdded, onClose, ...props }: Props) {
   // One id for every try, so that Retry cannot store the set twice.
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [exercise, setExercise] = useState(props.exercise);
   const [variation, setVariation] = useState(() => useSettings.getState().settings.variation);
   const [day, setDay] = useState(useToday());

@@ -11,9 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { installApp, useInstall } from '@/lib/offline/install';
 import { colors } from '@/lib/theme/colors';
 import { useSettings } from '@/stores/settings';
+import { queued } from '@/stores/storage';
 import { NoticeStrip } from './NoticeStrip';
 
-/** Lets a tap that is under way, or the last write of a save, finish first. */
+/** Lets a tap that is under way finish first. */
 const RELOAD_DELAY_MS = 1000;
 
 const REMEDIES = {
@@ -38,8 +39,13 @@ function Reloading() {
   const hasDialog = useOpenDialogs((open) => open.size > 0);
   useEffect(() => {
     if (hasDialog) return;
-    const timer = setTimeout(() => location.reload(), RELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
+    let isWanted = true;
+    // In turn with the writes, so that an import under way is not cut short.
+    setTimeout(
+      queued(async () => isWanted && location.reload()),
+      RELOAD_DELAY_MS,
+    );
+    return () => void (isWanted = false);
   }, [hasDialog]);
   return <Progress percent={100} />;
 }

@@ -1,0 +1,2 @@
+/** A random UUID. */
+export function newId(): string;
