@@ -17,8 +17,8 @@ import { sessionStore } from './storage';
 import { storedData } from './stored-data';
 
 interface BackupState {
-  /** `unverified`: a file was handed to the system, which does not tell whether it was kept. */
-  status: 'idle' | 'working' | 'done' | 'unverified' | 'failed';
+  /** `check`: nothing failed, but the user has something to look at. */
+  status: 'idle' | 'working' | 'done' | 'check' | 'failed';
   message: string;
   /** What the user can do about the outcome. */
   followUp?: { label: string; run(): void };
@@ -51,7 +51,7 @@ const runExport = (job: () => Promise<BackupState>) =>
 
 async function share(made: Export): Promise<BackupState> {
   await shareFile(made.file);
-  const status = made.problems.length > 0 ? 'failed' : 'unverified';
+  const status = made.problems.length > 0 ? 'failed' : 'check';
   return { status, message: describeExport(made) };
 }
 
@@ -91,7 +91,8 @@ async function importFile(): Promise<BackupState> {
   const restored = await storedData.restore(contents);
   const failure = restored.stopped ?? restored.failed[0];
   if (failure) noteFault('Import', failure.error);
-  return { status: failure ? 'failed' : 'done', message: describeImport(restored, contents) };
+  const status = failure ? 'failed' : restored.differences.length > 0 ? 'check' : 'done';
+  return { status, message: describeImport(restored, contents) };
 }
 
 /** One runs at a time. None rejects: the outcome is in `useBackup`. */

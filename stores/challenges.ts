@@ -50,6 +50,11 @@ export function followChallenges(stored: StoredData, { writeNow }: { writeNow: b
 
   if (writeNow) recountAndWrite();
   else recount();
-  const stops = [useHistory.subscribe(recountAndWrite), useToday.subscribe(recountAndWrite)];
+  const stops = [
+    useHistory.subscribe(
+      (state, before) => state.sessions !== before.sessions && recountAndWrite(),
+    ),
+    useToday.subscribe(recountAndWrite),
+  ];
   return () => stops.forEach((stop) => stop());
 }

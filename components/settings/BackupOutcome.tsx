@@ -7,7 +7,7 @@ import { backup, useBackup } from '@/stores/backup';
 const MESSAGE_COLORS = {
   working: 'text-subtle',
   done: 'text-success',
-  unverified: 'text-foreground',
+  check: 'text-foreground',
   failed: 'text-danger',
 };
 

@@ -92,7 +92,7 @@ export function createSessionStore(
     ]);
     const sessions = sessionsIn(months);
     // If this fails, the next load tries again.
-    await Promise.allSettled([removeOtherCopies(months, sessions)]);
+    await removeOtherCopies(months, sessions).catch(() => {});
     return {
       sessions,
       drafts: itemsOf(drafts),

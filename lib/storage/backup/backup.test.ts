@@ -169,7 +169,7 @@ describe('import', () => {
     expect(describeImport(restored, backup).split('\n')).toEqual([
       'Added 0 sets. 1 was here already.',
       '1 set differs from the backup, and stays as it is here.',
-      'Push-ups, 20 reps, Jan 6, 2027: the backup has 22 reps and the note “Hard”.',
+      '• Push-ups, 20 reps, Jan 6, 2027: the backup has 22 reps and the note “Hard”.',
     ]);
     expect(await readSets(store)).toEqual([own, sets[9]]);
   });

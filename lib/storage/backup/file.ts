@@ -77,9 +77,9 @@ function whyNotJson(text: string): Refusal {
 
 /** For bytes that are not UTF-8, `text()` rejects on iOS, and gives U+FFFD elsewhere. */
 async function utf8TextOf(file: PickedFile): Promise<string> {
-  const [read] = await Promise.allSettled([file.text()]);
-  if (read.status === 'fulfilled' && !read.value.includes('\uFFFD')) return read.value;
-  // Only now, since a phone decodes in JavaScript, which is slow.
+  const text = await file.text().catch(() => undefined);
+  if (text !== undefined && !text.includes('\uFFFD')) return text;
+  // Only now, since a phone decodes slowly. A file that cannot be opened fails here, with its cause.
   const bytes = new Uint8Array(await file.arrayBuffer());
   try {
     // As a stream, so that a file cut off within a character is refused as cut off.

@@ -59,7 +59,7 @@ function describeDifference({ stored, inBackup }: Difference): string {
     note !== stored.note && (note ? `the note “${note}”` : 'no note'),
   ].filter((text) => text !== false);
   const set = `${EXERCISES[stored.exercise].name}, ${plural(countOf(stored), 'rep')}, ${formatDay(stored.day)}`;
-  return `${set}: the backup has ${inWords(there)}.`;
+  return `• ${set}: the backup has ${inWords(there)}.`;
 }
 
 function describeDifferences(differences: Difference[]): string[] {
