@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { sparingIosManifest } from './ios-manifest';
 
-export const mainStorage = Platform.OS === 'ios' ? sparingIosManifest(AsyncStorage) : AsyncStorage;
-export const repStorage = mainStorage;
+const storage = Platform.OS === 'ios' ? sparingIosManifest(AsyncStorage) : AsyncStorage;
+
+export const mainStorage = storage;
+export const repStorage = storage;
 
 export async function moveOldRepEvents() {}
 export async function requestPersistence() {}

@@ -1,2 +1,2 @@
 export const claimData = async () => true;
-export const takeDataOver = claimData;
+export const takeDataOver = async () => true;

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readFileSync } from 'node:fs';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal, TextInput } from 'react-native';
 import { phoneFiles } from '@/testing/fake-files';
 import { makeSet } from '@/testing/history-generator';
 import * as RepChartModule from '@/components/charts/RepChart';
@@ -199,6 +200,23 @@ describe('Settings', () => {
     expect(phoneFiles.shared[0].uri).toMatch(/-incomplete.json$/);
     shows('No backup has been exported yet.');
   });
+});
+
+test('a storage fault under an open dialog mounts no second Modal, and keeps what was typed', async () => {
+  await renderApp({ url: detailUrl, sets: [pushups] });
+  await press('Edit note');
+  fireEvent.changeText(screen.UNSAFE_getByType(TextInput), 'Easy');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('disk I/O error'));
+  await press('Save');
+  shows(/cannot be read just now/);
+
+  AsyncStorage.getItem.mockResolvedValueOnce('{"format":99}');
+  await press('Retry');
+  shows('A problem with your data');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await press('OK');
+  await press('Retry');
+  expect(await sessionStore.listSessions()).toMatchObject([{ note: 'Easy' }]);
 });
 
 describe('slow storage', () => {
