@@ -9,8 +9,10 @@ import { text } from 'node:stream/consumers';
 import { buildSync } from 'esbuild';
 import { servePlainSite } from '../site-server';
 
-const PACKAGES = 'firefox-esr webkit2gtk-driver xvfb xauth gstreamer1.0-plugins-good';
-const TIMEOUT_SEC = 240;
+// Without GStreamer's GL plugin, WebKit plays only a stream's first frames.
+const PACKAGES =
+  'firefox-esr webkit2gtk-driver xvfb xauth gstreamer1.0-plugins-good gstreamer1.0-plugins-bad gstreamer1.0-gl';
+const TIMEOUT_SEC = 300;
 
 /** Debian keeps it off the PATH, in a folder that is named for the processor. */
 const miniBrowser = readdirSync('/usr/lib')
@@ -23,6 +25,8 @@ const BROWSERS = {
     'xvfb-run',
     '--auto-servernum',
     miniBrowser!,
+    // Without a GPU, a large window slows the page to a few frames a second.
+    '--geometry=360x520',
     '--enable-media-stream=true',
     '--autoplay-policy=allow',
   ],
