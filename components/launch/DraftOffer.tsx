@@ -83,9 +83,7 @@ export function DraftOffer({ sets, saving, onPutOff }: Props) {
         contentContainerClassName="gap-2 py-2"
         nestedScrollEnabled
       >
-        {[...new Set(confirmed.map(lineOf))].map((line) => (
-          <SetsLine key={line} sessions={confirmed.filter((session) => lineOf(session) === line)} />
-        ))}
+        {/* First, since a low screen may show no more. */}
         {sets.map(
           (draft) =>
             draft.unconfirmed && (
@@ -98,6 +96,9 @@ export function DraftOffer({ sets, saving, onPutOff }: Props) {
               />
             ),
         )}
+        {[...new Set(confirmed.map(lineOf))].map((line) => (
+          <SetsLine key={line} sessions={confirmed.filter((session) => lineOf(session) === line)} />
+        ))}
       </ScrollView>
       {discarding ? (
         <>
