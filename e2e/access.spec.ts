@@ -35,6 +35,9 @@ test('the tabs are accessible with a history', async ({ page }) => {
   await checkAt(page, '/');
   await checkAfter(page, 'tab', 'History');
   await page.getByRole('tab', { name: 'Stats' }).click();
+  for (const name of ['Records', 'Form', 'Calendar']) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
   await checkAfter(page, 'button', /^Thursday/);
   await page.setViewportSize({ width: 844, height: 390 });
   await expectAccessible(page);

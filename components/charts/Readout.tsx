@@ -5,7 +5,7 @@ interface Props {
   value: string;
   /** The day or week that the value belongs to. */
   when?: string;
-  detail: string;
+  detail?: string;
 }
 
 /** The value that was tapped in a chart. */
@@ -18,9 +18,11 @@ export function Readout({ value, when, detail }: Props) {
         </Text>
         {when !== undefined && <Text className="text-sm">{when}</Text>}
       </View>
-      <Text tabular kind="caption">
-        {detail}
-      </Text>
+      {detail !== undefined && (
+        <Text tabular kind="caption">
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

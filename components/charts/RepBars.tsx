@@ -57,12 +57,14 @@ export function RepBars(props: Props) {
   const [slot, pick] = usePickedSlot(buckets);
   const picked: Bucket | undefined = buckets[slot];
   const totals = buckets.map(({ reps }) => reps);
+  const isStacked = exercises.length > 1;
+  const parts = picked && isStacked ? byExercise(picked.repsOf, exercises) : undefined;
 
   return (
     <>
       <Readout
         value={picked ? `${plural(picked.reps, 'rep')} ${during(picked, unit, now)}` : '0 reps'}
-        detail={picked ? byExercise(picked.repsOf, exercises) : 'Saved sets show here as bars.'}
+        detail={picked ? parts : 'Saved sets show here as bars.'}
       />
       <Plot
         summary={summaryOf(props)}
@@ -87,12 +89,16 @@ export function RepBars(props: Props) {
           </>
         )}
       </Plot>
-      <Legend
-        keys={exercises.map((id) => ({
-          label: EXERCISES[id].name,
-          mark: <SeriesShape exercise={id} d={barPath(KEY_WIDTH / 2, KEY_WIDTH, 0, KEY_HEIGHT)} />,
-        }))}
-      />
+      {isStacked && (
+        <Legend
+          keys={exercises.map((id) => ({
+            label: EXERCISES[id].name,
+            mark: (
+              <SeriesShape exercise={id} d={barPath(KEY_WIDTH / 2, KEY_WIDTH, 0, KEY_HEIGHT)} />
+            ),
+          }))}
+        />
+      )}
     </>
   );
 }

@@ -70,22 +70,26 @@ export function StrengthChart({ name, strength: { days, outlier }, span, records
   const latest = bests[bests.length - 1];
   const line = bestOfEach(scale.days, bests, latest.at + 1);
   const returns = days.filter((_, index) => followsBreak(days, index)).map(({ at }) => at);
-  const marks = records.map(({ session }) => pointOf(session));
-  const onAxis = [...bests, ...marks.filter((_, index) => records[index].session !== outlier)];
-  const ticks = strengthTicks(extent(onAxis.map(({ reps }) => reps)), goal);
+  const pickable = [...apart, ...bests];
+  const isSame = (one: DayReps) => (other: DayReps) =>
+    one.at === other.at && one.reps === other.reps;
+  const recordPoints = records.map(({ session }) => pointOf(session));
+  // A record that was beaten on the same day is no point of the chart.
+  const marks = recordPoints.filter((point) => pickable.some(isSame(point)));
+  const range = extent(bests.map(({ reps }) => reps));
+  const ticks = strengthTicks(range, goal);
   const ceiling = ticks[ticks.length - 1];
 
-  const pickable = [...apart, ...bests];
   const picked = pickable.find(({ at }) => at === tapped) ?? latest;
-  const record =
-    records[marks.findIndex(({ at, reps }) => at === picked.at && reps === picked.reps)];
+  const record = records[recordPoints.findIndex(isSame(picked))];
   function pickNearest(slot: number) {
     const distance = ({ at }: DayReps) => Math.abs(at - first - slot);
     setTapped(pickable.reduce((near, best) => (distance(best) < distance(near) ? best : near)).at);
   }
 
-  const [low, high] = extent(bests.map(({ reps }) => reps)).map((reps) => formatNumber(reps));
-  const goalKey = goal === undefined ? [] : [`Goal ${formatNumber(goal)}`];
+  const [low, high] = range.map((reps) => formatNumber(reps));
+  const goalKey =
+    goal === undefined ? [] : [`Goal ${formatNumber(goal)}${goal > ceiling ? ' ↑' : ''}`];
   const summary = [
     `Best set of each day, ${name}: between ${low} and ${high}`,
     plural(records.length, 'record'),

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { RepBars } from '@/components/charts/RepBars';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { daysBetween } from '@/lib/calendar/days';
 import { formatDay, formatDayRange } from '@/lib/locale/dates';
 import { formatDuration, formatNumber, plural } from '@/lib/locale/numbers';
 import type { Day } from '@/lib/model/day';
@@ -26,10 +27,10 @@ const AVERAGE_SET = {
 } as const;
 
 /** Only the camera times a set, so periods are compared only when it timed them all. */
-function ActiveTime({ totals, previous }: Report) {
+function ActiveTime({ totals, previous }: Pick<Report, 'totals' | 'previous'>) {
   const { activeSeconds, timedSets, sets } = totals;
   if (sets > 0 && timedSets === 0) return null;
-  const comparable = previous && previous.sets > 0 && previous.timedSets === previous.sets;
+  const comparable = previous && previous.timedSets === previous.sets;
   return (
     <GridFigure
       label="Active time"
@@ -48,12 +49,14 @@ function ActiveTime({ totals, previous }: Report) {
   );
 }
 
-function comparison(previous: Span, compared: boolean, began: Day): string {
-  const dates = formatDayRange(previous.first, previous.last);
-  if (!compared) return `No sets to compare with in ${dates}.`;
+function comparison(previous: Span, began: Day): string {
   const start = began > previous.first ? ` Your first set was on ${formatDay(began)}.` : '';
-  return `Compared with ${dates}.${start}`;
+  return `Compared with ${formatDayRange(previous.first, previous.last)}.${start}`;
 }
+
+/** Against a period that was mostly over before the first set, any change is huge and says nothing. */
+const isMostlyAfter = ({ first, last }: Span, began: Day) =>
+  daysBetween(first, began) <= daysBetween(began, last);
 
 interface Props {
   exercises: readonly ExerciseId[];
@@ -66,8 +69,9 @@ interface Props {
 
 /** How much was done in the period, against the one before. */
 export function VolumeCard({ exercises, period, report, began, now }: Props) {
-  const { totals, previous, buckets } = report;
-  const compared = previous !== null && previous.sets > 0;
+  const { totals, buckets } = report;
+  const before = period.previous && isMostlyAfter(period.previous, began) ? period.previous : null;
+  const previous = before && report.previous?.sets ? report.previous : null;
   const trained = totals.sets > 0;
   const figures = exercises.length === 1 && trained ? [...TOTALS, AVERAGE_SET] : TOTALS;
 
@@ -76,16 +80,14 @@ export function VolumeCard({ exercises, period, report, began, now }: Props) {
       <FigureGrid>
         {figures.map(({ key, label, format }) => (
           <GridFigure key={key} label={label} value={format(totals[key])} testID={`period-${key}`}>
-            {compared && (
+            {previous && (
               <Change from={previous[key]} to={totals[key]} format={format} moreIsBetter />
             )}
           </GridFigure>
         ))}
-        <ActiveTime {...report} />
+        <ActiveTime totals={totals} previous={previous} />
       </FigureGrid>
-      {period.previous && (compared || trained) && (
-        <Text kind="caption">{comparison(period.previous, compared, began)}</Text>
-      )}
+      {before && previous && <Text kind="caption">{comparison(before, began)}</Text>}
       <View className="gap-3 border-t-hairline border-border pt-3">
         <RepBars {...{ buckets, exercises, now }} unit={period.unit} />
       </View>

@@ -13,7 +13,7 @@ export interface Period extends Span {
 }
 
 /** Each period is `length` times its `unit`, which is also what one bar stands for. */
-export const PERIOD_SIZES = {
+const PERIOD_SIZES = {
   week: { length: 7, unit: 'day' },
   month: { length: 30, unit: 'day' },
   weeks: { length: 8, unit: 'week' },

@@ -144,9 +144,15 @@ test.each([
   [[125, 695], [126, 733], []],
 ])('only a change that says something is shown: %j to %j', async (before, after, changes) => {
   const set = (day, [reps, activeSeconds]) => ({ day, reps, activeSeconds, exercise: 'squat' });
-  await openStats([set('2026-11-10', before), set(TODAY, after)]);
+  await openStats([set('2026-11-01', before), set(TODAY, after)]);
   const shown = screen.queryAllByLabelText(/^(Up|Down) /).map(({ props }) => props['aria-label']);
   expect([...new Set(shown)]).toEqual(changes);
+});
+
+test('a period that the first set barely touched is no comparison', async () => {
+  await openStats(['2026-12-05', '2027-01-10', TODAY].map((day) => ({ day, reps: 10 })));
+  expectFigures({ 'period-reps': '20' });
+  expect(screen.queryByLabelText(/^Up /)).toBeNull();
 });
 
 test('the calendar returns with the period, and the period to today when all data is deleted', async () => {
@@ -342,7 +348,7 @@ test('a goal is set, drawn, kept, reached and removed', async () => {
 test('sets without the camera count, but bend neither time nor form', async () => {
   const typed = { source: 'manual', activeSeconds: null, hasTimeOfDay: false };
   await openStats([
-    { day: '2026-11-10', reps: 10, activeSeconds: 50 },
+    { day: '2026-11-01', reps: 10, activeSeconds: 50 },
     { day: '2027-01-30', reps: 9, activeSeconds: 30, partials: { ...noPartials(), tooFast: 1 } },
     { day: TODAY, reps: 15, ...typed },
   ]);

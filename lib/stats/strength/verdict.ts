@@ -129,7 +129,8 @@ export function verdictOf(days: readonly TrainingDay[], today: number): Verdict 
   }
   const held = recentBest(run, today, from.at);
   const [low, high] = [from.reps, held.recent.reps].sort((a, b) => a - b);
-  const isHeld = from.at <= today - (held.recentDays ?? Infinity) && high < PLAINLY_MORE * low;
-  const dailyReps = dailyGrowth(run, today);
+  const isHeld = from.at <= today - (held.recentDays ?? Infinity) && high <= MIN_CHANGE.set * low;
+  const level = run.filter(({ at }) => at > from.at - RECENT_DAYS);
+  const dailyReps = dailyGrowth(level, today);
   return { ...facts, ...held, kind: 'steady', from: isHeld ? from : undefined, dailyReps };
 }
