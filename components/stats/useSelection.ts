@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { EXERCISE_IDS, type ExerciseId } from '@/lib/model/exercise-id';
 import type { Session } from '@/lib/model/session';
 import { VARIATIONS_OF, type Variation } from '@/lib/model/variation';
-import { lastVariationOf, setsOf } from '@/lib/stats/best-set';
+import { lastVariationOf } from '@/lib/stats/best-set';
 import { periodOf, type PeriodKind } from '@/lib/stats/periods';
 import { overlaps, type Now, type Span } from '@/lib/stats/spans';
 import { perExercise } from '@/lib/stats/tally';
@@ -28,7 +28,9 @@ export function useSelection(sessions: readonly Session[], history: Span, now: N
   const variations = useMemo(
     () =>
       perExercise((id) => {
-        const trained = VARIATIONS_OF[id].filter((one) => setsOf(sessions, id, one).length > 0);
+        const trained = VARIATIONS_OF[id].filter((one) =>
+          sessions.some((set) => set.exercise === id && set.variation === one),
+        );
         const holds =
           chosen?.id === id && chosen.newest === newest && trained.includes(chosen.variation);
         return { trained, shown: holds ? chosen.variation : lastVariationOf(sessions, id) };
