@@ -25,8 +25,6 @@ const BROWSERS = {
     'xvfb-run',
     '--auto-servernum',
     miniBrowser!,
-    // Without a GPU, a large window slows the page to a few frames a second.
-    '--geometry=360x520',
     '--enable-media-stream=true',
     '--autoplay-policy=allow',
   ],
@@ -38,10 +36,12 @@ const driver = buildSync({
   minify: true,
   write: false,
 }).outputFiles[0].text;
+// With no GPU, WebKit draws a large picture only a few times a second.
+const PHONE_SIZE = '<style>#root { max-width: 480px; max-height: 320px }</style>';
 const drivenPage = () =>
   readFileSync('dist/index.html', 'utf8').replace(
     '</head>',
-    () => `<script>${driver}</script></head>`,
+    () => `${PHONE_SIZE}<script>${driver}</script></head>`,
   );
 
 /** Resolves to the page's last word, which begins with "pass" or "FAIL". */
