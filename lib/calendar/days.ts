@@ -17,7 +17,7 @@ export const dayOf = (date: Date): Day =>
 export const utcOffsetMinOf = (date: Date): number => 0 - Math.round(date.getTimezoneOffset());
 
 /** A date whose UTC fields read what the trainee's clock read when a set began. */
-export function startClockOf(session: Pick<Session, 'startedAt' | 'utcOffsetMin'>): Date {
+export function localStartOf(session: Pick<Session, 'startedAt' | 'utcOffsetMin'>): Date {
   const start = new Date(session.startedAt);
   return addMinutes(start, session.utcOffsetMin ?? utcOffsetMinOf(start));
 }

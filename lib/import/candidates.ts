@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 const NOON_SEC = 12 * 3600;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
-export interface Candidate {
+export interface CandidateSet {
   session: Session;
   /** Its start is the set's own, to the millisecond, and not that of its workout. */
   exact: boolean;
@@ -36,12 +36,12 @@ function startOf({ day, seconds, startedAt }: LoggedSet, placeInDay: number) {
  * The sets as they would be stored. An id is made of what the file says, so the same row gets the
  * same id in every import, whatever has become of its set here.
  */
-export function toCandidates(sets: readonly LoggedSet[], now: Date): Promise<Candidate[]> {
+export function toCandidates(sets: readonly LoggedSet[], now: Date): Promise<CandidateSet[]> {
   const placeInDay = counter();
   const placeAmongEqual = counter();
   const createdAt = now.toISOString();
 
-  function toCandidate(set: LoggedSet): Candidate {
+  function toCandidate(set: LoggedSet): CandidateSet {
     const { day, seconds, exercise, variation, reps, note } = set;
     const { ms, utcOffsetMin, exact } = startOf(set, placeInDay(day));
     const minute = seconds === null ? 'day' : Math.floor(seconds / 60);

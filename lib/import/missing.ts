@@ -1,6 +1,6 @@
 import { countOf, type Session } from '@/lib/model/session';
 import { inSlices } from '@/lib/storage/slices';
-import type { Candidate } from './candidates';
+import type { CandidateSet } from './candidates';
 import { groupBy } from './group-by';
 
 /** Other apps give every set its workout's start, and the camera counted it somewhat later. */
@@ -8,7 +8,7 @@ const WORKOUT_MS = 2 * 3_600_000;
 
 interface MatchRule {
   keyOf(session: Session): string;
-  fits(candidate: Candidate, stored: Session): boolean;
+  fits(candidate: CandidateSet, stored: Session): boolean;
 }
 
 const startMs = ({ startedAt }: Session) => Date.parse(startedAt);
@@ -28,7 +28,7 @@ const MATCH_RULES: MatchRule[] = [
 ];
 
 /** The file's sets that are not stored. A stored set stands for one, so two equal sets are two. */
-export async function missingFrom(stored: readonly Session[], candidates: Candidate[]) {
+export async function missingFrom(stored: readonly Session[], candidates: CandidateSet[]) {
   const unmatched = new Set(stored);
   let missing = candidates;
   for (const { keyOf, fits } of MATCH_RULES) {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { shiftDay, startClockOf } from '@/lib/calendar/days';
+import { shiftDay, localStartOf } from '@/lib/calendar/days';
 import { newestFirst } from '@/lib/calendar/session-order';
 import { sessionSchema } from '@/lib/model/session';
 import { printCsv } from '@/lib/storage/backup/csv';
@@ -18,7 +18,7 @@ const plan = async (text, stored = []) =>
 const added = async (text, stored = []) => (await plan(text, stored)).sessions;
 const leftOut = async (text) =>
   describeLeftOut(await plan(text)).map(({ title, detail }) => `${title}: ${detail}`);
-const clockOf = (set) => (set.hasTimeOfDay ? startClockOf(set).toISOString().slice(11, 16) : null);
+const clockOf = (set) => (set.hasTimeOfDay ? localStartOf(set).toISOString().slice(11, 16) : null);
 const inOrder = (sessions) => [...sessions].sort((a, b) => newestFirst(b, a));
 const linesOf = (sessions) =>
   inOrder(sessions).map((set) =>

@@ -1,4 +1,4 @@
-import { startClockOf } from '@/lib/calendar/days';
+import { localStartOf } from '@/lib/calendar/days';
 import type { Day } from '@/lib/model/day';
 import type { Session } from '@/lib/model/session';
 
@@ -59,5 +59,5 @@ export function formatStartTime(session: Pick<Session, 'startedAt' | 'utcOffsetM
     minute: '2-digit',
     timeZone: 'UTC',
   });
-  return clock.format(startClockOf(session));
+  return clock.format(localStartOf(session));
 }

@@ -1,4 +1,4 @@
-import type { Place } from './problems';
+import type { DataPart } from './problems';
 
 export const APP_PREFIX = 'repcounter:';
 export const MONTH_PREFIX = `${APP_PREFIX}sessions:`;
@@ -19,7 +19,7 @@ export const draftKey = (sessionId: string): string => `${DRAFT_PREFIX}${session
 export const damagedCopyKey = (key: string, number: number): string =>
   `${DAMAGED_COPY_PREFIX}${key.slice(APP_PREFIX.length)}:${number}`;
 
-export function placeOf(key: string): Place {
+export function placeOf(key: string): DataPart {
   if (key.startsWith(MONTH_PREFIX)) {
     return { part: 'sessions', month: key.slice(MONTH_PREFIX.length).split('.')[0] };
   }

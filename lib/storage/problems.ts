@@ -1,11 +1,11 @@
 /** A stored collection, or one month of the sessions. */
-export interface Place {
+export interface DataPart {
   part: 'sessions' | 'reps' | 'drafts' | 'challenges' | 'settings';
   /** `yyyy-MM`. Absent for sessions when not even the list of months could be read. */
   month?: string;
 }
 
-export type StorageProblem = Place &
+export type StorageProblem = DataPart &
   (
     | /** The text was corrupt. A copy of it is kept, and so many of its records were rescued. */
       { fault: 'damaged'; rescued: number }

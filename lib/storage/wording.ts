@@ -1,12 +1,12 @@
 import { formatDay } from '@/lib/locale/dates';
 import { plural } from '@/lib/locale/numbers';
 import { daySchema } from '@/lib/model/day';
-import { isUnreadable, UnreadError, type Place, type StorageProblem } from './problems';
+import { isUnreadable, UnreadError, type DataPart, type StorageProblem } from './problems';
 
 /** Past this many, months are counted and not named. */
 const MAX_NAMED_MONTHS = 3;
 
-const PART_NAMES: Record<Place['part'], string> = {
+const PART_NAMES: Record<DataPart['part'], string> = {
   sessions: 'your sets',
   reps: 'the rep-by-rep detail of some sets',
   drafts: 'an unsaved set',
@@ -14,7 +14,7 @@ const PART_NAMES: Record<Place['part'], string> = {
   settings: 'your settings',
 };
 
-const AFTER_DAMAGE: Record<Place['part'], string> = {
+const AFTER_DAMAGE: Record<DataPart['part'], string> = {
   sessions: 'Importing a backup in Settings brings back the sets that it holds.',
   reps: 'Some of it is lost. Rep counts are not affected.',
   drafts: 'It may be lost.',
@@ -26,13 +26,13 @@ const AFTER_DAMAGE: Record<Place['part'], string> = {
 export const inWords = (names: string[]) =>
   [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 
-function monthName({ month }: Place): string | undefined {
+function monthName({ month }: DataPart): string | undefined {
   const first = daySchema.safeParse(`${month}-01`).data;
   return first && formatDay(first, 'monthYear');
 }
 
 /** "your sets of May 2027 and your settings" */
-export function namePlaces(places: readonly Place[]): string {
+export function namePlaces(places: readonly DataPart[]): string {
   const months = [...new Set(places.flatMap((place) => monthName(place) ?? []))];
   const when = months.length > MAX_NAMED_MONTHS ? plural(months.length, 'month') : inWords(months);
   const parts = [...new Set(places.map(({ part }) => part))];
@@ -41,7 +41,7 @@ export function namePlaces(places: readonly Place[]): string {
   );
 }
 
-function describeDamage(part: Place['part'], problems: readonly StorageProblem[]): string[] {
+function describeDamage(part: DataPart['part'], problems: readonly StorageProblem[]): string[] {
   const damaged = problems.filter((p) => p.fault === 'damaged').filter((p) => p.part === part);
   if (damaged.length === 0) return [];
   const rescued = damaged.reduce((sum, problem) => sum + problem.rescued, 0);
@@ -55,7 +55,7 @@ function describeDamage(part: Place['part'], problems: readonly StorageProblem[]
 
 /** What is wrong and what to do, a paragraph for each fault. */
 export function describeProblems(problems: readonly StorageProblem[]): string {
-  const parts = Object.keys(PART_NAMES) as Place['part'][];
+  const parts = Object.keys(PART_NAMES) as DataPart['part'][];
   const paragraphs = parts.flatMap((part) => describeDamage(part, problems));
   const unreadable = namePlaces(problems.filter(isUnreadable));
   const newer = namePlaces(problems.filter(({ fault }) => fault === 'newer'));
@@ -73,7 +73,7 @@ export function describeProblems(problems: readonly StorageProblem[]): string {
 }
 
 /** For the notice that stays while these are missing. */
-export const describeAwaited = (places: readonly Place[]): string =>
+export const describeAwaited = (places: readonly DataPart[]): string =>
   `Still trying to read ${namePlaces(places)}. Nothing has been erased.`;
 
 /** What to do about a change that storage rejected with `error`. */

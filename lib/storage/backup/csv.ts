@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { startClockOf } from '@/lib/calendar/days';
+import { localStartOf } from '@/lib/calendar/days';
 import { EXERCISES } from '@/lib/exercises';
 import { countOf, PARTIAL_REASONS, type Session } from '@/lib/model/session';
 import { VARIATION_NAMES } from '@/lib/model/variation';
@@ -24,7 +24,7 @@ const COLUMNS: Column[] = [
   ['Date', ({ day }) => day],
   [
     'Time',
-    (session) => (session.hasTimeOfDay ? startClockOf(session).toISOString().slice(11, 19) : null),
+    (session) => (session.hasTimeOfDay ? localStartOf(session).toISOString().slice(11, 19) : null),
   ],
   ['Exercise', ({ exercise }) => EXERCISES[exercise].name],
   ['Reps', countOf],

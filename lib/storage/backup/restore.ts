@@ -2,7 +2,7 @@ import { mergeChallenges, withImportedChallenges } from '@/lib/challenges/merge'
 import type { Day } from '@/lib/model/day';
 import { countOf, type Session } from '@/lib/model/session';
 import { addMissingSets, type AddedSets } from '../add-sets';
-import { isUnread, UnreadError, type Place } from '../problems';
+import { isUnread, UnreadError, type DataPart } from '../problems';
 import type { SessionStore, StoredData } from '../session-store';
 import type { Backup } from './file';
 import { countsAsLastBackup } from './last-backup';
@@ -17,7 +17,7 @@ export interface Restored extends AddedSets {
   /** Among the `known` sets. The stored version stays. */
   differences: Difference[];
   /** What could not be stored, apart from sets. */
-  failed: (Place & { error: unknown })[];
+  failed: (DataPart & { error: unknown })[];
 }
 
 function challengesAfter(stored: StoredData, backup: Backup, today: Day) {
@@ -49,7 +49,7 @@ export async function restoreBackup(
 
   // Before the sets, which may take all the room that there is.
   const failed: Restored['failed'] = [];
-  const failedPart = (part: Place['part']) => (error: unknown) => failed.push({ part, error });
+  const failedPart = (part: DataPart['part']) => (error: unknown) => failed.push({ part, error });
   async function takeSettings() {
     await store.fillSettings(backup.settings);
     if (countsAsLastBackup(backup, stored.settings.lastBackup, stored.sessions)) {
