@@ -10,7 +10,9 @@ const plain = {
   modulePathIgnorePatterns,
   moduleNameMapper: alias,
   transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-  transformIgnorePatterns: ['/node_modules/(?!(@litertjs|d3-|internmap))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@litertjs|d3-|internmap|.*tfjs-core/dist/(?!tf-core)))',
+  ],
 };
 
 const phone = (platform, testMatch) => ({

@@ -27,11 +27,16 @@ export const alterLandmarks = (frame, change) => ({
     ),
 });
 
-/** The frames as a camera that is turned clockwise by this angle would give them. */
+/** The frames as a camera that is turned clockwise by this angle would give them, in a square. */
 export function turned(frames, degrees) {
   const [cos, sin] = [Math.cos, Math.sin].map((f) => f((degrees * Math.PI) / 180));
   const turn = ({ x, y }) => ({ x: cos * x - sin * y, y: sin * x + cos * y });
-  return frames.map((frame) =>
-    alterLandmarks(frame, (at) => ({ ...turn(at), world: { ...at.world, ...turn(at.world) } })),
-  );
+  return frames.map((frame) => {
+    const side = Math.hypot(frame.width, frame.height);
+    const turnedFrame = alterLandmarks(frame, ({ x, y, world }) => {
+      const at = turn({ x: x - frame.width / 2, y: y - frame.height / 2 });
+      return { x: at.x + side / 2, y: at.y + side / 2, world: { ...world, ...turn(world) } };
+    });
+    return { ...turnedFrame, width: side, height: side };
+  });
 }

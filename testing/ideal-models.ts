@@ -1,24 +1,32 @@
 // Stand-ins for the two pose models that answer from a drawn scene's true joints, so that minutes
 // of the tracker's decisions take a moment. Like the real ones, the detector misses small people,
 // and the landmark model takes whoever is in front. The real ones run in tracker.test.ts.
-import { SIDES } from '@/lib/pose/frame';
+import { LIMB_JOINTS, SIDES } from '@/lib/pose/frame';
 import { trackImage } from '@/lib/pose/litert-runner';
+import { distance } from '@/lib/pose/tracker/plane';
 import { createTracker } from '@/lib/pose/tracker/tracker';
 
 const [WIDTH, HEIGHT] = [640, 480];
-const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'];
 const FIRST_INDEX = [11, 13, 15, 23, 25, 27];
 const FLAT_HEATMAP = new Float32Array(64 * 64 * 39).fill(-20).buffer;
 /** The least share of its view's side that the detector needs from hips to head. */
 const MIN_DETECTED = 0.06;
-
-const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 function personOf(landmarks) {
   const { leftHip, rightHip, nose } = landmarks;
   const hips = { x: (leftHip.x + rightHip.x) / 2, y: (leftHip.y + rightHip.y) / 2 };
   const crown = { x: hips.x + 1.3 * (nose.x - hips.x), y: hips.y + 1.3 * (nose.y - hips.y) };
   return { landmarks, hips, crown, reach: distance(hips, crown) };
+}
+
+/** The crop that a crop model's inputs describe. */
+function cropOf(inputs) {
+  const [columnsX, rowsX, , columnsY, rowsY] = inputs.slice(1).map((one) => new Float32Array(one));
+  const last = columnsX.length - 1;
+  const centreOf = (columns, rows) => (columns[0] + columns[last] + rows[last]) / 2;
+  const upOf = (rows) => (-rows[last] * (last + 1)) / (2 * last);
+  const [x, y] = [centreOf(columnsX, rowsX), centreOf(columnsY, rowsY)];
+  return { x, y, upX: upOf(rowsX), upY: upOf(rowsY) };
 }
 
 function toInput({ x, y, upX, upY }, side, point) {
@@ -98,10 +106,10 @@ export async function trackActs(acts, { fps = 15, light = 1, isBlind = false } =
       .map(personOf);
     paint(words, people, light);
     const seen = isBlind ? [] : people.filter(({ hips }) => hips.x > 0 && hips.x < WIDTH);
-    async function run({ model }) {
-      if (model.endsWith('Crop')) return [];
+    async function run({ model, inputs }) {
+      if (model.endsWith('Crop')) return inputs;
       runs.push({ model, timeSec });
-      return (model === 'detector' ? detect : locate)(seen, tracker.crop);
+      return (model === 'detector' ? detect : locate)(seen, cropOf(inputs));
     }
     const pixels = new Uint8Array(words.buffer);
     const frame = await trackImage(tracker, run, { ...image, pixels, timestampMs: 1000 * timeSec });

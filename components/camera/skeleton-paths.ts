@@ -1,5 +1,5 @@
 import { trackedSides } from '@/lib/counting/framing';
-import { SIDES, type Joint, type PoseFrame } from '@/lib/pose/frame';
+import { LIMB_JOINTS, SIDES, type Joint, type PoseFrame } from '@/lib/pose/frame';
 
 export interface Size {
   width: number;
@@ -20,7 +20,6 @@ const BONES: readonly (readonly [Joint, Joint])[] = [
       ] as const,
   ),
 ];
-const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
 /** Where a picture lies in a box when it is shown whole and centred, as the preview shows it. */
 export function fitPicture(picture: Size, box: Size) {

@@ -1,5 +1,6 @@
 import type { Exercise } from '@/lib/exercises';
-import { along, angleAt, distance, minus, mix } from './geometry';
+import { distance } from '@/lib/pose/tracker/plane';
+import { along, angleAt, minus, mix } from './geometry';
 import { hasLeftTop, type Movement, type Step } from './movement';
 import { TUNING } from './tuning';
 

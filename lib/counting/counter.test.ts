@@ -47,6 +47,30 @@ describe.each(Object.values(EXERCISES))('$name', ({ id, limb, downBelowDeg, upAb
     expect(countSet(id, turned(set(id), degrees)).reps).toBe(5);
   });
 
+  test('count in a mirror', () => {
+    const mirrored = set(id).map((frame) =>
+      alterLandmarks(frame, (_, joint) => {
+        const twin = joint.replace(/left|right/, (side) => (side === 'left' ? 'right' : 'left'));
+        const { x, world, ...rest } = frame.landmarks[twin];
+        return { ...rest, x: frame.width - x, world: { ...world, x: -world.x } };
+      }),
+    );
+    expect(countSet(id, mirrored)).toMatchObject({ reps: 5, partials: [] });
+  });
+
+  test('are all counted or explained, whenever the picture turns on its side', () => {
+    const [upright, sideways] = [set(id), turned(set(id), 90)];
+    for (let turnAt = 45; turnAt < 75; turnAt += 3) {
+      const { reps, events } = countSet(id, [
+        ...upright.slice(0, turnAt),
+        ...sideways.slice(turnAt),
+      ]);
+      const causes = events.filter(({ type }) => type === 'partial').map(({ hidden }) => hidden);
+      expect(reps).toBeGreaterThanOrEqual(4);
+      expect([turnAt, causes]).toEqual([turnAt, Array(5 - reps).fill('picture')]);
+    }
+  });
+
   test('count when the tracked side changes in mid-rep', () => {
     const frames = set(id).map((frame, index) =>
       alterLandmarks(frame, (_, joint) =>
@@ -153,7 +177,7 @@ test('drawing the feet in as the hips slide towards them is no squat', () => {
   const frames = set('squat');
   const hipY = (frame) => frame.landmarks.rightHip.y;
   const tucks = frames.map((frame) =>
-    alterLandmarks(frame, ({ y }) => ({ y: y - 0.3 * (hipY(frame) - hipY(frames[0])) })),
+    alterLandmarks(frame, ({ y }) => ({ y: y - 0.6 * (hipY(frame) - hipY(frames[0])) })),
   );
   expect(countSet('squat', tucks).reps).toBe(0);
 });

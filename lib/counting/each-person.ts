@@ -7,7 +7,7 @@ import {
   mayTakeOver,
   noteSighting,
   traineeAfterRep,
-  type Person,
+  type SeenPerson,
   type Trainee,
 } from './trainee';
 
@@ -16,14 +16,14 @@ const REMEMBERED = 8;
 /** For sources that only ever show one person, and so give no place. */
 const ONLY_PLACE = { x: 0, y: 0, size: 1 };
 
-type Counted = Person & { id: PoseFrame['personId']; counter: RepCounter };
+type Counted = SeenPerson & { id: PoseFrame['personId']; counter: RepCounter };
 
 /** Counts each tracked person's movement apart, and reports the trainee's alone. */
 export function countEachPerson(createCounter: () => RepCounter): RepCounter {
   /** The least recently seen comes first. */
   const people = new Map<PoseFrame['personId'], Counted>();
   const nobody = createCounter();
-  let trainee: Trainee | null = null;
+  let trainee: Trainee | undefined;
   /** Whom the readings are about. */
   let shown: Counted | undefined;
   let latest: Reading | undefined;
@@ -44,14 +44,14 @@ export function countEachPerson(createCounter: () => RepCounter): RepCounter {
     return seen;
   }
 
-  const isInView = (person?: Person) => person && nowMs - person.seenAtMs <= IN_VIEW_MS;
+  const isInView = (person?: SeenPerson) => person && nowMs - person.seenAtMs <= IN_VIEW_MS;
 
   function readNobody(frame: PoseFrame): Reading {
     return (latest = (shown?.counter ?? nobody).read({ ...frame, landmarks: null }));
   }
 
   /** Two people can both pass for the trainee. Then the one in the trainee's place is shown. */
-  function isBetterShown(person: Person, frame: PoseFrame): boolean {
+  function isBetterShown(person: SeenPerson, frame: PoseFrame): boolean {
     if (!shown || !isInView(shown)) return true;
     if (!trainee) return !frame.secondary;
     return person === trainee.person ? !isInPlace(trainee, shown) : isInPlace(trainee, person);
@@ -64,14 +64,14 @@ export function countEachPerson(createCounter: () => RepCounter): RepCounter {
     const isOwnChoice = !trainee || noteSighting(trainee, person);
     let isAccepted = given ? given.personId === frame.personId : isOwnChoice;
 
-    if (rep && isAccepted) trainee = traineeAfterRep(person, trainee);
+    if (rep && isAccepted) trainee = traineeAfterRep(person, rep.minAngle, trainee);
     else if (rep && trainee && !given) {
       // Of two reps done in step, one has been counted already.
       const isInStep = trainee.repAtMs > nowMs - 1000 * rep.durationSec;
       if (isInStep) reading.events = [];
       else trainee.contestedAtMs = nowMs;
-      isAccepted = mayTakeOver(trainee, person);
-      if (isAccepted) trainee = traineeAfterRep(person, null);
+      isAccepted = mayTakeOver(trainee, person, isInStep ? rep.minAngle : Infinity);
+      if (isAccepted) trainee = traineeAfterRep(person, rep.minAngle);
     }
     if (!isAccepted && shown === person) shown = undefined;
     if (isAccepted && (rep || given || isBetterShown(person, frame))) shown = person;
@@ -81,12 +81,13 @@ export function countEachPerson(createCounter: () => RepCounter): RepCounter {
   }
 
   return {
-    read(frame, given) {
+    read(cameraFrame, given) {
       // A timestamp that repeats, goes back or is no number lets no time pass.
-      const elapsedMs = frame.timestampMs - timestampMs;
+      const elapsedMs = cameraFrame.timestampMs - timestampMs;
       if (elapsedMs > 0 && elapsedMs < Infinity) nowMs += elapsedMs;
-      timestampMs = frame.timestampMs;
-      if (trainee && nowMs > trainee.untilMs) trainee = null;
+      timestampMs = cameraFrame.timestampMs;
+      const frame = { ...cameraFrame, timestampMs: nowMs };
+      if (trainee && nowMs > trainee.untilMs) trainee = undefined;
       const reading = frame.landmarks ? readPerson(frame, given) : readNobody(frame);
       if (!trainee) return reading;
       const personId = shown && isInView(shown) ? shown.id : null;

@@ -5,22 +5,22 @@
 //          plane, but is vague near straight.
 import type { Exercise } from '@/lib/exercises';
 import { angleOfSides, clamp, mix } from './geometry';
-import type { Moment } from './moments';
-import type { Sighting } from './sighting';
+import type { Sample } from './samples';
+import type { BodyView } from './body-view';
 import { TUNING } from './tuning';
 
 const LOCKED_DEG = 180;
-/** Of each held moment, in the limb's length: about the last five count. */
+/** Of each held sample, in the limb's length: about the last five count. */
 const HELD_SHARE = 0.2;
 
 const middleOf = (a: number, b: number, c: number) => clamp(c, Math.min(a, b), Math.max(a, b));
 
 /** Foreshortening only ever shortens a limb, so it is at least as long as it looks. */
-const reachDegOf = ({ reach, length }: Sighting, straightLength: number) =>
+const reachDegOf = ({ reach, length }: BodyView, straightLength: number) =>
   angleOfSides(0.5, 0.5, reach / Math.max(straightLength, length));
 
 /** The limb's whole length, from a top at which it may still be bent towards the camera. */
-function straightLengthAt({ length, reach, worldDeg }: Sighting): number {
+function straightLengthAt({ length, reach, worldDeg }: BodyView): number {
   const topDeg = Math.min(LOCKED_DEG, worldDeg + TUNING.maxCorrectionDeg);
   return Math.max(length, reach / Math.sin((topDeg * Math.PI) / 360));
 }
@@ -35,7 +35,7 @@ export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exerc
   const heldDegAt = (timeMs: number) =>
     held.angleDeg - (TUNING.forgetDegPerSec * (timeMs - held.timeMs)) / 1000;
 
-  function measure(now: Sighting, atFullReach: boolean): number {
+  function measure(now: BodyView, atFullReach: boolean): number {
     const { flatDeg, worldDeg, straighterDeg, frontness } = now;
     const vagueReachDeg = reachDegOf(now, TUNING.lengthTolerance * straightLength);
     const middleDeg = middleOf(flatDeg, worldDeg, vagueReachDeg);
@@ -52,12 +52,12 @@ export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exerc
   }
 
   return {
-    learnTop(top: Sighting) {
+    learnTop(top: BodyView) {
       straightLength = straightLengthAt(top);
     },
 
-    /** One moment may be a glitch, so a held position is worth more than the top of a movement. */
-    learnHeld(now: Moment) {
+    /** One sample may be a glitch, so a held position is worth more than the top of a movement. */
+    learnHeld(now: Sample) {
       straightLength = mix(straightLength, straightLengthAt(now), HELD_SHARE);
       if (now.straighterDeg + TUNING.maxCorrectionDeg > upAboveDeg)
         provenReach = Math.max(provenReach, now.reach);
@@ -70,7 +70,7 @@ export function createJointGauge({ downBelowDeg, upAboveDeg, reachTrust }: Exerc
     },
 
     /** The top is raised by what the held limb lacks of straight. The bottom stays as measured. */
-    read(now: Moment): number {
+    read(now: Sample): number {
       const angleDeg = measure(now, provenReach > 0 && now.reach > TUNING.fullReach * provenReach);
       const mostDeg = mix(TUNING.maxSideCorrectionDeg, TUNING.maxCorrectionDeg, now.frontness);
       const correctionDeg = Math.min(mostDeg, LOCKED_DEG - heldDegAt(now.timeMs));

@@ -2,13 +2,13 @@
 import type { Exercise } from '@/lib/exercises';
 import { along, minus } from './geometry';
 import { createJointGauge } from './joint-angle';
-import { unseenMsBetween, type Moment } from './moments';
+import { isClear, unseenMsBetween, type Sample } from './samples';
 import {
   beginMovement,
   extendMovement,
   hasLeftTop,
-  isClear,
   isHalfwayBack,
+  isPlanted,
   stillMsOf,
   travelOf,
   type Movement,
@@ -17,8 +17,11 @@ import {
 import { isStartPosture, upOf } from './posture';
 import { TUNING } from './tuning';
 
+/** What is remembered of the time before a movement. */
+const BEFORE = { everyMs: 500, count: 6 };
+
 /** The joint as it looks by itself, with nothing learnt from a top that may be out of date. */
-const lookDeg = ({ flatDeg, worldDeg }: Moment) => Math.min(flatDeg, worldDeg);
+const lookDeg = ({ flatDeg, worldDeg }: Sample) => Math.min(flatDeg, worldDeg);
 
 /** The body is lower than at the start because it has gone somewhere, not because the limb is bent. */
 function hasMovedOn(movement: Movement, now: Step, exercise: Exercise): boolean {
@@ -27,7 +30,8 @@ function hasMovedOn(movement: Movement, now: Step, exercise: Exercise): boolean 
   const settled = stillMsOf(movement) > TUNING.blinkMs;
   if (!now.inPosture || !isClear(now)) return false;
   if (movement.minAngleDeg < downBelowDeg) return settled && now.angleDeg > upAboveDeg;
-  const tipCameAlong = travelOf(movement, limb[2], now) > Math.max(TUNING.minSwing, now.drop / 2);
+  const tipCameAlong =
+    travelOf(movement, limb[2], now) > Math.max(2 * TUNING.minSwing, now.drop / 2);
   const asAtStart = lookDeg(now) > lookDeg(movement.start) - TUNING.jitterDeg;
   return unbent && (tipCameAlong || (settled && asAtStart));
 }
@@ -37,7 +41,9 @@ function endOf(movement: Movement, now: Step, exercise: Exercise): Step | null {
   const { bottom, end, down } = movement;
   const stillMs = stillMsOf(movement);
   if (!isHalfwayBack(movement, end)) {
-    return stillMs > TUNING.maxBottomMs || hasMovedOn(movement, now, exercise) ? now : null;
+    const isBent = now.angleDeg < (exercise.downBelowDeg + exercise.upAboveDeg) / 2;
+    const isRest = stillMs > TUNING.longHoldMs && !(isBent && isPlanted(movement, exercise));
+    return isRest || hasMovedOn(movement, now, exercise) ? now : null;
   }
   if (now.inPosture && now.angleDeg > exercise.upAboveDeg && isHalfwayBack(movement, now))
     return now;
@@ -49,27 +55,30 @@ function endOf(movement: Movement, now: Step, exercise: Exercise): Step | null {
   return (sankAgain && !movement.shaken) || gaveUp ? end : null;
 }
 
-/** Cuts one person's moments into movements, each of which starts where the last one ended. */
+/** Cuts one person's samples into movements, each of which starts where the last one ended. */
 export function createMovementFinder(exercise: Exercise) {
   const gauge = createJointGauge(exercise);
   /** Null while the body is not in position. */
   let movement: Movement | null = null;
   let latest: Step | null = null;
   let atTopSinceMs = Infinity;
+  /** The newest comes first. */
+  let recent: Sample[] = [];
 
-  function stepOf(moment: Moment): Step {
+  function stepOf(sample: Sample): Step {
     const drop = movement
-      ? along(minus(movement.start.pose.Shoulder, moment.pose.Shoulder), movement.up)
+      ? along(minus(movement.start.pose.Shoulder, sample.pose.Shoulder), movement.up)
       : 0;
-    const inPosture = isStartPosture(moment.pose, exercise);
-    return { ...moment, angleDeg: gauge.read(moment), drop, inPosture };
+    const inPosture = isStartPosture(sample.pose, exercise);
+    return { ...sample, angleDeg: gauge.read(sample), drop, inPosture };
   }
 
   function beginAt(top: Step): void {
     if (top.inPosture) gauge.learnTop(top);
     else gauge.forget();
     latest = { ...top, angleDeg: gauge.read(top), drop: 0 };
-    movement = top.inPosture ? beginMovement(latest, upOf(top.pose, exercise)) : null;
+    const before = recent.filter(({ timeMs }) => timeMs <= top.timeMs);
+    movement = top.inPosture ? beginMovement(latest, upOf(top.pose, exercise), before) : null;
   }
 
   /** A movement starts where the shoulders last stopped rising. */
@@ -80,10 +89,12 @@ export function createMovementFinder(exercise: Exercise) {
     if (rising || now.timeMs - waiting.start.timeMs > TUNING.patienceMs) beginAt(now);
   }
 
-  /** `ended` is the movement that this moment ends, if any. */
-  function step(moment: Moment): { now: Step; ended: Movement | null } {
+  /** `ended` is the movement that this sample ends, if any. */
+  function step(sample: Sample): { now: Step; ended: Movement | null } {
+    if (!(sample.timeMs - recent[0]?.timeMs < BEFORE.everyMs))
+      recent = [sample, ...recent.slice(0, BEFORE.count - 1)];
     const previous = latest;
-    const now = (latest = stepOf(moment));
+    const now = (latest = stepOf(sample));
     // Whoever was lost at the top and is found at the top starts afresh, wherever they now are.
     const found =
       previous &&

@@ -1,11 +1,12 @@
 import { max } from 'simple-statistics';
 import type { Exercise } from '@/lib/exercises';
 import type { LimbJoint } from '@/lib/pose/frame';
-import { along, distance, lengthOf, minus, type Vector } from './geometry';
-import type { Moment } from './moments';
+import { distance, type Point } from '@/lib/pose/tracker/plane';
+import { along, lengthOf, minus } from './geometry';
+import { isUsable, type Sample } from './samples';
 import { TUNING } from './tuning';
 
-export interface Step extends Moment {
+export interface Step extends Sample {
   angleDeg: number;
   /** How far the shoulders are below where the movement began. */
   drop: number;
@@ -16,8 +17,10 @@ export interface Step extends Moment {
 /** One down-and-up, however deep or high, or as much of it as has happened. */
 export interface Movement {
   /** One limb length upwards, in pixels. Every length of the movement is in this unit. */
-  up: Vector;
+  up: Point;
   steps: Step[];
+  /** A few samples from the seconds before the start. */
+  before: Sample[];
   start: Step;
   /** Where the shoulders are lowest. */
   bottom: Step;
@@ -32,29 +35,17 @@ export interface Movement {
   shaken: boolean;
 }
 
-/** Most of the frames behind this step had every needed joint. */
-export const isUsable = ({ usable }: Moment): boolean => usable > 0.5;
-
-export const isClear = ({ clarity }: Moment): boolean => clarity > TUNING.minClarity;
-
-export function beginMovement(start: Step, up: Vector): Movement {
+export function beginMovement(start: Step, up: Point, before: Sample[]): Movement {
   const minAngleDeg = start.angleDeg;
-  return {
-    up,
-    steps: [start],
-    start,
-    bottom: start,
-    end: start,
-    progress: start,
-    minAngleDeg,
-    down: null,
-    shaken: false,
-  };
+  const marks = { start, bottom: start, end: start, progress: start, down: null };
+  return { ...marks, up, steps: [start], before, minAngleDeg, shaken: false };
 }
 
 export function extendMovement(movement: Movement, now: Step, { downBelowDeg }: Exercise): void {
+  // A hold may last for any time, and its steps are all alike.
+  if (stillMsOf(movement) > TUNING.longHoldMs) movement.steps.pop();
   movement.steps.push(now);
-  movement.shaken ||= now.shaken;
+  movement.shaken ||= now.frame.shaken === true;
   movement.minAngleDeg = Math.min(movement.minAngleDeg, now.angleDeg);
   if (now.angleDeg < downBelowDeg && isUsable(now)) movement.down ??= now;
   if (now.drop > movement.bottom.drop) movement.bottom = movement.end = now;
@@ -70,12 +61,22 @@ export const isHalfwayBack = ({ bottom }: Movement, { drop }: Step): boolean =>
 
 export const lastStepOf = ({ steps }: Movement): Step => steps[steps.length - 1];
 
+export const secondsOf = (steps: Step[]): number =>
+  (steps[steps.length - 1].seenMs - steps[0].seenMs) / 1000;
+
 export const stillMsOf = (movement: Movement): number =>
   lastStepOf(movement).seenMs - movement.progress.seenMs;
 
 /** How far a joint is from where it was at the start. */
-export const travelOf = ({ start, up }: Movement, joint: LimbJoint, { pose }: Step): number =>
+export const travelOf = ({ start, up }: Movement, joint: LimbJoint, { pose }: Sample): number =>
   distance(start.pose[joint], pose[joint]) / lengthOf(up);
+
+/** The hands or feet have stayed where they were, and have not gone along with the body. */
+export function isPlanted(movement: Movement, { limb }: Exercise): boolean {
+  const now = lastStepOf(movement);
+  const [rootTravel, , tipTravel] = limb.map((joint) => travelOf(movement, joint, now));
+  return tipTravel < Math.min(TUNING.maxDrift, rootTravel + TUNING.minSwing);
+}
 
 /** The lowest part, by the limb's root: someone who sits down raises their shoulders again. */
 export function lowStepsOf({ steps, start, up }: Movement, { limb: [root] }: Exercise): Step[] {

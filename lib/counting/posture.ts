@@ -1,11 +1,12 @@
 // A camera does not say which way is up, so heights are taken along the working limb at the top of
 // a rep, and in its lengths. They hold at any distance, and with the phone on its side.
 import type { Exercise } from '@/lib/exercises';
-import { along, minus, type Vector } from './geometry';
-import type { Profile } from './sighting';
+import type { Point } from '@/lib/pose/tracker/plane';
+import { along, minus } from './geometry';
+import type { Profile } from './body-view';
 
 /** The working limb, from its tip to its root. */
-export const upOf = (pose: Profile, { limb: [root, , tip] }: Exercise): Vector =>
+export const upOf = (pose: Profile, { limb: [root, , tip] }: Exercise): Point =>
   minus(pose[root], pose[tip]);
 
 export function isStartPosture(pose: Profile, exercise: Exercise): boolean {

@@ -1,28 +1,27 @@
-// What the screen shows of a movement that has no verdict yet.
+// What the screen shows of a movement that has no result yet.
 import type { Exercise } from '@/lib/exercises';
 import {
   hasLeftTop,
   isHalfwayBack,
-  isUsable,
+  isPlanted,
   lastStepOf,
   stillMsOf,
-  travelOf,
   type Movement,
   type Step,
 } from './movement';
 import type { Reading } from './reading';
+import { isUsable } from './samples';
 import { TUNING } from './tuning';
 
 export const isAtTop = (now: Step, { upAboveDeg }: Exercise): boolean =>
   now.inPosture && now.angleDeg > upAboveDeg && isUsable(now);
 
 /** The movement, as long as the body is still doing it on the spot. */
-export function attemptOf(movement: Movement | null, { limb }: Exercise): Movement | null {
+export function attemptOf(movement: Movement | null, exercise: Exercise): Movement | null {
   if (!movement) return null;
-  const now = lastStepOf(movement);
-  const [rootTravel, , tipTravel] = limb.map((joint) => travelOf(movement, joint, now));
-  const planted = tipTravel < Math.min(TUNING.maxDrift, rootTravel + TUNING.minSwing);
-  const inPlace = hasLeftTop(movement) ? planted : now.inPosture;
+  const inPlace = hasLeftTop(movement)
+    ? isPlanted(movement, exercise)
+    : lastStepOf(movement).inPosture;
   return inPlace ? movement : null;
 }
 
@@ -37,7 +36,7 @@ export function progressOf(
   usable: boolean,
   exercise: Exercise,
 ): Omit<Reading, 'hipsOutOfLine' | 'events'> {
-  const { downBelowDeg, upAboveDeg, topIsEffort } = exercise;
+  const { downBelowDeg, upAboveDeg, topIsWork } = exercise;
   const attempt = attemptOf(movement, exercise);
   const down = attempt !== null && attempt.down !== null && hasLeftTop(attempt);
   const now = usable ? latest : null;
@@ -46,7 +45,7 @@ export function progressOf(
   return {
     usable: now !== null,
     atTop,
-    holding: atTop && topIsEffort && working.hipDeg > TUNING.foldedBelowDeg,
+    holding: atTop && topIsWork && working.hipDeg > TUNING.foldedBelowDeg,
     inPosition: working !== null,
     stalled: down && working !== null && isStalled(attempt),
     phase: down ? 'down' : 'up',

@@ -4,7 +4,7 @@ import type { PoseFrame } from '@/lib/pose/frame';
 /** What kept a rep out of view. `picture`: the phone itself moved. */
 export type Hidden = 'feet' | 'hands' | 'body' | 'picture';
 
-/** What one movement was. It gets one verdict at most. */
+/** What one movement was. It gets one result at most. */
 export type RepResult = {
   minAngle: number;
   durationSec: number;

@@ -1,10 +1,15 @@
+import { sum } from 'simple-statistics';
 import { createSmoother } from './smoother';
 
 function smoothAll(frames) {
-  const smooth = createSmoother();
+  const smooth = createSmoother(
+    (parts) =>
+      sum(parts.map(({ value, weight }) => value * weight)) /
+      sum(parts.map(({ weight }) => weight)),
+  );
   return frames
-    .flatMap(([timeMs, value]) => smooth({ timeMs, values: [value] }))
-    .map(({ values }) => Math.round(values[0] * 1e6) / 1e6);
+    .flatMap(([timeMs, value]) => smooth({ timeMs, value }))
+    .map(({ value }) => Math.round(value * 1e6) / 1e6);
 }
 
 const atRate = (fps, values) => values.map((value, index) => [(1000 * index) / fps, value]);

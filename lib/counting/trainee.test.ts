@@ -50,6 +50,15 @@ describe('the trainee is whoever does reps first', () => {
     const after = (seconds, place) => sequence(loiter(seconds, place), squats(3, place));
     expect(await repsOf([after(1, LEFT), after(1 + lagSec, { ...RIGHT, scale })])).toBe(3);
   });
+
+  test.each([-0.2, 0.2])(
+    'of two who begin in step, the deeper counts: %s s behind',
+    async (lagSec) => {
+      const moves = [{ holdSec: 1.5 }, { reps: 1, bottomDeg: 92 }, { reps: 2, bottomDeg: 115 }];
+      const deep = sequence(loiter(1 + lagSec, RIGHT), squats(3, { ...RIGHT, bottomDeg: 65 }));
+      expect(await repsOf([perform({ exercise: 'squat', moves, ...LEFT }), deep])).toBe(3);
+    },
+  );
 });
 
 describe('they stay the trainee', () => {

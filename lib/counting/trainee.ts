@@ -1,6 +1,6 @@
 // Which of the tracked people is the trainee: whoever does reps first, until they have stopped.
 import type { Place } from '@/lib/pose/frame';
-import { distanceBetween } from '@/lib/pose/tracker/crop';
+import { distance } from '@/lib/pose/tracker/plane';
 import { isNearer, isSamePlace } from '@/lib/pose/tracker/place';
 
 /** How long one rep makes someone the trainee. It may have been a bystander who stooped. */
@@ -13,7 +13,7 @@ const BYSTANDER_GONE_MS = 9000;
 export const IN_VIEW_MS = 1000;
 
 /** One of the people tracked, as last seen. */
-export interface Person {
+export interface SeenPerson {
   firstPlace: Place;
   place: Place;
   seenAtMs: number;
@@ -22,34 +22,37 @@ export interface Person {
 }
 
 export interface Trainee {
-  person: Person;
+  person: SeenPerson;
   /** Where and when their last rep ended. */
   place: Place;
   repAtMs: number;
+  /** The lowest angle of their rep, while they have done just one. */
+  onlyRepDeg: number;
   untilMs: number;
   seenAtMs: number;
   /** When someone else last ended a rep that began after theirs. */
   contestedAtMs: number;
   /** Where others were seen together with them. */
-  bystanders: Map<Person, { place: Place; seenAtMs: number }>;
+  bystanders: Map<SeenPerson, { place: Place; seenAtMs: number }>;
 }
 
-function bystanderAt({ bystanders }: Trainee, { place, seenAtMs }: Person) {
+function bystanderAt({ bystanders }: Trainee, { place, seenAtMs }: SeenPerson) {
   return [...bystanders.values()].find(
     (other) => seenAtMs - other.seenAtMs < BYSTANDER_GONE_MS && isSamePlace(other.place, place),
   );
 }
 
 /** A figure on a screen appears where it is. Someone real had to get there. */
-function hasWalkedIn({ firstPlace, place }: Person, trainee: Trainee): boolean {
-  const pixels = distanceBetween(firstPlace, place) + Math.abs(firstPlace.size - place.size);
+function hasWalkedIn({ firstPlace, place }: SeenPerson, trainee: Trainee): boolean {
+  const pixels = distance(firstPlace, place) + Math.abs(firstPlace.size - place.size);
   return pixels > trainee.place.size / 2;
 }
 
-export const isInPlace = (trainee: Trainee, { place }: Person) => isSamePlace(trainee.place, place);
+export const isInPlace = (trainee: Trainee, { place }: SeenPerson) =>
+  isSamePlace(trainee.place, place);
 
 /** Place comes before the tracker's id, since the model can slide from one person onto another. */
-function isTrainee(trainee: Trainee, person: Person): boolean {
+function isTrainee(trainee: Trainee, person: SeenPerson): boolean {
   if (isInPlace(trainee, person)) return true;
   if (bystanderAt(trainee, person)) return false;
   if (person === trainee.person) return true;
@@ -58,7 +61,7 @@ function isTrainee(trainee: Trainee, person: Person): boolean {
 }
 
 /** Takes each sighting of someone, and tells whether it is of the trainee. */
-export function noteSighting(trainee: Trainee, person: Person): boolean {
+export function noteSighting(trainee: Trainee, person: SeenPerson): boolean {
   const { place, seenAtMs, previousMs } = person;
   if (isTrainee(trainee, person)) {
     trainee.seenAtMs = seenAtMs;
@@ -73,14 +76,18 @@ export function noteSighting(trainee: Trainee, person: Person): boolean {
   return false;
 }
 
-/** Someone nearer takes over with a rep, since the trainee so far may be a figure on a screen. */
-export const mayTakeOver = (trainee: Trainee, { place }: Person) => isNearer(place, trainee.place);
+/**
+ * Someone nearer takes over with a rep, since the trainee so far may be a figure on a screen. Of two
+ * who begin in step, it is chance who ends first, so the deeper rep decides.
+ */
+export const mayTakeOver = (trainee: Trainee, { place }: SeenPerson, inStepDeg: number) =>
+  inStepDeg < trainee.onlyRepDeg ? !isNearer(trainee.place, place) : isNearer(place, trainee.place);
 
 export const isContested = (trainee: Trainee, nowMs: number) =>
   nowMs - trainee.contestedAtMs < AFTER_ONE_REP_MS;
 
 /** The trainee once `person` has done a rep. `earlier` is given if they were the trainee already. */
-export function traineeAfterRep(person: Person, earlier: Trainee | null): Trainee {
+export function traineeAfterRep(person: SeenPerson, repDeg: number, earlier?: Trainee): Trainee {
   const { place, seenAtMs } = person;
   const bystanders = earlier?.bystanders ?? new Map();
   bystanders.delete(person);
@@ -89,6 +96,7 @@ export function traineeAfterRep(person: Person, earlier: Trainee | null): Traine
     person,
     place,
     repAtMs: seenAtMs,
+    onlyRepDeg: earlier ? -Infinity : repDeg,
     untilMs,
     seenAtMs,
     contestedAtMs: -Infinity,

@@ -1,6 +1,6 @@
 /**
- * The counter's free numbers, set on the tuning footage (docs/benchmarks.md). Lengths are in
- * lengths of the working limb. What only one exercise needs is in its definition's `shape`.
+ * The counter's free numbers, set on the footage (docs/benchmarks.md). Lengths are in
+ * lengths of the working limb. What only one exercise needs is in its definition.
  */
 export const TUNING = {
   /** Frames further apart than this say nothing of what happened between them. */
@@ -9,11 +9,19 @@ export const TUNING = {
   blinkMs: 250,
   /** How long a deep rep may hang short of the top, or be lost from view, and still be judged. */
   patienceMs: 4000,
-  /** Staying down for longer than this is a rest. */
-  maxBottomMs: 7000,
+  /** Staying down for longer than this is a rest, unless it is plainly a held rep. */
+  longHoldMs: 7000,
+
+  /** The recogniser's score must pass this. It is under 0, as refusing a rep is the worse mistake. */
+  minScore: -1,
+  /** Added for a movement like the last reps, and taken off for one that stays down this long. */
+  doubtScore: 3,
+  pauseMs: 1200,
+  /** Two movements are alike if their features differ by less, in standard deviations. */
+  alikeWithin: 0.6,
 
   /** The shoulders sink at least this far in an attempt at a rep. A third of it is progress. */
-  minSwing: 0.06,
+  minSwing: 0.05,
   /** A rise that falls short of the top is over once the body sinks again by this share of it. */
   turnShare: 0.25,
   /** The lowest part of a movement begins at this share of its depth. */
@@ -36,12 +44,11 @@ export const TUNING = {
 
   /** The model guesses at a limb that it sees less plainly than this. */
   minClarity: 0.4,
-  /** From the side the far limb is half guessed, so this share of a difference between the two is believed. */
-  farSideTrust: 0.7,
   /** A hand or foot that seems to rise by this share of the body's descent has been mistaken. */
   maxTipLift: 0.7,
-  /** Without the limb, a movement is only taken for a rep if the body sinks this far. */
-  minUnseenSink: 0.35,
+  /** A hand or foot this close to the picture's edge may be outside it, unless seen this plainly. */
+  edgeMargin: 0.2,
+  sureClarity: 0.95,
 
   /** A hip or knee that bends further than this is folded, as on all fours. */
   foldedBelowDeg: 140,

@@ -1,4 +1,3 @@
-import type { Shape } from '@/lib/counting/shape';
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import type { LimbJoint } from '@/lib/pose/frame';
 
@@ -31,14 +30,6 @@ export interface Drawings {
   pictogram: { head: readonly [x: number, y: number]; trunk: string; limbs: string };
 }
 
-export interface ShapeLimit {
-  measure: keyof Shape;
-  min?: number;
-  max?: number;
-  /** It only applies when the body stays low for this long. */
-  afterSec?: number;
-}
-
 export interface Exercise {
   id: ExerciseId;
   /** "Push-ups" */
@@ -46,13 +37,15 @@ export interface Exercise {
   words: Words;
   drawings: Drawings;
   /** Holding the start position is work, as a plank is, so it keeps a set open. */
-  topIsEffort: boolean;
+  topIsWork: boolean;
   /** A frame is usable when all of these are seen on one side of the body. */
   neededJoints: readonly LimbJoint[];
   /** The working limb, from the body outwards. Its middle joint is the one measured. */
   limb: readonly [root: LimbJoint, hinge: LimbJoint, tip: LimbJoint];
   downBelowDeg: number;
   upAboveDeg: number;
+  /** Shoulders that sink this many metres show a deep rep, when the limb itself does not. */
+  deepSinkM: number;
   /**
    * For a joint whose bend the model understates: the limb's shortening is believed more and more
    * from the first angle down, and alone below the second.
@@ -60,8 +53,6 @@ export interface Exercise {
   reachTrust?: { fromDeg: number; wholeDeg: number };
   /** At the top, these joints are between these heights above the limb's tip, in limb lengths. */
   startPosture: readonly { joint: LimbJoint; minHeight: number; maxHeight?: number }[];
-  /** A movement outside these limits is something else. Those on the `limb` need it in view. */
-  shape: Record<'body' | 'limb', readonly ShapeLimit[]>;
   /** The hips must stay straighter than this, or a cue shows. */
   bodyLineAboveDeg?: number;
 }

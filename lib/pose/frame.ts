@@ -1,7 +1,12 @@
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];
-export type LimbJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
+export const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
+export type LimbJoint = (typeof LIMB_JOINTS)[number];
 export type Joint = 'nose' | `${Side}${LimbJoint}`;
+export const JOINTS: Joint[] = [
+  'nose',
+  ...LIMB_JOINTS.flatMap((joint) => SIDES.map((side) => `${side}${joint}` as const)),
+];
 
 export interface Point3 {
   x: number;

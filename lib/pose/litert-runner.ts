@@ -2,7 +2,7 @@ import { loadAndCompile, Tensor, type CompiledModel } from '@litertjs/core';
 import type { PoseFrame } from './frame';
 import type { Image } from './tracker/image';
 import { MODEL_NAMES, type ModelName, type ModelRun } from './tracker/models';
-import { beginFrame, continueFrame, type Tracker } from './tracker/tracker';
+import { trackFrame, type Tracker } from './tracker/tracker';
 
 export type ModelRunner = (run: ModelRun) => Promise<ArrayBuffer[]>;
 
@@ -38,7 +38,8 @@ export async function trackImage(
   image: Image,
   thumbnail?: Image,
 ): Promise<PoseFrame | null> {
-  let run = beginFrame(tracker, image, thumbnail);
-  while (run) run = continueFrame(tracker, await execute(run));
-  return tracker.frame;
+  const runs = trackFrame(tracker, image, thumbnail);
+  let run = runs.next();
+  while (!run.done) run = runs.next(await execute(run.value));
+  return run.value;
 }

@@ -1,5 +1,6 @@
 import type { ExerciseId } from '@/lib/model/exercise-id';
 import {
+  LIMB_JOINTS,
   SIDES,
   type Landmark,
   type Landmarks,
@@ -54,7 +55,6 @@ const STAGING: Record<ExerciseId, { bottomDeg: number; floorY: number; metres: n
 
 /** A camera's clock starts anywhere, so code must not rely on it starting at zero. */
 const CLOCK_ORIGIN_MS = 86_400_000;
-const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
 export function createFigure(choreography: Choreography): Figure {
   const staging = STAGING[choreography.exercise];

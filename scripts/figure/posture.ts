@@ -10,11 +10,11 @@ export type Posture = Record<BodyPoint, Point3> & {
   headDeg: number;
 };
 
-const SHIN = 0.42;
-const THIGH = 0.43;
-const TORSO = 0.5;
-const UPPER_ARM = 0.3;
-const FOREARM = 0.27;
+export const SHIN = 0.42;
+export const THIGH = 0.43;
+export const TORSO = 0.5;
+export const UPPER_ARM = 0.3;
+export const FOREARM = 0.27;
 const HAND = 0.15;
 
 const HALF_WIDTH: Record<BodyPoint, number> = {

@@ -6,7 +6,7 @@ import type { SourceFault } from '../source';
 import type { Image } from '../tracker/image';
 import type { ModelName } from '../tracker/models';
 import type { Allocate } from '../tracker/sampler';
-import { beginFrame, continueFrame, createTracker, type Tracker } from '../tracker/tracker';
+import { createTracker, trackFrame, type Tracker } from '../tracker/tracker';
 
 export interface PhoneRuntime {
   models: Record<ModelName, TfliteModel>;
@@ -36,9 +36,10 @@ function readImage(frame: Frame, isAndroid: boolean): Image {
 
 export function trackImageSync(tracker: Tracker, models: PhoneRuntime['models'], image: Image) {
   'worklet';
-  let run = beginFrame(tracker, image);
-  while (run) run = continueFrame(tracker, models[run.model].runSync(run.inputs));
-  return tracker.frame;
+  const runs = trackFrame(tracker, image);
+  let run = runs.next();
+  while (!run.done) run = runs.next(models[run.value.model].runSync(run.value.inputs));
+  return run.value;
 }
 
 let handlerCount = 0;

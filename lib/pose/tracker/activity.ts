@@ -1,30 +1,27 @@
 // Whether a body is rising or sinking on its arms or legs, and how fast. This only sets how often
 // the model runs. What a rep is, the counter alone knows.
+'worklet';
 import type { LimbJoint } from '../frame';
 import type { Body } from './body';
 import { TRACKING } from './config';
-import { distanceBetween, type Point } from './crop';
+import { distance, type Point } from './plane';
 
 /** Shares of an adult's height. */
 const ARM_LENGTH = 0.32;
 const LEG_LENGTH = 0.48;
 
-export interface Activity {
+export const createActivity = (body: Body) => ({
   /** The body when it was last found to have risen or sunk. */
-  anchor: Body;
-  activeAtMs: number;
+  anchor: body,
+  activeAtMs: -Infinity,
   /** The shortest time that `maxStep` has taken, and when that was. */
-  stepMs: number;
-  stepAtMs: number;
-}
+  stepMs: Infinity,
+  stepAtMs: -Infinity,
+});
 
-export function createActivity(body: Body): Activity {
-  'worklet';
-  return { anchor: body, activeAtMs: -Infinity, stepMs: Infinity, stepAtMs: -Infinity };
-}
+export type Activity = ReturnType<typeof createActivity>;
 
 function middleOf({ landmarks }: Body, joint: LimbJoint): Point {
-  'worklet';
   const left = landmarks[`left${joint}`];
   const right = landmarks[`right${joint}`];
   return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
@@ -35,27 +32,23 @@ function middleOf({ landmarks }: Body, joint: LimbJoint): Point {
  * without bending it, and waving does the reverse.
  */
 function limbTravel(before: Body, after: Body, root: LimbJoint, tip: LimbJoint): number {
-  'worklet';
   const from = middleOf(before, root);
   const to = middleOf(after, root);
-  const spanBefore = distanceBetween(from, middleOf(before, tip)) / before.size;
-  const spanAfter = distanceBetween(to, middleOf(after, tip)) / after.size;
-  return Math.min(Math.abs(spanAfter - spanBefore), distanceBetween(from, to) / after.size);
+  const spanBefore = distance(from, middleOf(before, tip)) / before.size;
+  const spanAfter = distance(to, middleOf(after, tip)) / after.size;
+  return Math.min(Math.abs(spanAfter - spanBefore), distance(from, to) / after.size);
 }
 
 /** How far the body has risen or sunk, in limb lengths. */
 function travelBetween(before: Body, after: Body): number {
-  'worklet';
   const arms = limbTravel(before, after, 'Shoulder', 'Wrist') / ARM_LENGTH;
   const legs = limbTravel(before, after, 'Hip', 'Ankle') / LEG_LENGTH;
   return Math.max(arms, legs);
 }
 
 /** The longest wait between model runs that the body's speed allows. */
-export function stepMsOf({ stepMs, stepAtMs }: Activity, nowMs: number): number {
-  'worklet';
-  return nowMs - stepAtMs > TRACKING.stillMs ? Infinity : stepMs;
-}
+export const stepMsOf = ({ stepMs, stepAtMs }: Activity, nowMs: number): number =>
+  nowMs - stepAtMs > TRACKING.stillMs ? Infinity : stepMs;
 
 /** Takes the latest two readings of a body, which lie `gapMs` apart. */
 export function noteActivity(
@@ -65,7 +58,6 @@ export function noteActivity(
   gapMs: number,
   nowMs: number,
 ): void {
-  'worklet';
   if (travelBetween(activity.anchor, body) < TRACKING.minTravel) return;
   activity.anchor = body;
   activity.activeAtMs = nowMs;

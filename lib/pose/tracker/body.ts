@@ -1,23 +1,12 @@
-import type { Joint, Landmark, Place } from '../frame';
+'worklet';
+import { JOINTS, type Joint, type Landmark, type Place } from '../frame';
 import { TRACKING } from './config';
-import { bodyCrop, radiusOf, toFrame, type Box, type Crop, type Point } from './crop';
+import { bodyCrop, radiusOf, toFrame, type Crop } from './crop';
+import { boxAround, spreadOf, type Box, type Point } from './plane';
 import { LANDMARK_SIDE } from './models';
 
-const JOINT_INDICES: [Joint, number][] = [
-  ['nose', 0],
-  ['leftShoulder', 11],
-  ['rightShoulder', 12],
-  ['leftElbow', 13],
-  ['rightElbow', 14],
-  ['leftWrist', 15],
-  ['rightWrist', 16],
-  ['leftHip', 23],
-  ['rightHip', 24],
-  ['leftKnee', 25],
-  ['rightKnee', 26],
-  ['leftAnkle', 27],
-  ['rightAnkle', 28],
-];
+/** The model's number for each of `JOINTS`. */
+const JOINT_INDICES = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 const HIP_CENTRE = 33;
 const BEYOND_HEAD = 34;
 const LANDMARK_COUNT = 39;
@@ -41,14 +30,10 @@ export interface Body extends Place {
   crop: Crop;
 }
 
-function sigmoid(logit: number): number {
-  'worklet';
-  return 1 / (1 + Math.exp(-logit));
-}
+const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 
 /** The regressed position, moved to the heatmap's centre of weight nearby if that is distinct. */
 function locate(points: Float32Array, heatmap: Float32Array, index: number, crop: Crop): Point {
-  'worklet';
   const cellSide = LANDMARK_SIDE / HEATMAP_SIDE;
   const x = points[index * LANDMARK_LENGTH];
   const y = points[index * LANDMARK_LENGTH + 1];
@@ -76,41 +61,8 @@ function locate(points: Float32Array, heatmap: Float32Array, index: number, crop
     : toFrame(crop, LANDMARK_SIDE, x, y);
 }
 
-function spreadOf(points: Point[]): number {
-  'worklet';
-  let sumX = 0;
-  let sumY = 0;
-  let squares = 0;
-  for (let i = 0; i < points.length; i++) {
-    const { x, y } = points[i];
-    sumX += x;
-    sumY += y;
-    squares += x * x + y * y;
-  }
-  return Math.sqrt(squares - (sumX * sumX + sumY * sumY) / points.length);
-}
-
-/** Both sets of points are foreshortened alike, so their spreads give the pixels in a metre. */
-function sizeOf(joints: Required<Landmark>[]): number {
-  'worklet';
-  return (HEIGHT_METRES * spreadOf(joints)) / spreadOf(joints.map(({ world }) => world));
-}
-
-function boxAround(joints: Point[], margin: number): Box {
-  'worklet';
-  const xs = joints.map(({ x }) => x);
-  const ys = joints.map(({ y }) => y);
-  return {
-    left: Math.min(...xs) - margin,
-    top: Math.min(...ys) - margin,
-    right: Math.max(...xs) + margin,
-    bottom: Math.max(...ys) + margin,
-  };
-}
-
 /** Reads the landmark model's outputs for `crop`. Null when it holds nobody. */
 export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
-  'worklet';
   const probability = new Float32Array(outputs[1])[0];
   if (!(probability >= MIN_POSE_PROBABILITY)) return null;
   const points = new Float32Array(outputs[0]);
@@ -127,11 +79,11 @@ export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
   const sin = crop.upX / radiusOf(crop);
   const landmarks: Partial<Body['landmarks']> = {};
   for (let i = 0; i < JOINT_INDICES.length; i++) {
-    const index = JOINT_INDICES[i][1];
+    const index = JOINT_INDICES[i];
     const { x, y } = locate(points, heatmap, index, crop);
     const worldX = world[3 * index];
     const worldY = world[3 * index + 1];
-    landmarks[JOINT_INDICES[i][0]] = {
+    landmarks[JOINTS[i]] = {
       x,
       y,
       // Presence, since visibility falls for joints that are merely backlit or behind the body.
@@ -145,14 +97,15 @@ export function readBody(outputs: ArrayBuffer[], crop: Crop): Body | null {
     };
   }
   const joints = Object.values(landmarks);
-  const size = sizeOf(joints);
+  // Both sets of points are foreshortened alike, so their spreads give the pixels in a metre.
+  const size = (HEIGHT_METRES * spreadOf(joints)) / spreadOf(joints.map((joint) => joint.world));
   return {
     landmarks: landmarks as Body['landmarks'],
     sure: probability >= TRACKING.sureProbability,
     x: next.x,
     y: next.y,
     size,
-    box: boxAround(joints, FLESH_SHARE * size),
+    box: boxAround(joints, FLESH_SHARE * size, FLESH_SHARE * size),
     crop: next,
   };
 }

@@ -1,7 +1,5 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+'worklet';
+import type { Point } from './plane';
 
 /** A rotated square of the frame: its centre, and the vector to the middle of its top edge. */
 export interface Crop extends Point {
@@ -9,19 +7,10 @@ export interface Crop extends Point {
   upY: number;
 }
 
-/** An upright rectangle of the frame. */
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
 /** BlazePose is trained on crops that reach this far past the top of the head. */
 const BODY_MARGIN = 1.25;
 
 export function bodyCrop(hipCentre: Point, beyondHead: Point): Crop {
-  'worklet';
   return {
     x: hipCentre.x,
     y: hipCentre.y,
@@ -32,28 +21,13 @@ export function bodyCrop(hipCentre: Point, beyondHead: Point): Crop {
 
 /** The whole frame, letterboxed. The detector finds people whichever way up they are. */
 export function frameCrop(width: number, height: number): Crop {
-  'worklet';
   return { x: width / 2, y: height / 2, upX: 0, upY: -Math.max(width, height) / 2 };
 }
 
-export function radiusOf(crop: Crop): number {
-  'worklet';
-  return Math.hypot(crop.upX, crop.upY);
-}
-
-export function distanceBetween(a: Point, b: Point): number {
-  'worklet';
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
-
-export function contains({ left, top, right, bottom }: Box, { x, y }: Point): boolean {
-  'worklet';
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
+export const radiusOf = (crop: Crop): number => Math.hypot(crop.upX, crop.upY);
 
 /** How far apart two crops' centres or top edges are, in radii of the first. */
 export function gapBetween(a: Crop, b: Crop): number {
-  'worklet';
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const topGap = Math.hypot(dx + b.upX - a.upX, dy + b.upY - a.upY);
@@ -62,7 +36,6 @@ export function gapBetween(a: Crop, b: Crop): number {
 
 /** Where a point of a model's `side` by `side` input lies in the frame. */
 export function toFrame(crop: Crop, side: number, x: number, y: number): Point {
-  'worklet';
   const right = (2 * x) / side - 1;
   const down = (2 * y) / side - 1;
   return {

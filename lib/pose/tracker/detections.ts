@@ -1,5 +1,7 @@
+'worklet';
 import { TRACKING } from './config';
-import { bodyCrop, gapBetween, radiusOf, toFrame, type Crop, type Point } from './crop';
+import { bodyCrop, gapBetween, radiusOf, toFrame, type Crop } from './crop';
+import type { Point } from './plane';
 import { DETECTOR_SIDE } from './models';
 
 /** The detector's anchors are cell centres, row by row, on three grids. */
@@ -20,7 +22,6 @@ export interface Detection extends Crop {
 }
 
 function anchorCentre(anchor: number): Point {
-  'worklet';
   let index = anchor;
   let level = 0;
   while (index >= ANCHOR_GRIDS[level].cells ** 2 * ANCHOR_GRIDS[level].perCell) {
@@ -34,7 +35,6 @@ function anchorCentre(anchor: number): Point {
 }
 
 function mergeInto(people: Detection[], crop: Crop, weight: number): void {
-  'worklet';
   const clear = weight >= TRACKING.clearLogit;
   const same = people.find((person) => gapBetween(person, crop) < SAME_PERSON_GAP);
   if (!same) {
@@ -52,7 +52,6 @@ function mergeInto(people: Detection[], crop: Crop, weight: number): void {
 
 /** A crop for each person that the detector saw in `view`: clear ones first, then the nearest. */
 export function readDetections(outputs: ArrayBuffer[], view: Crop): Detection[] {
-  'worklet';
   const rows = new Float32Array(outputs[0]);
   const logits = new Float32Array(outputs[1]);
   const people: Detection[] = [];

@@ -1,7 +1,8 @@
 // What a sparse grid of pixels tells without a model: how bright the picture is, and what moves.
+'worklet';
 import type { Body } from './body';
 import { TRACKING } from './config';
-import { contains, type Box, type Point } from './crop';
+import { boxAround, contains, type Box, type Point } from './plane';
 import type { Image } from './image';
 
 export const GRID_SIDE = 32;
@@ -12,24 +13,7 @@ interface Cell extends Point {
   index: number;
 }
 
-export interface MotionGrid {
-  /** Pixels from one cell to the next. */
-  stepX: number;
-  stepY: number;
-  /** Each cell's light level, 0 to 1, row by row. */
-  levels: Float32Array;
-  /** Its level when it last changed, so that slow changes add up. */
-  references: Float32Array;
-  /** The cells that have changed since a model last ran on them. */
-  changed: Cell[];
-  isChanged: Uint8Array;
-  brightness: number;
-  /** How much the models' input is brightened. */
-  gain: number;
-}
-
 function readLevels(levels: Float32Array, { pixels, width, height, bytesPerRow }: Image): number {
-  'worklet';
   const side = GRID_SIDE;
   let sum = 0;
   for (let row = 0, cell = 0; row < side; row++) {
@@ -45,23 +29,28 @@ function readLevels(levels: Float32Array, { pixels, width, height, bytesPerRow }
 }
 
 /** For frames of this width and height, which `image` may show at a smaller size. */
-export function createMotionGrid(image: Image, width: number, height: number): MotionGrid {
-  'worklet';
+export function createMotionGrid(image: Image, width: number, height: number) {
   const references = new Float32Array(GRID_SIDE * GRID_SIDE);
   return {
+    /** Pixels from one cell to the next. */
     stepX: width / GRID_SIDE,
     stepY: height / GRID_SIDE,
+    /** Each cell's light level, 0 to 1, row by row. */
     levels: new Float32Array(GRID_SIDE * GRID_SIDE),
+    /** Its level when it last changed, so that slow changes add up. */
     references,
-    changed: [],
+    /** The cells that have changed since a model last ran on them. */
+    changed: [] as Cell[],
     isChanged: new Uint8Array(GRID_SIDE * GRID_SIDE),
     brightness: readLevels(references, image),
+    /** How much the models' input is brightened. */
     gain: 1,
   };
 }
 
+export type MotionGrid = ReturnType<typeof createMotionGrid>;
+
 export function updateMotionGrid(grid: MotionGrid, image: Image): void {
-  'worklet';
   const { levels, references, changed, isChanged } = grid;
   const { targetBrightness, maxGain, motionLevel } = TRACKING;
   grid.brightness = readLevels(levels, image);
@@ -80,29 +69,18 @@ export function updateMotionGrid(grid: MotionGrid, image: Image): void {
 
 /** How much of the picture has changed where the body is, as a share of its size squared. */
 export function changedAreaAt(grid: MotionGrid, { box, size }: Body): number {
-  'worklet';
-  const count = grid.changed.filter((cell) => contains(box, cell)).length;
+  const count = grid.changed.reduce((sum, cell) => sum + Number(contains(box, cell)), 0);
   return count < MIN_CHANGED ? 0 : (count * grid.stepX * grid.stepY) / (size * size);
 }
 
 /** The box around all that has changed outside `known`, if anything has. */
 export function motionOutside(grid: MotionGrid, known: Box[]): Box | null {
-  'worklet';
   const cells = grid.changed.filter((cell) => !known.some((box) => contains(box, cell)));
-  if (cells.length < MIN_CHANGED) return null;
-  const xs = cells.map(({ x }) => x);
-  const ys = cells.map(({ y }) => y);
-  return {
-    left: Math.min(...xs) - grid.stepX,
-    top: Math.min(...ys) - grid.stepY,
-    right: Math.max(...xs) + grid.stepX,
-    bottom: Math.max(...ys) + grid.stepY,
-  };
+  return cells.length < MIN_CHANGED ? null : boxAround(cells, grid.stepX, grid.stepY);
 }
 
 /** A model has run on `box`, so what changed there is accounted for. */
 export function clearMotion(grid: MotionGrid, box: Box): void {
-  'worklet';
   grid.changed = grid.changed.filter((cell) => {
     if (contains(box, cell)) grid.isChanged[cell.index] = 0;
     return grid.isChanged[cell.index] === 1;

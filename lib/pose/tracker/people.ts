@@ -1,9 +1,11 @@
 // The people who are tracked. Which of them is the trainee shows only in their reps, so the counter
 // decides that.
+'worklet';
 import { createActivity, noteActivity, type Activity } from './activity';
 import type { Body } from './body';
 import { TRACKING } from './config';
-import { distanceBetween, type Crop, type Point } from './crop';
+import type { Crop } from './crop';
+import { distance, type Point } from './plane';
 import { isFarBehind, isSamePlace, isSameSize } from './place';
 
 export interface Person {
@@ -35,31 +37,25 @@ export interface People {
 }
 
 export function createPeople(shortSide: number): People {
-  'worklet';
   return { tracked: [], gone: [], idCount: 0, shortSide };
 }
 
 /** The model can read one person at two sizes, above all close up. */
 function isDuplicate(a: Body, b: Body): boolean {
-  'worklet';
   const head = (TRACKING.samePlace / 3) * Math.max(a.size, b.size);
-  return isSamePlace(a, b) || distanceBetween(a.landmarks.nose, b.landmarks.nose) < head;
+  return isSamePlace(a, b) || distance(a.landmarks.nose, b.landmarks.nose) < head;
 }
 
-export function trackedAs({ tracked }: People, body: Body, except?: Person): Person | undefined {
-  'worklet';
-  return tracked.find((one) => one !== except && !one.lost && isDuplicate(one.body, body));
-}
+export const trackedAs = ({ tracked }: People, body: Body, except?: Person): Person | undefined =>
+  tracked.find((one) => one !== except && !one.lost && isDuplicate(one.body, body));
 
 /** Whether someone has shown themselves likelier than the primary person. */
 function outranks(person: Person, primary: Person): boolean {
-  'worklet';
   if (person.proven !== primary.proven) return person.proven;
   return person.activity.activeAtMs > primary.activity.activeAtMs + TRACKING.searchMs;
 }
 
 export function noteSeen(people: People, person: Person, body: Body, nowMs: number): void {
-  'worklet';
   const { activity } = person;
   noteActivity(activity, person.body, body, nowMs - person.seenAtMs, nowMs);
   person.body = body;
@@ -73,26 +69,20 @@ export function noteSeen(people: People, person: Person, body: Body, nowMs: numb
 
 /** Takes what the landmark model found where `person` was. */
 export function noteChecked(people: People, person: Person, body: Body | null, nowMs: number) {
-  'worklet';
   const other = body && trackedAs(people, body, person);
   // The model has slid from one of the two onto the other: the one who had further to go.
-  const isTheirs =
-    body && (!other || distanceBetween(person.body, body) <= distanceBetween(other.body, body));
+  const isTheirs = body && (!other || distance(person.body, body) <= distance(other.body, body));
   if (other && isTheirs) other.lost = true;
-  if (isTheirs) return noteSeen(people, person, body, nowMs);
-  person.checkedAtMs = nowMs;
-  person.lost = true;
+  if (isTheirs) noteSeen(people, person, body, nowMs);
+  else person.lost = true;
 }
 
 /** The model can follow a passer-by away from someone, who is then left standing untracked. */
-export function hasWalkedOff({ body, searchedAt }: Person): boolean {
-  'worklet';
-  return distanceBetween(body, searchedAt) > body.size / 2;
-}
+export const hasWalkedOff = ({ body, searchedAt }: Person): boolean =>
+  distance(body, searchedAt) > body.size / 2;
 
 /** Far smaller than someone who is here, or just was, and not back in a place of their own. */
 export function isInBackground(people: People, body: Body, nowMs: number): boolean {
-  'worklet';
   if (people.gone.some((one) => one.proven && isSamePlace(one.body, body))) return false;
   return people.tracked
     .concat(people.gone.filter(({ seenAtMs }) => nowMs - seenAtMs < TRACKING.searchMs))
@@ -100,16 +90,13 @@ export function isInBackground(people: People, body: Body, nowMs: number): boole
 }
 
 /** Of those just lost, the nearest who could have got to where `body` is. */
-export function lostNear({ tracked, shortSide }: People, body: Body): Person | undefined {
-  'worklet';
-  return tracked
-    .filter(({ lost, body: last }) => lost && distanceBetween(last, body) < last.size)
+export const lostNear = ({ tracked, shortSide }: People, body: Body): Person | undefined =>
+  tracked
+    .filter(({ lost, body: last }) => lost && distance(last, body) < last.size)
     .filter((one) => !isFarBehind(body, one.body, shortSide))
-    .sort((a, b) => distanceBetween(a.body, body) - distanceBetween(b.body, body))[0];
-}
+    .sort((a, b) => distance(a.body, body) - distance(b.body, body))[0];
 
 export function addPerson(people: People, body: Body, proven: boolean, nowMs: number): void {
-  'worklet';
   const { gone } = people;
   const returning =
     gone.find((one) => isSamePlace(one.body, body)) ??
@@ -137,7 +124,6 @@ export function addPerson(people: People, body: Body, proven: boolean, nowMs: nu
 
 /** Stops seeking whoever has been lost for too long. */
 export function dropLost(people: People, nowMs: number): void {
-  'worklet';
   const person = people.tracked.find((one) => one.lost && nowMs - one.seenAtMs > TRACKING.graceMs);
   if (!person) return;
   people.tracked = people.tracked.filter((other) => other !== person);
@@ -146,7 +132,6 @@ export function dropLost(people: People, nowMs: number): void {
 
 /** The picture has been turned, which moves its centre by this much. Everyone is sought from there. */
 export function recentre(people: People, dx: number, dy: number, nowMs: number): void {
-  'worklet';
   people.tracked.forEach((person) => {
     const { body, sureCrop } = person;
     person.body = { ...body, x: body.x + dx, y: body.y + dy };

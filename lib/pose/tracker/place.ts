@@ -1,25 +1,16 @@
 // People are told apart by where they are and how large they look.
+'worklet';
 import type { Place } from '../frame';
 import { TRACKING } from './config';
-import { distanceBetween } from './crop';
+import { distance } from './plane';
 
-export function isNearer(a: Place, b: Place): boolean {
-  'worklet';
-  return a.size > TRACKING.nearer * b.size;
-}
+export const isNearer = (a: Place, b: Place): boolean => a.size > TRACKING.nearer * b.size;
 
-export function isSameSize(a: Place, b: Place): boolean {
-  'worklet';
-  return !isNearer(a, b) && !isNearer(b, a);
-}
+export const isSameSize = (a: Place, b: Place): boolean => !isNearer(a, b) && !isNearer(b, a);
 
-export function isSamePlace(a: Place, b: Place): boolean {
-  'worklet';
-  return isSameSize(a, b) && distanceBetween(a, b) < TRACKING.samePlace * a.size;
-}
+export const isSamePlace = (a: Place, b: Place): boolean =>
+  isSameSize(a, b) && distance(a, b) < TRACKING.samePlace * a.size;
 
 /** Someone larger than the frame's `shortSide` is just close up, and puts nobody further behind. */
-export function isFarBehind(a: Place, b: Place, shortSide: number): boolean {
-  'worklet';
-  return a.size < TRACKING.background * Math.min(b.size, shortSide);
-}
+export const isFarBehind = (a: Place, b: Place, shortSide: number): boolean =>
+  a.size < TRACKING.background * Math.min(b.size, shortSide);

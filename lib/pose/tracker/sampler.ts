@@ -1,75 +1,36 @@
+'worklet';
 import { toFrame, type Crop } from './crop';
 import type { Image } from './image';
-
-type Floats = Float32Array<ArrayBuffer>;
 
 /** Returns zero-filled memory. Every buffer that a model is given must come from it. */
 export type Allocate = (byteLength: number) => ArrayBuffer;
 
-/** One coordinate of the pixel sampled for (row, column) is `columns[column] + rows[row]`. */
-interface Axis {
-  columns: Floats;
-  rows: Floats;
-  oneMinusExtent: Floats;
-}
-
-/** The inputs of one crop model, allocated once and refilled for every crop. */
-export interface Sampler {
-  side: number;
-  /** The model input's value for black; white is 1. */
-  black: number;
-  x: Axis;
-  y: Axis;
-  stride: Floats;
-  colourMatrix: Floats;
-  /** In the crop model's order. */
-  inputs: ArrayBuffer[];
-}
-
-function createFloats(allocate: Allocate, length: number): Floats {
-  'worklet';
-  return new Float32Array<ArrayBuffer>(allocate(4 * length));
-}
-
-function createAxis(allocate: Allocate, side: number): Axis {
-  'worklet';
-  return {
-    columns: createFloats(allocate, side),
-    rows: createFloats(allocate, side),
-    oneMinusExtent: createFloats(allocate, 1),
-  };
-}
-
+/** The inputs of one crop model, refilled for every crop. White comes out as 1, and black as given. */
 export function createSampler(
   allocate: Allocate,
   pixels: ArrayBuffer,
   side: number,
   black: number,
-): Sampler {
-  'worklet';
-  const x = createAxis(allocate, side);
-  const y = createAxis(allocate, side);
-  const stride = createFloats(allocate, 1);
-  const colourMatrix = createFloats(allocate, 3 * 4);
-  const bias = createFloats(allocate, 3).fill(black);
-  const inputs = [
-    pixels,
-    x.columns.buffer,
-    x.rows.buffer,
-    x.oneMinusExtent.buffer,
-    y.columns.buffer,
-    y.rows.buffer,
-    y.oneMinusExtent.buffer,
-    stride.buffer,
-    colourMatrix.buffer,
-    bias.buffer,
-  ];
+) {
+  const inputs = [pixels];
+  function addInput(length: number) {
+    const buffer = allocate(4 * length);
+    inputs.push(buffer);
+    return new Float32Array(buffer);
+  }
+  // They are added in the crop model's order. Each coordinate is `columns[column] + rows[row]`.
+  const x = { columns: addInput(side), rows: addInput(side), oneMinusExtent: addInput(1) };
+  const y = { columns: addInput(side), rows: addInput(side), oneMinusExtent: addInput(1) };
+  const stride = addInput(1);
+  const colourMatrix = addInput(3 * 4);
+  addInput(3).fill(black);
   return { side, black, x, y, stride, colourMatrix, inputs };
 }
 
+export type Sampler = ReturnType<typeof createSampler>;
+
 /** Tells the sampler how the frame's bytes are laid out, and how much to brighten them. */
 export function describeImage(sampler: Sampler, image: Image, gain: number): void {
-  'worklet';
   const scale = (gain * (1 - sampler.black)) / 255;
   const redByte = image.order === 'rgba' ? 0 : 2;
   sampler.colourMatrix.fill(0);
@@ -82,7 +43,6 @@ export function describeImage(sampler: Sampler, image: Image, gain: number): voi
 }
 
 export function aimSampler({ side, x, y }: Sampler, crop: Crop): void {
-  'worklet';
   const first = toFrame(crop, side, 0.5, 0.5);
   const stepX = (-2 * crop.upY) / side;
   const stepY = (2 * crop.upX) / side;

@@ -1,8 +1,7 @@
 import { away, drawScene, perform, sequence, walk } from '@/scripts/figure/scenes';
 import { countSet } from '@/testing/counting';
 import { trackActs } from '@/testing/ideal-models';
-import { advanceScene, createScene } from './scene';
-import { tick } from './timing';
+import { advanceScene } from './scene';
 
 const squats = (staging) =>
   perform({
@@ -64,9 +63,7 @@ describe('the picture is shaken', () => {
         bytesPerRow: 4 * WIDTH,
         timestampMs: 1000 * timeSec,
       };
-      scene ??= createScene(image, WIDTH, HEIGHT);
-      tick(scene.timing, image.timestampMs);
-      advanceScene(scene, image);
+      scene = advanceScene(scene, image, image);
     }
     return scene.shakenAtMs > 0;
   }

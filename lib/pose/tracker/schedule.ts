@@ -1,4 +1,5 @@
 // When a model has to run. All other frames are skipped, which is what keeps the phone cool.
+'worklet';
 import { stepMsOf } from './activity';
 import { TRACKING } from './config';
 import { changedAreaAt } from './motion-grid';
@@ -7,7 +8,6 @@ import { unexplainedMotion, type Scene } from './scene';
 import { isDue } from './timing';
 
 function intervalFor(person: Person, { people, grid, timing }: Scene): number {
-  'worklet';
   const { activeMs, movingMs, stillMs, graceMs } = TRACKING;
   const { lost, foundAtMs, checkedAtMs, activity, body } = person;
   // Seeking someone takes frames from the others.
@@ -23,15 +23,12 @@ function intervalFor(person: Person, { people, grid, timing }: Scene): number {
 }
 
 /** Of those who need a model run, the one who has waited longest. */
-export function duePerson(scene: Scene): Person | undefined {
-  'worklet';
-  return scene.people.tracked
+export const duePerson = (scene: Scene): Person | undefined =>
+  scene.people.tracked
     .filter((person) => isDue(scene.timing, person.checkedAtMs, intervalFor(person, scene)))
     .sort((a, b) => a.checkedAtMs - b.checkedAtMs)[0];
-}
 
 function searchIntervalMs(scene: Scene): number {
-  'worklet';
   const { tracked } = scene.people;
   const { movingMs, graceMs, searchMs, quietSearchMs } = TRACKING;
   if (tracked.some(hasWalkedOff)) return movingMs;
@@ -40,7 +37,5 @@ function searchIntervalMs(scene: Scene): number {
   return tracked.length === 0 || scene.motion ? searchMs : quietSearchMs;
 }
 
-export function isSearchDue(scene: Scene): boolean {
-  'worklet';
-  return isDue(scene.timing, scene.searchedAtMs, searchIntervalMs(scene));
-}
+export const isSearchDue = (scene: Scene): boolean =>
+  isDue(scene.timing, scene.searchedAtMs, searchIntervalMs(scene));

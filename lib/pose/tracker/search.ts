@@ -1,24 +1,24 @@
 // A search for people: which detections get a run of the landmark model, and whom that run finds.
+'worklet';
 import type { Body } from './body';
 import { TRACKING } from './config';
-import { contains, gapBetween, type Box, type Crop } from './crop';
+import { gapBetween, type Crop } from './crop';
+import { contains, type Box } from './plane';
 import { SAME_PERSON_GAP, type Detection } from './detections';
 import { addPerson, isInBackground, lostNear, noteSeen, trackedAs, type People } from './people';
 
 /** A crop that may hold someone who is not tracked. */
 export interface Candidate {
   crop: Crop;
-  /** The detector saw someone there, and had no doubt. */
+  /** The detector saw someone there; `clear`, and had no doubt. */
   detected: boolean;
   clear: boolean;
   /** Something else speaks for it: motion that is nobody's, or that someone was just lost there. */
   expected: boolean;
 }
 
-function isAt(crop: Crop, detection: Crop): boolean {
-  'worklet';
-  return gapBetween(crop, detection) <= SAME_PERSON_GAP;
-}
+const isAt = (crop: Crop, detection: Crop): boolean =>
+  gapBetween(crop, detection) <= SAME_PERSON_GAP;
 
 /** The detections, best first, that are worth a run of the landmark model. */
 export function chooseCandidates(
@@ -26,7 +26,6 @@ export function chooseCandidates(
   detections: Detection[],
   motion: Box | null,
 ): Candidate[] {
-  'worklet';
   const present = tracked.filter(({ lost }) => !lost);
   const candidates: Candidate[] = [];
   detections.forEach((crop) => {
@@ -45,15 +44,13 @@ export function chooseCandidates(
 }
 
 /** Where someone was last seen. The detector needs a face, so this is tried without it. */
-export function lastSeenCandidates({ tracked, gone }: People): Candidate[] {
-  'worklet';
+export function lastSeen({ tracked, gone }: People): Candidate[] {
   const missing = tracked.find(({ lost }) => lost) ?? gone.find(({ proven }) => proven);
   return missing ? [{ crop: missing.sureCrop, detected: false, clear: false, expected: true }] : [];
 }
 
 /** Takes the body that a candidate held. */
 export function noteFound(people: People, body: Body, candidate: Candidate, nowMs: number): void {
-  'worklet';
   const { detected, clear, expected } = candidate;
   const { tracked } = people;
   const person = trackedAs(people, body) ?? lostNear(people, body);
@@ -68,7 +65,6 @@ export function noteFound(people: People, body: Body, candidate: Candidate, nowM
 
 /** Gives up on a doubtful body that neither moves nor shows a face. */
 export function dropFurniture(people: People, detections: Detection[], nowMs: number): void {
-  'worklet';
   people.tracked = people.tracked.filter(
     ({ body, lost, foundAtMs, activity }) =>
       lost ||

@@ -1,5 +1,6 @@
 // Whether the phone itself has moved. Then the picture's left and right margins shift alike, which
 // neither a person, however near, nor a change of light brings about.
+'worklet';
 import { TRACKING } from './config';
 import { GRID_SIDE } from './motion-grid';
 
@@ -14,7 +15,6 @@ export interface LightProfile {
 }
 
 function profileOf(levels: Float32Array, atMs: number): LightProfile {
-  'worklet';
   const side = GRID_SIDE;
   const margin = MARGIN;
   const profile: LightProfile = { atMs, left: [], right: [], columns: [] };
@@ -44,7 +44,6 @@ interface Strip {
 
 /** The mean difference between two profiles, had the second moved on by `shift`. */
 function mismatch(strip: Strip, other: number[], shift: number): number {
-  'worklet';
   const { before } = strip;
   const span = strip.span(Math.abs(shift));
   const first = span[0] - Math.min(0, shift);
@@ -58,7 +57,6 @@ function mismatch(strip: Strip, other: number[], shift: number): number {
 
 /** The shift, in cells, that explains at least half of the change in both strips; else 0. */
 function bestShift(strips: Strip[], noise: number): number {
-  'worklet';
   const changes = strips.map((strip) => mismatch(strip, strip.after, 0));
   if (changes.some((change) => change < noise)) return 0;
   let best = 0;
@@ -84,23 +82,19 @@ export function isShifted(
   gain: number,
   nowMs: number,
 ) {
-  'worklet';
   const now = profileOf(levels, nowMs);
   while (recent.length > 1 && nowMs - recent[0].atMs > TRACKING.stillMs) recent.shift();
   recent.push(now);
   const then = recent[0];
   const rows = (reach: number) => [0, GRID_SIDE - reach];
+  const rightMargin = (reach: number) => [GRID_SIDE - MARGIN - reach, MARGIN];
   const upright: Strip[] = [
     { before: then.left, after: now.left, span: rows },
     { before: then.right, after: now.right, span: rows },
   ];
   const across: Strip[] = [
     { before: then.columns, after: now.columns, span: () => [0, MARGIN] },
-    {
-      before: then.columns,
-      after: now.columns,
-      span: (reach) => [GRID_SIDE - MARGIN - reach, MARGIN],
-    },
+    { before: then.columns, after: now.columns, span: rightMargin },
   ];
   // Each level is the mean of several cells, which lowers the noise.
   const noise = TRACKING.motionLevel / gain / 4;

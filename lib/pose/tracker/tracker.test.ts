@@ -7,7 +7,7 @@ import { drawScene, loiter, perform } from '@/scripts/figure/scenes';
 import { loadNodeRunner } from '@/scripts/models/node-runner';
 import { countSet } from '@/testing/counting';
 import { trackImage } from '../litert-runner';
-import { beginFrame, createTracker } from './tracker';
+import { createTracker, trackFrame } from './tracker';
 
 const FPS = 6;
 const HOLD = { holdSec: 0.5 };
@@ -128,5 +128,5 @@ test('a face close to the lens has no body', async () => {
 
 test('refuses a frame that is too large', () => {
   const image = { pixels: new Uint8Array(), width: 1920, height: 1080, bytesPerRow: 7680 };
-  expect(() => beginFrame(createTracker(), image)).toThrow('1920×1080 frame is too large');
+  expect(() => trackFrame(createTracker(), image).next()).toThrow('1920×1080 frame is too large');
 });

@@ -1,6 +1,7 @@
 import { EXERCISES } from '@/lib/exercises';
 import { alterLandmarks, countSet } from '@/testing/counting';
 import { bend, perform, poseAt } from '@/testing/puppet';
+import { framingProblem } from './framing';
 
 /** Frames of a joint that passes through these angles, staying at each for a moment. */
 function through(exercise, [first, ...angles], { moveSec = 0.8, holdSec = 0.3, ...options } = {}) {
@@ -80,11 +81,16 @@ describe.each(Object.values(EXERCISES))(
       ]);
     });
 
-    test('that stall are cued, and get one verdict either way', () => {
+    test('that stall are cued, and get one result either way', () => {
       const stall = (...more) => countSet(id, through(id, [180, 70, 135, 135, 135, ...more]));
       expect(stall().readings.at(-1)).toMatchObject({ stalled: true, phase: 'down' });
       expect(stall(180)).toMatchObject({ reps: 1, partials: [] });
       expect(stall(135, 135, 180)).toMatchObject({ reps: 0, partials: ['notStraightened'] });
+    });
+
+    test('that go deep and are then held for 9 s, a little higher, count', () => {
+      const held = Array(9).fill(down + 4);
+      expect(outcome([175, down - 6, ...held, 175])).toEqual(['ready', 'rep']);
     });
 
     test('that wobble at either end are one rep', () => {
@@ -160,12 +166,38 @@ test('shallow push-ups are called shallow even with the feet outside the picture
   expect(namesOf('pushup', frames)).toEqual(['tooShallow']);
 });
 
-test('a push-up whose hands the model loses at the bottom is out of view', () => {
-  const frames = through('pushup', [175, 70, 175]).map((frame) => {
-    const { y } = frame.landmarks.rightShoulder;
-    return y > 350
-      ? alterLandmarks(frame, (_, joint) => (/Wrist/.test(joint) ? { y: y - 60 } : {}))
-      : frame;
+const resultOf = (frames) => countSet('pushup', frames).events.at(-1);
+
+test('where the model loses the hands, the shoulders decide whether a push-up counts', () => {
+  const withLostHands = (bottomDeg) =>
+    through('pushup', [175, bottomDeg, 175]).map((frame, _index, [top]) => {
+      const sunk = frame.landmarks.rightShoulder.y - top.landmarks.rightShoulder.y;
+      return alterLandmarks(frame, ({ y }, joint) => (/Wrist/.test(joint) ? { y: y - sunk } : {}));
+    });
+  expect(resultOf(withLostHands(65))).toMatchObject({ type: 'rep' });
+  expect(resultOf(withLostHands(115))).toMatchObject({ hidden: 'hands', mayBeShallow: true });
+});
+
+test('half push-ups with the hands just below the picture are never in the count', () => {
+  // The model folds the arms into the picture, which makes them read as deeply bent.
+  const deep = through('pushup', [175, 60, 175]);
+  const frames = through('pushup', [175, 110, 175]).map((frame, index, [top]) => {
+    const sunk = frame.landmarks.rightShoulder.y - top.landmarks.rightShoulder.y;
+    const squeezed = alterLandmarks(frame, ({ y }, joint) => ({
+      ...(/Elbow/.test(joint) && { x: deep[index].landmarks[joint].x }),
+      ...(/Wrist/.test(joint) && { y: y - sunk / 2, visibility: 0.8 }),
+      world: deep[index].landmarks[joint].world,
+    }));
+    return { ...squeezed, height: top.landmarks.rightWrist.y + 4 };
   });
-  expect(namesOf('pushup', frames)).toEqual(['ready', 'hands']);
+  expect(framingProblem(frames[0], EXERCISES.pushup)).toBe('handsOut');
+  expect(resultOf(frames)).toMatchObject({ hidden: 'hands', mayBeShallow: true });
+  expect(resultOf(frames.map((frame) => ({ ...frame, height: 600 })))).toMatchObject({
+    type: 'rep',
+  });
+});
+
+test('a deep push-up with only the feet out of view is known not to be shallow', () => {
+  const frames = hide(through('pushup', [175, 70, 175]), /Ankle/, { confidence: 0.2 });
+  expect(resultOf(frames)).toMatchObject({ hidden: 'feet', mayBeShallow: false });
 });
