@@ -18,7 +18,7 @@ export const pushup: Exercise = {
   limb: ['Shoulder', 'Elbow', 'Wrist'],
   downBelowDeg: 90,
   upAboveDeg: 155,
-  deepSinkM: 0.235,
+  deepSinkM: 0.25,
   reachTrust: { fromDeg: 110, wholeDeg: 75 },
   startPosture: [
     // Standing, the hips are below the hands.
