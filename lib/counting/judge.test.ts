@@ -114,6 +114,13 @@ describe.each(Object.values(EXERCISES))(
       ]);
     });
 
+    test('count when a needed joint blinks out just as they reach the top', () => {
+      const frames = through(id, [175, 70, 175]);
+      const at = countSet(id, frames).readings.findIndex(({ events }) => events[0]?.type === 'rep');
+      frames.splice(at - 3, 4, ...hide(frames.slice(at - 3, at + 1), /Ankle/, { confidence: 0.2 }));
+      expect(namesOf(id, frames)).toEqual(['ready', 'rep']);
+    });
+
     test('that sink out of the picture are out of view, not shallow', () => {
       const frames = through(id, [175, 70, 175]).map((frame) =>
         isLow(frame) ? { ...frame, landmarks: null } : frame,

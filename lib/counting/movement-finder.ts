@@ -2,7 +2,7 @@
 import type { Exercise } from '@/lib/exercises';
 import { along, minus } from './geometry';
 import { createJointGauge } from './joint-angle';
-import { isClear, unseenMsBetween, type Sample } from './samples';
+import { isClear, isUsable, unseenMsBetween, type Sample } from './samples';
 import {
   beginMovement,
   extendMovement,
@@ -45,8 +45,8 @@ function endOf(movement: Movement, now: Step, exercise: Exercise): Step | null {
     const isRest = stillMs > TUNING.longHoldMs && !(isBent && isPlanted(movement, exercise));
     return isRest || hasMovedOn(movement, now, exercise) ? now : null;
   }
-  if (now.inPosture && now.angleDeg > exercise.upAboveDeg && isHalfwayBack(movement, now))
-    return now;
+  const isUp = now.inPosture && now.angleDeg > exercise.upAboveDeg && isHalfwayBack(movement, now);
+  if (isUp && (isUsable(now) || !down || stillMs > TUNING.blinkMs)) return now;
   const sankAgain = now.drop - end.drop > Math.max(TUNING.minSwing, TUNING.turnShare * bottom.drop);
   const mayYetCount = down !== null && now.inPosture;
   const gaveUp = stillMs > (mayYetCount ? TUNING.patienceMs : TUNING.blinkMs);
