@@ -11,9 +11,11 @@ export const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 /** Launches the real routes on whatever is stored. It turns Jest's fake timers on. */
 export async function relaunchApp(url = '/') {
-  useStorageProblems.setState(useStorageProblems.getInitialState());
-  drafts.forget();
-  forgetSettings();
+  act(() => {
+    useStorageProblems.setState(useStorageProblems.getInitialState());
+    drafts.forget();
+    forgetSettings();
+  });
   const app = renderRouter('./app', { initialUrl: url });
   await settle();
   return app;
