@@ -74,7 +74,9 @@ describe.each(Object.values(EXERCISES))('$name', ({ id, limb, downBelowDeg, upAb
   test('count when the tracked side changes in mid-rep', () => {
     const frames = set(id).map((frame, index) =>
       alterLandmarks(frame, (_, joint) =>
-        joint.startsWith(index % 22 < 11 ? 'left' : 'right') ? { confidence: 0, x: 0 } : { visibility: 1 },
+        joint.startsWith(index % 22 < 11 ? 'left' : 'right')
+          ? { confidence: 0, x: 0 }
+          : { visibility: 1 },
       ),
     );
     expect(countSet(id, frames)).toMatchObject({ reps: 5, partials: [] });
