@@ -32,7 +32,7 @@ export function TitleBar({ title, onBack, action }: Props) {
         >
           {title}
         </Text>
-        <View className="min-w-20 grow basis-0 items-end">{action}</View>
+        <View className="min-w-24 grow basis-0 items-end">{action}</View>
       </View>
     </View>
   );
